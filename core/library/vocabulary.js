@@ -1,0 +1,42 @@
+export const VILLAGES = ['main', 'second', 'capital'];
+
+export const CATEGORIES = [
+    'farming',
+    'trophy',
+    'war',
+    'tournament',
+    'artistic',
+    'popular',
+    'topLeague',
+];
+
+export const TRAITS = [
+    'all-round',
+    'anti-air',
+    'anti-ground',
+    'star-denial',
+    'hybrid',
+    'game-default',
+];
+
+/** By level: the peak is 0. */
+export const DISTRICTS = [
+    'Capital Peak',
+    'Barbarian Camp',
+    'Wizard Valley',
+    'Balloon Lagoon',
+    "Builder's Workshop",
+    'Dragon Cliffs',
+    'Golem Quarry',
+    'Skeleton Park',
+    'Goblin Mines',
+];
+
+export const ITEM_TYPES = ['layout', 'army'];
+export const ITEM_STATES = ['draft', 'published', 'retired'];
+export const SORTS = ['newest', 'copies'];
+
+export const TITLE_LIMIT = 80;
+export const CREDIT_LIMIT = 120;
+export const SEARCH_LIMIT = 80;
+export const FAVOURITES_LIMIT = 1000;
