@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { DISPLAY_NAME_LIMIT, readEmail } from '../../core/accounts/credentials.js';
+import { insertIfNew } from '../db/helpers.js';
+import { HttpProblem } from '../http/HttpProblem.js';
+import { hashPassword } from './passwords.js';
+
+export const toProfile = ({
+    id,
+    email,
+    displayName,
+    role,
+    language,
+    theme,
+    adFree,
+    createdAt,
+}) => ({
+    id,
+    email,
+    displayName,
+    role,
+    language,
+    theme,
+    adFree: Boolean(adFree),
+    createdAt,
+});
+
+export const findUserByEmail = (db, email) =>
+    db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export async function requireUserByEmail(db, typed) {
+    const email = readEmail(typed);
+    const user = await findUserByEmail(db, email);
+    if (!user) throw new HttpProblem(404, 'accountNotFound', { email });
+    return user;
+}
+
+export async function createUser(
+    db,
+    { email: typed, password, displayName, language, theme },
+    now,
+) {
+    const email = readEmail(typed);
+    const isNew = await insertIfNew(db, 'users', {
+        id: randomUUID(),
+        email,
+        passwordHash: await hashPassword(password),
+        displayName: displayName?.trim() || email.split('@')[0].slice(0, DISPLAY_NAME_LIMIT),
+        language,
+        theme,
+        createdAt: now.toISOString(),
+    });
+    if (!isNew) throw new HttpProblem(409, 'emailTaken', { field: 'email' });
+    return findUserByEmail(db, email);
+}
+
+export async function updateUser(db, id, changes) {
+    const user = await db
+        .updateTable('users')
+        .set({ ...changes, id })
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirst();
+    if (!user) throw new HttpProblem(401, 'sessionEnded');
+    return user;
+}
+
+/**
+ * Runs `work(trx, user)` in a transaction, one at a time for each user. Writing the user's row
+ * first is what makes a count-then-insert limit hold when requests race, on both databases.
+ */
+export const withUserLock = (db, id, work) =>
+    db.transaction().execute(async (trx) => work(trx, await updateUser(trx, id, {})));
+
+/** Everything of the user's goes too: each table that names a user cascades. */
+export const deleteUser = (db, id) => db.deleteFrom('users').where('id', '=', id).execute();
+
+export const hasCurator = async (db) =>
+    Boolean(
+        await db.selectFrom('users').select('id').where('role', '=', 'curator').executeTakeFirst(),
+    );

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+
+import { addIndex, createShelfTable, primary, required } from '../columns.js';
+
+export async function up(db) {
+    await db.schema
+        .createTable('pictures')
+        .addColumn('id', 'text', primary)
+        .addColumn('createdAt', 'text', required)
+        .addColumn('thumb', sql`bytea`, required)
+        .addColumn('large', sql`bytea`, required)
+        .execute();
+
+    const addLayoutColumns = (table) =>
+        table
+            .addColumn('linkId', 'text', (column) => column.notNull().unique())
+            .addColumn('village', 'text', required)
+            .addColumn('hall', 'integer', required)
+            .addColumn('category', 'text', required)
+            .addColumn('title', 'text', required)
+            .addColumn('traits', 'text', required)
+            .addColumn('credit', 'text')
+            .addColumn('pictureId', 'text', (column) => column.references('pictures.id'))
+            .addColumn('pictureSource', 'text');
+    await createShelfTable(db, 'layouts', addLayoutColumns, [
+        ['village', 'level'],
+        ['village', 'level', 'category'],
+    ]);
+
+    await db.schema
+        .createTable('copies')
+        .addColumn('day', 'text', required)
+        .addColumn('itemId', 'text', required)
+        .addColumn('visitor', 'text', required)
+        .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('cascade'))
+        .addPrimaryKeyConstraint('copies_key', ['day', 'itemId', 'visitor'])
+        .execute();
+    await addIndex(db, 'copies', ['userId']);
+
+    await db.schema.createTable('seeds').addColumn('name', 'text', primary).execute();
+
+    await db.schema
+        .createTable('tableRows')
+        .addColumn('id', 'text', primary)
+        .addColumn('tableName', 'text', required)
+        .addColumn('key', 'text', required)
+        .addColumn('value', 'text', required)
+        .addColumn('state', 'text', required)
+        .addColumn('version', 'integer', required)
+        .addUniqueConstraint('tableRows_key', ['tableName', 'key'])
+        .execute();
+}

@@ -1,0 +1,38 @@
+import { FAVOURITES_LIMIT, ITEM_TYPES } from '../../core/library/vocabulary.js';
+import { listOf, object, oneOf, uuid } from '../http/schemas.js';
+import { attachItems, changeFavourites, listFavourites } from './queries.js';
+
+const entry = object({ itemType: oneOf(ITEM_TYPES), itemId: uuid }, ['itemType', 'itemId']);
+const entries = listOf(entry, FAVOURITES_LIMIT);
+
+const schemas = {
+    list: {
+        summary: 'Lists favourites, each with its `item`, which is null once retired',
+        access: 'player',
+    },
+    change: {
+        summary: 'Adds and removes favourites, and answers the new list',
+        access: 'player',
+        body: object({ add: entries, remove: entries }),
+    },
+    lookUp: {
+        summary: "Answers the current `item` of favourites kept on a guest's device",
+        access: 'public',
+        body: object({ items: entries }, ['items']),
+    },
+};
+
+export async function favouriteRoutes(app) {
+    const { db, now } = app;
+
+    app.get('/favourites', { schema: schemas.list }, ({ user }) => listFavourites(db, user.id));
+
+    app.put('/favourites', { schema: schemas.change }, async ({ user, body }) => {
+        await changeFavourites(db, user.id, body, now());
+        return listFavourites(db, user.id);
+    });
+
+    app.post('/favourites/lookup', { schema: schemas.lookUp }, ({ body }) =>
+        attachItems(db, body.items),
+    );
+}

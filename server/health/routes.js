@@ -1,0 +1,12 @@
+export async function healthRoutes(app) {
+    app.get(
+        '/health',
+        {
+            schema: {
+                summary: 'Tells that the server is up, and if it is a demo',
+                access: 'public',
+            },
+        },
+        async () => ({ status: 'ok', demo: Boolean(app.settings.demo) }),
+    );
+}

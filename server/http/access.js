@@ -1,0 +1,44 @@
+import { findSessionUser } from '../accounts/sessions.js';
+import { HttpProblem } from './HttpProblem.js';
+
+export const bearerToken = (request) =>
+    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+async function identify(request) {
+    const token = bearerToken(request);
+    const { db, now } = request.server;
+    request.user = token ? await findSessionUser(db, token, now()) : null;
+}
+
+function refuseStranger(request, status, code) {
+    // The app signs out on this code, so it is kept for a token that no longer works.
+    if (!request.user && bearerToken(request)) throw new HttpProblem(401, 'sessionEnded');
+    throw new HttpProblem(status, code);
+}
+
+const GUARDS = {
+    /** The same answer for everyone, so no session is looked up. */
+    public: null,
+    /** Open to all; `request.user` is set for those signed in. */
+    anyone: identify,
+    async player(request) {
+        await identify(request);
+        if (!request.user) refuseStranger(request, 401, 'signInRequired');
+    },
+    async curator(request) {
+        await identify(request);
+        if (request.user?.role !== 'curator') refuseStranger(request, 403, 'curatorsOnly');
+    },
+};
+
+/** Every route states `schema.access`. One that does not stops the server from starting. */
+export function enforceAccess(app) {
+    app.decorateRequest('user', null);
+    app.addHook('onRoute', (route) => {
+        const guard = GUARDS[route.schema?.access];
+        if (guard === undefined) throw new Error(`${route.method} ${route.url} states no access.`);
+        // Before parsing, so that a stranger's upload is never read.
+        if (guard) route.preParsing = (request) => guard(request);
+        route.schema['x-access'] = route.schema.access;
+    });
+}

@@ -1,0 +1,54 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+
+const ANSWERS_KEPT = 300;
+// How long another server's write on the same database can go unseen.
+const FRESH_MS = 1000;
+
+function prepare(value) {
+    const plain = Buffer.from(JSON.stringify(value));
+    return { plain, etag: `W/"${hash('sha1', plain, 'base64url')}"`, gzipped: null };
+}
+
+function sendPrepared(request, reply, answer) {
+    reply
+        .header('etag', answer.etag)
+        .header('cache-control', 'no-cache')
+        .header('vary', 'accept-encoding');
+    if (request.headers['if-none-match'] === answer.etag) return reply.code(304).send();
+
+    reply.type('application/json; charset=utf-8');
+    if (!request.headers['accept-encoding']?.includes('gzip')) return reply.send(answer.plain);
+    answer.gzipped ??= gzipSync(answer.plain);
+    return reply.header('content-encoding', 'gzip').send(answer.gzipped);
+}
+
+/** Public answers by address, ready to send. Call `clear` after any write that they could show. */
+export function createAnswerCache() {
+    const answers = new LRUCache({ max: ANSWERS_KEPT, ttl: FRESH_MS });
+
+    // The promise is what is kept, so a read that began before a write is cleared with the rest.
+    function answerFor(request, produce) {
+        let answer = answers.get(request.url);
+        if (!answer) {
+            answer = produce(request).then(prepare);
+            answers.set(request.url, answer);
+        }
+        return answer;
+    }
+
+    return {
+        clear: () => answers.clear(),
+        /** Route options for a handler whose answer depends on the address alone. */
+        serve: (produce) => ({
+            compress: false,
+            handler(request, reply) {
+                answerFor(request, produce).then(
+                    (answer) => void sendPrepared(request, reply, answer),
+                    (error) => void reply.send(error),
+                );
+            },
+        }),
+    };
+}

@@ -1,0 +1,42 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+function wholeNumber(env, name, fallback, highest) {
+    const text = env[name]?.trim();
+    if (!text) return fallback;
+    if (!/^\d+$/.test(text) || Number(text) > highest) {
+        throw new Error(`${name} must be a whole number from 0 to ${highest}, not "${text}".`);
+    }
+    return Number(text);
+}
+
+function webAddress(env, name, fallback) {
+    const text = env[name]?.trim() || fallback;
+    if (text && !(/^https?:\/\//i.test(text) && URL.canParse(text))) {
+        throw new Error(`${name} must be an http or https address.`);
+    }
+    return text?.replace(/\/+$/, '');
+}
+
+/** `true` trusts the one proxy in front; a number, that many; anything else lists addresses. */
+function trustedProxies(text = '') {
+    const value = text.trim().toLowerCase();
+    if (['', 'false', '0'].includes(value)) return false;
+    const hops = value === 'true' ? 1 : Number(value);
+    return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
+}
+
+export function readSettings(env = process.env) {
+    return {
+        port: wholeNumber(env, 'PORT', 3000, 65535),
+        host: env.HOST?.trim() || '127.0.0.1',
+        dataDir: resolve(env.DATA_DIR || join(homedir(), '.clash-companion')),
+        databaseUrl: env.DATABASE_URL?.trim() || undefined,
+        gameApiUrl: webAddress(env, 'GAME_API_URL', 'https://api.clashofclans.com/v1'),
+        gameApiKey: env.GAME_API_KEY?.trim() || undefined,
+        translateUrl: webAddress(env, 'TRANSLATE_URL'),
+        translateKey: env.TRANSLATE_KEY?.trim() || undefined,
+        trustProxy: trustedProxies(env.TRUST_PROXY),
+        rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1_000_000_000),
+    };
+}

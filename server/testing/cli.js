@@ -1,0 +1,59 @@
+// Runs the package's command as an operator would, on a data folder of its own.
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { POSTGRES_URL, newPostgresDatabase } from './database.js';
+
+const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+
+// Only the PATH is inherited, so a developer's own settings never reach a test.
+const environment = (env) => ({ PATH: process.env.PATH, ...env });
+
+export async function scratchFolder(t) {
+    const folder = await mkdtemp(join(tmpdir(), 'companion-'));
+    t.after(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
+    return folder;
+}
+
+/** Settings for a new installation on the database that the suite is running on. */
+export const freshInstall = async (t) => ({
+    DATA_DIR: await scratchFolder(t),
+    ...(POSTGRES_URL && { DATABASE_URL: await newPostgresDatabase() }),
+});
+
+export const runCli = (args, env) =>
+    new Promise((resolve) => {
+        execFile(
+            process.execPath,
+            [CLI, ...args],
+            { env: environment(env), maxBuffer: 2 ** 26 },
+            (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+        );
+    });
+
+/** Starts `serve` or `demo` on a free port, and resolves once it has printed its address. */
+export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {}) {
+    const child = spawn(process.execPath, [cli, command], {
+        env: environment({ PORT: '0', ...env }),
+    });
+    const exited = once(child, 'exit');
+    const stop = (signal = 'SIGTERM') => child.kill(signal) && exited;
+    t.after(() => stop('SIGKILL'));
+
+    let output = '';
+    const address = await new Promise((resolve, reject) => {
+        const listen = (chunk) => {
+            output += chunk;
+            const [, found] = /running at (\S+)\n/.exec(output) ?? [];
+            if (found) resolve(found);
+        };
+        child.stdout.on('data', listen);
+        child.stderr.on('data', listen);
+        exited.then(() => reject(new Error(`The server stopped: ${output}`)));
+    });
+    return { address, stop, pid: child.pid, output: () => output };
+}

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+/** Set when the suite is run on PostgreSQL; otherwise tests use SQLite. */
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+/** The address of a new, empty database on the test cluster, which is thrown away as a whole. */
+export async function newPostgresDatabase(clusterUrl = POSTGRES_URL) {
+    const name = `test_${randomUUID().replaceAll('-', '')}`;
+    const admin = new pg.Client(clusterUrl);
+    await admin.connect();
+    await admin.query(`create database ${name}`);
+    await admin.end();
+    return new URL(name, clusterUrl).href;
+}
