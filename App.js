@@ -1,0 +1,21 @@
+// Providers only. What the app shows starts in the navigator.
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { queryClient } from './src/api/queryClient';
+import LaunchGate from './src/components/app/LaunchGate';
+import AppNavigator from './src/navigation/AppNavigator';
+
+export default function App() {
+    return (
+        <SafeAreaProvider>
+            <QueryClientProvider client={queryClient}>
+                <LaunchGate>
+                    <StatusBar style="light" />
+                    <AppNavigator />
+                </LaunchGate>
+            </QueryClientProvider>
+        </SafeAreaProvider>
+    );
+}

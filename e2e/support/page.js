@@ -1,0 +1,35 @@
+// Ways to use the app as a player does. Screens under the top one stay in the page, hidden.
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const control = (page, role, name) =>
+    page
+        .getByRole(role, { name, exact: typeof name === 'string' })
+        .filter({ visible: true })
+        .first();
+
+export const tap = (page, name, role = 'button') => control(page, role, name).click();
+export const pick = (page, name) => tap(page, name, 'radio');
+export const openTab = (page, name) => tap(page, new RegExp(`${name}$`), 'tab');
+
+export const field = (page, label) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).first();
+export const fill = (page, label, text) => field(page, label).fill(text);
+
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+export const see = (page, text) => shown(page, text).waitFor();
+export const seeNo = (page, text) => shown(page, text).waitFor({ state: 'hidden' });
+
+export const openedLinks = (page) => page.evaluate(() => window.openedLinks);
+export const clipboardText = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** Retries `check` until it stops throwing, for what the app does in the background. */
+export async function eventually(check) {
+    for (let tries = 150; ; tries -= 1) {
+        try {
+            return await check();
+        } catch (error) {
+            if (tries === 0) throw error;
+            await sleep(100);
+        }
+    }
+}

@@ -1,0 +1,2 @@
+export async function syncReminders() {}
+export function forgetAccountReminders() {}

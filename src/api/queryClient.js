@@ -1,0 +1,26 @@
+import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient } from '@tanstack/react-query';
+
+import { DAY_MS } from '../../core/time.js';
+import { CACHE_PREFIX, cacheStorage } from '../lib/deviceStorage';
+
+const seenCache = createQueryPersister({
+    storage: cacheStorage,
+    prefix: CACHE_PREFIX,
+    maxAge: 7 * DAY_MS,
+    // Raise this when a cached answer changes shape.
+    buster: '1',
+});
+
+/** Query options that show the last answer at once, and offline, for 7 days. */
+export const KEPT_FOR_OFFLINE = { persister: seenCache.persisterFn };
+
+export const dropExpiredAnswers = seenCache.persisterGc;
+
+// Whether we are online is decided by trying: the device's own flag is often wrong.
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        queries: { networkMode: 'always', retry: false },
+        mutations: { networkMode: 'always' },
+    },
+});

@@ -1,0 +1,26 @@
+// Holds the first screen until the device's stores are read, then keeps the app in sync.
+import { useEffect, useState } from 'react';
+
+import { applyChosenLanguage, prepareLaunch } from '../../actions/launch';
+import { keepInSync } from '../../actions/sync';
+import { useTheme } from '../../hooks/useTheme';
+import { matchShellToTheme } from '../../lib/shell';
+import { usePreferences } from '../../store/preferences';
+
+export default function LaunchGate({ children }) {
+    const [isReady, setReady] = useState(false);
+    const theme = useTheme();
+    const themeChoice = usePreferences((preferences) => preferences.theme);
+    const language = usePreferences((preferences) => preferences.language);
+
+    useEffect(() => {
+        prepareLaunch().finally(() => setReady(true));
+    }, []);
+    useEffect(() => (isReady ? keepInSync() : undefined), [isReady]);
+    useEffect(() => matchShellToTheme(themeChoice, theme), [themeChoice, theme]);
+    useEffect(() => {
+        if (isReady) applyChosenLanguage();
+    }, [isReady, language]);
+
+    return isReady ? children : null;
+}

@@ -1,0 +1,73 @@
+// The picture on its own, with pinch, pan and double-tap zoom. It is loaded on demand, with the
+// gesture libraries, and has buttons too for a mouse or a screen reader.
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PICTURE_RATIO } from '../../constants/library';
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { useZoom } from '../../hooks/useZoom';
+import { CORNER, GAP } from '../../theme';
+import HeaderAction from '../ui/HeaderAction';
+import Row from '../ui/Row';
+import LayoutPicture from './LayoutPicture';
+
+export default function PictureZoom({ layout, onClose }) {
+    const { t } = useWords();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const stage = useWindowDimensions();
+    const width = Math.min(stage.width, stage.height * PICTURE_RATIO);
+    const { gesture, transform, zoomBy } = useZoom(stage, { width, height: width / PICTURE_RATIO });
+
+    return (
+        <Modal
+            statusBarTranslucent
+            animationType="fade"
+            aria-label={layout.title}
+            supportedOrientations={['portrait', 'landscape']}
+            onRequestClose={onClose}
+        >
+            <GestureHandlerRootView style={styles.stage}>
+                <GestureDetector gesture={gesture}>
+                    <Animated.View style={[StyleSheet.absoluteFill, styles.centred]}>
+                        <Animated.View
+                            testID="zoomed-picture"
+                            style={[styles.untouchable, { width }, transform]}
+                        >
+                            <LayoutPicture large layout={layout} />
+                        </Animated.View>
+                    </Animated.View>
+                </GestureDetector>
+                <Row
+                    style={[
+                        styles.controls,
+                        { top: insets.top + GAP.small, right: insets.right + GAP.small },
+                    ]}
+                >
+                    <HeaderAction
+                        icon="remove"
+                        label={t('layouts.zoomOut')}
+                        onPress={() => zoomBy(0.5)}
+                    />
+                    <HeaderAction
+                        icon="add"
+                        label={t('layouts.zoomIn')}
+                        onPress={() => zoomBy(2)}
+                    />
+                    <HeaderAction icon="close" label={t('common.close')} onPress={onClose} />
+                </Row>
+            </GestureHandlerRootView>
+        </Modal>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    stage: { flex: 1, backgroundColor: theme.stage, overflow: 'hidden' },
+    centred: { alignItems: 'center', justifyContent: 'center' },
+    // A browser would drag the image itself instead of panning.
+    untouchable: { pointerEvents: 'none' },
+    controls: { position: 'absolute', borderRadius: CORNER.medium, backgroundColor: theme.scrim },
+}));

@@ -1,0 +1,37 @@
+// All text goes through here, so that sizes and colours come from the theme.
+import { Text } from 'react-native';
+
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { TYPE_SIZE } from '../../theme';
+
+/** `size` is a key of TYPE_SIZE; `tone` is 'soft', 'onFill' or one of the theme's tones. */
+export default function AppText({ size = 'body', tone, bold, center, style, ...props }) {
+    const theme = useTheme();
+    const styles = useStyles();
+    const plainInks = { soft: theme.inkSoft, onFill: theme.onFill };
+    const color = plainInks[tone] ?? theme.tones[tone]?.ink ?? theme.ink;
+
+    return (
+        <Text
+            style={[styles[size], { color }, bold && styles.bold, center && styles.center, style]}
+            {...props}
+        />
+    );
+}
+
+const sized = (fontSize, leading, fontWeight) => ({
+    fontSize,
+    fontWeight,
+    lineHeight: Math.round(fontSize * leading),
+});
+
+const useStyles = themedStyles(() => ({
+    display: sized(TYPE_SIZE.display, 1.2, 'bold'),
+    title: sized(TYPE_SIZE.title, 1.25, 'bold'),
+    heading: sized(TYPE_SIZE.heading, 1.3, 'bold'),
+    body: sized(TYPE_SIZE.body, 1.4, 'normal'),
+    small: sized(TYPE_SIZE.small, 1.4, 'normal'),
+    caption: sized(TYPE_SIZE.caption, 1.35, 'normal'),
+    bold: { fontWeight: 'bold' },
+    center: { textAlign: 'center' },
+}));

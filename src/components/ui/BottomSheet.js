@@ -1,0 +1,63 @@
+// A panel that rises over the screen, for one short task.
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { CORNER, GAP, READING_WIDTH } from '../../theme';
+import AppText from './AppText';
+import IconAction from './IconAction';
+import Row from './Row';
+
+/** It is open for as long as it is mounted. `tall` keeps its height steady around a list. */
+export default function BottomSheet({ title, tall, onClose, children }) {
+    const { t } = useWords();
+    const styles = useStyles();
+    const paddingBottom = GAP.medium + useSafeAreaInsets().bottom;
+
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            animationType="fade"
+            aria-label={title}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    style={StyleSheet.absoluteFill}
+                    onPress={onClose}
+                />
+                <View style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
+                    <Row>
+                        <AppText size="heading" role="heading" aria-level={2} style={styles.title}>
+                            {title}
+                        </AppText>
+                        <IconAction icon="close" label={t('common.close')} onPress={onClose} />
+                    </Row>
+                    {children}
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
+    sheet: {
+        width: '100%',
+        maxWidth: READING_WIDTH,
+        maxHeight: '88%',
+        alignSelf: 'center',
+        gap: GAP.small + GAP.tiny,
+        padding: GAP.medium,
+        paddingTop: GAP.small,
+        borderTopLeftRadius: CORNER.large,
+        borderTopRightRadius: CORNER.large,
+        backgroundColor: theme.card,
+    },
+    tall: { height: '88%' },
+    title: { flex: 1 },
+}));

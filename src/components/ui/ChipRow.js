@@ -1,0 +1,58 @@
+// A filter's choices in one row that scrolls sideways, keeping the picked one in view.
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { GAP } from '../../theme';
+import ChoiceTile from './ChoiceTile';
+
+export default function ChipRow({ label, options, value, onChange }) {
+    const scroller = useRef(null);
+    const hasScrolled = useRef(false);
+    const [width, setWidth] = useState(0);
+    const [centres, setCentres] = useState({});
+    const centre = centres[value];
+
+    useEffect(() => {
+        if (!width || !centre) return;
+        scroller.current?.scrollTo({
+            x: Math.max(0, centre - width / 2),
+            animated: hasScrolled.current,
+        });
+        hasScrolled.current = true;
+    }, [centre, width]);
+
+    // A screen under another measures as zero on web, which must not move the row.
+    const measure = (option) => (event) => {
+        const { x, width: own } = event.nativeEvent.layout;
+        if (own > 0) setCentres((known) => ({ ...known, [option.value]: x + own / 2 }));
+    };
+
+    return (
+        <ScrollView
+            ref={scroller}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
+        >
+            <View role="radiogroup" aria-label={label} style={styles.chips}>
+                {options.map((option) => (
+                    <ChoiceTile
+                        key={String(option.value)}
+                        option={option}
+                        isPicked={option.value === value}
+                        onLayout={measure(option)}
+                        onPress={() => onChange(option.value)}
+                    />
+                ))}
+            </View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    // It runs to the screen's edges, past the padding of the column that it stands in.
+    scroller: { flexGrow: 0, marginHorizontal: -GAP.medium },
+    chips: { flexDirection: 'row', gap: GAP.small, paddingHorizontal: GAP.medium },
+});

@@ -1,0 +1,41 @@
+// A labelled switch. The whole row is the target, since a switch alone is smaller than a thumb.
+import { View } from 'react-native';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { CORNER, GAP, TOUCH_SIZE } from '../../theme';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+export default function ToggleRow({ label, hint, value, disabled, onChange }) {
+    const styles = useStyles();
+    return (
+        <Tappable
+            role="switch"
+            label={label}
+            aria-checked={value}
+            disabled={disabled}
+            style={styles.row}
+            onPress={() => onChange(!value)}
+        >
+            <View style={styles.words}>
+                <AppText>{label}</AppText>
+                {Boolean(hint) && (
+                    <AppText size="caption" tone="soft">
+                        {hint}
+                    </AppText>
+                )}
+            </View>
+            <View style={[styles.track, value && styles.on]}>
+                <View style={styles.thumb} />
+            </View>
+        </Tappable>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.medium },
+    words: { flex: 1 },
+    track: { width: 50, padding: 3, borderRadius: CORNER.round, backgroundColor: theme.fieldLine },
+    on: { alignItems: 'flex-end', backgroundColor: theme.primary },
+    thumb: { width: 24, height: 24, borderRadius: CORNER.round, backgroundColor: theme.onFill },
+}));

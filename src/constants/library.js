@@ -1,0 +1,20 @@
+import { SCREEN } from './screens';
+
+/** What differs between the library's two shelves, by `itemType`. */
+export const SHELF = {
+    layout: { path: '/layouts', screen: SCREEN.layoutDetail, titleOf: (item) => item.title },
+    army: { path: '/armies', screen: SCREEN.armyDetail, titleOf: (item) => item.name },
+};
+
+export const CATEGORY_LOOK = {
+    farming: { tone: 'green', icon: 'leaf' },
+    trophy: { tone: 'amber', icon: 'trophy' },
+    war: { tone: 'red', icon: 'shield' },
+    tournament: { tone: 'blue', icon: 'podium' },
+    artistic: { tone: 'pink', icon: 'color-palette' },
+    popular: { tone: 'teal', icon: 'flame' },
+    topLeague: { tone: 'violet', icon: 'diamond' },
+};
+
+// Layout screenshots are about this shape.
+export const PICTURE_RATIO = 16 / 9;

@@ -1,0 +1,21 @@
+import { usePreventRemove, useNavigation } from '@react-navigation/native';
+
+import { askToConfirm } from '../lib/dialogs';
+import { useWords } from './useWords';
+
+/** Gives `ask({title, message, yes})`, which resolves to the player's answer. */
+export function useConfirm() {
+    const { t } = useWords();
+    return (question) => askToConfirm({ no: t('common.cancel'), ...question });
+}
+
+/** Asks before leaving a screen that holds unsaved input. */
+export function useLeaveGuard(hasUnsaved) {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const ask = useConfirm();
+    usePreventRemove(hasUnsaved, async ({ data }) => {
+        const question = { title: t('common.discardTitle'), yes: t('common.discard') };
+        if (await ask(question)) navigation.dispatch(data.action);
+    });
+}

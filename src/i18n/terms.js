@@ -1,0 +1,25 @@
+// The game's official terms. One that a language lacks falls back to English, then to the tables.
+
+const FIRST_DISTRICT_ID = 70000000;
+
+export function makeTerms(t) {
+    const byId = (group) => (id, fallback) =>
+        t(`terms.${group}.${id}`, { defaultValue: fallback ?? String(id) });
+    const word = (key) => t(`terms.words.${key}`);
+    const district = (level) => byId('districts')(FIRST_DISTRICT_ID + level);
+
+    return {
+        word,
+        district,
+        item: byId('items'),
+        warLeague: byId('warLeagues'),
+        rankedLeague: byId('rankedLeagues'),
+        resource: (key) => t(`terms.resources.${key}`),
+        capitalHall: (level) => word(level === 0 ? 'capitalHall' : 'districtHall'),
+        /** A library level as a heading: Town Hall 12, Builder Hall 5 or a district. */
+        level: (village, level) =>
+            village === 'capital'
+                ? district(level)
+                : `${word(village === 'main' ? 'townHall' : 'builderHall')} ${level}`,
+    };
+}

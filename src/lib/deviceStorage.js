@@ -1,0 +1,82 @@
+// What the device keeps: records that must last, and a cache that gives way to them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const CACHE_PREFIX = 'seen';
+// Android allows 6 MB in all and 2 MB a key; browsers allow about 5 MB.
+const CACHE_BUDGET = 2_000_000;
+const CACHE_ENTRY_LIMIT = 700_000;
+
+const cacheKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX));
+
+// The size of each cached entry, least recently written first.
+const sizes = new Map();
+
+async function forget(keys) {
+    keys.forEach((key) => sizes.delete(key));
+    await AsyncStorage.multiRemove(keys);
+}
+
+function keysOverBudget() {
+    let excess = [...sizes.values()].reduce((sum, size) => sum + size, 0) - CACHE_BUDGET;
+    const oldest = [];
+    for (const [key, size] of sizes) {
+        if (excess <= 0) break;
+        oldest.push(key);
+        excess -= size;
+    }
+    return oldest;
+}
+
+export const clearCache = async () => forget(await cacheKeys());
+
+/** Storage for what can be fetched again. A failure here costs only a request, so none is raised. */
+export const cacheStorage = {
+    getItem: (key) => AsyncStorage.getItem(key).catch(() => null),
+    removeItem: (key) => forget([key]).catch(() => {}),
+
+    async setItem(key, text) {
+        if (text.length > CACHE_ENTRY_LIMIT) return;
+        sizes.delete(key);
+        sizes.set(key, text.length);
+        await forget(keysOverBudget())
+            .then(() => AsyncStorage.setItem(key, text))
+            .catch(() => sizes.delete(key));
+    },
+
+    /** Read once at launch, which is also how the budget learns what earlier runs left. */
+    async entries() {
+        const entries = await cacheKeys()
+            .then(AsyncStorage.multiGet)
+            .catch(() => []);
+        const known = [...sizes];
+        sizes.clear();
+        entries.forEach(([key, text]) => sizes.set(key, text?.length ?? 0));
+        known.forEach(([key, size]) => sizes.delete(key) && sizes.set(key, size));
+        return entries;
+    },
+};
+
+/** Storage for what cannot be fetched again, as JSON. */
+export const recordStorage = {
+    async read(key) {
+        const text = await AsyncStorage.getItem(key);
+        try {
+            return JSON.parse(text);
+        } catch {
+            // Set aside, not overwritten: it may be the only copy of someone's plans.
+            await AsyncStorage.setItem(`${key}.unreadable`, text);
+            return null;
+        }
+    },
+
+    async write(key, value) {
+        const save = () => AsyncStorage.setItem(key, JSON.stringify(value));
+        await save().catch(() => clearCache().then(save));
+    },
+
+    /** On web, another tab may write a record; without this, the next write here would undo it. */
+    onOutsideChange(key, listener) {
+        globalThis.addEventListener?.('storage', (event) => event.key === key && listener());
+    },
+};

@@ -1,0 +1,3 @@
+export default function AttentionScreen() {
+    return null;
+}

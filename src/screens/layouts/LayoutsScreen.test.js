@@ -1,0 +1,75 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { useUnsentCopies } from '../../store/copies';
+import { useFavourites } from '../../store/favourites';
+import { usePreferences } from '../../store/preferences';
+import { layoutOf } from '../../testing/fixtures';
+import { listOf, openApp, refusal } from '../../testing/openApp';
+
+const layout = layoutOf();
+const library = { 'GET /layouts': listOf([layout]) };
+const copyRoute = `POST /layouts/${layout.id}/copy`;
+const tapCopy = async () =>
+    fireEvent.press(await screen.findByRole('button', { name: 'Copy Amber Falcon' }));
+
+test('Copy opens the game within the tap, then shows the new count', async () => {
+    openApp('layouts', { ...library, [copyRoute]: { copyCount: 5 } });
+    await tapCopy();
+
+    expect(Linking.openURL).toHaveBeenCalledWith(layout.gameLink);
+    await screen.findByText('5 copies');
+    expect(screen.queryByText('Install the game to paste this layout.')).toBeNull();
+});
+
+test('without the game, the link still opens and the player is told to install it', async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(false);
+    openApp('layouts', library);
+    await tapCopy();
+
+    await screen.findByText('Install the game to paste this layout.');
+    expect(Linking.canOpenURL).toHaveBeenCalledWith('clashofclans://');
+});
+
+test('copies made offline wait on the device, one for the day', async () => {
+    openApp('layouts', library);
+    await tapCopy();
+    await tapCopy();
+
+    await waitFor(() => expect(useUnsentCopies.getState().copies).toHaveLength(1));
+    expect(Linking.openURL).toHaveBeenCalledTimes(2);
+});
+
+test('it opens on the last village and level, and says when that is empty', async () => {
+    usePreferences.setState({ village: 'second', levels: { main: 9, second: 5, capital: 0 } });
+    const calls = openApp('layouts', { 'GET /layouts': listOf([]) });
+
+    await screen.findByText('No layouts yet for this level.');
+    expect(screen.getByText('Builder Hall 5')).toBeOnTheScreen();
+    expect(calls.find(({ route }) => route === 'GET /layouts').query).toMatchObject({
+        village: 'second',
+        level: '5',
+    });
+});
+
+test('a deep link opens one layout with its facts', async () => {
+    openApp(`layouts/${layout.id}`, { [`GET /layouts/${layout.id}`]: layout });
+
+    await screen.findByText('5 Mar 2026');
+    expect(screen.getByText('cocbases.com')).toBeOnTheScreen();
+});
+
+test('a deep link to a retired layout says that it is gone', async () => {
+    openApp('layouts/old', { 'GET /layouts/old': refusal(404, 'itemNotFound') });
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('a retired favourite can be removed', async () => {
+    const entry = { itemType: 'layout', itemId: layout.id, item: layout, isSynced: false };
+    useFavourites.setState({ entries: [entry] });
+    openApp('favourites', { 'POST /favourites/lookup': listOf([{ ...entry, item: null }]) });
+
+    await screen.findByText('No longer available');
+    fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+    await screen.findByText('No favourites yet');
+});

@@ -1,0 +1,100 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import {
+    DISPLAY_NAME_LIMIT,
+    EMAIL_LIMIT,
+    PASSWORD_MINIMUM,
+    checkNewPassword,
+    readEmail,
+} from '../../../core/accounts/credentials.js';
+import { register, signIn } from '../../actions/account';
+import ActionButton from '../../components/ui/ActionButton';
+import AppText from '../../components/ui/AppText';
+import IconAction from '../../components/ui/IconAction';
+import Notice from '../../components/ui/Notice';
+import Panel from '../../components/ui/Panel';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import SectionTabs from '../../components/ui/SectionTabs';
+import TextField from '../../components/ui/TextField';
+import { useWords } from '../../hooks/useWords';
+
+const MODES = ['signIn', 'register'];
+
+async function submit({ mode, email, password, displayName }) {
+    const credentials = { email: readEmail(email), password };
+    if (mode === 'signIn') return signIn(credentials);
+    checkNewPassword(password);
+    return register({ ...credentials, displayName });
+}
+
+export default function SignInScreen({ navigation }) {
+    const { t } = useWords();
+    const [form, setForm] = useState({ mode: 'signIn', email: '', password: '', displayName: '' });
+    const [showsPassword, setShowsPassword] = useState(false);
+    const entry = useMutation({ mutationFn: submit });
+    const isNew = form.mode === 'register';
+    const faultyField = entry.error?.details?.field;
+
+    const change = (name) => (value) => {
+        if (entry.isError) entry.reset();
+        setForm((current) => ({ ...current, [name]: value }));
+    };
+    const send = () =>
+        entry.isPending || entry.mutate(form, { onSuccess: () => navigation.goBack() });
+    const field = (name) => ({
+        label: t(`account.${name}`),
+        value: form[name],
+        error: faultyField === name ? entry.error : null,
+        onChangeText: change(name),
+        onSubmitEditing: send,
+    });
+
+    const modes = (
+        <SectionTabs
+            label={t('screens.SignIn')}
+            options={MODES.map((value) => ({ value, title: t(`account.${value}`) }))}
+            value={form.mode}
+            onChange={change('mode')}
+        />
+    );
+    const eye = (
+        <IconAction
+            icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
+            label={t(showsPassword ? 'account.hideTyping' : 'account.showTyping')}
+            onPress={() => setShowsPassword(!showsPassword)}
+        />
+    );
+
+    return (
+        <ScreenFrame header={modes}>
+            <Panel>
+                <TextField
+                    exact
+                    inputMode="email"
+                    autoComplete="email"
+                    maxLength={EMAIL_LIMIT}
+                    {...field('email')}
+                />
+                <TextField
+                    exact
+                    secureTextEntry={!showsPassword}
+                    autoComplete={isNew ? 'new-password' : 'current-password'}
+                    hint={isNew && t('account.passwordHint', { limit: PASSWORD_MINIMUM })}
+                    trailing={eye}
+                    {...field('password')}
+                />
+                {isNew && <TextField maxLength={DISPLAY_NAME_LIMIT} {...field('displayName')} />}
+                {entry.error && !faultyField && <Notice error={entry.error} />}
+                <ActionButton
+                    title={t(`account.${form.mode}`)}
+                    busy={entry.isPending}
+                    onPress={send}
+                />
+            </Panel>
+            <AppText size="small" tone="soft" center>
+                {t(isNew ? 'account.notSupercell' : 'account.forgot')}
+            </AppText>
+        </ScreenFrame>
+    );
+}

@@ -1,0 +1,49 @@
+import ListRow from '../../components/ui/ListRow';
+import MenuTile from '../../components/ui/MenuTile';
+import Panel from '../../components/ui/Panel';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import { SCREEN } from '../../constants/screens';
+import { CALCULATORS } from '../../constants/tools';
+import { useWords } from '../../hooks/useWords';
+import { usePlans } from '../../store/plans';
+
+const TOOLS = [
+    ...Object.values(CALCULATORS),
+    { screen: SCREEN.translate, icon: 'language', tone: 'red' },
+];
+
+export default function ToolsScreen({ navigation }) {
+    const { t } = useWords();
+    const count = usePlans(({ plans }) => plans.length);
+
+    return (
+        <ScreenFrame>
+            {TOOLS.map(({ screen, icon, tone }) => (
+                <MenuTile
+                    key={screen}
+                    icon={icon}
+                    tone={tone}
+                    title={t(`screens.${screen}`)}
+                    line={t(`toolLines.${screen}`)}
+                    onPress={() => navigation.navigate(screen)}
+                />
+            ))}
+            <Panel>
+                <ListRow
+                    icon="bookmarks"
+                    tone="violet"
+                    title={t('screens.Plans')}
+                    detail={t('plans.count', { count })}
+                    onPress={() => navigation.navigate(SCREEN.plans)}
+                />
+                <ListRow
+                    icon="alarm"
+                    tone="violet"
+                    title={t('screens.Reminders')}
+                    detail={t('toolLines.Reminders')}
+                    onPress={() => navigation.navigate(SCREEN.reminders)}
+                />
+            </Panel>
+        </ScreenFrame>
+    );
+}

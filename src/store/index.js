@@ -1,0 +1,13 @@
+// Every device store, so that all are loaded before the first screen, lazy screens' too.
+import './copies';
+import './drafts';
+import './favourites';
+import './myArmies';
+import './plans';
+import './preferences';
+import './purchase';
+import './reminders';
+import './session';
+import './tableEdits';
+
+export { whenStoresLoaded } from './createDeviceStore';

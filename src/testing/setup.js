@@ -1,0 +1,28 @@
+// Stand-ins for the native modules, which exist only on a phone.
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+    require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-crypto', () => ({
+    getRandomBytes: (count) => require('node:crypto').randomBytes(count),
+}));
+jest.mock('expo-clipboard', () => ({
+    getStringAsync: jest.fn(async () => ''),
+    setStringAsync: jest.fn(async () => true),
+}));
+jest.mock('expo-linking', () => ({
+    createURL: (path) => `clashcompanion://${path}`,
+    openURL: jest.fn(async () => true),
+    canOpenURL: jest.fn(async () => true),
+    openSettings: jest.fn(async () => {}),
+}));
+
+// The first render of a file compiles much of React Native.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
