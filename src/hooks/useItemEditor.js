@@ -1,0 +1,87 @@
+// The life of a curator's form for one layout or army: load, edit, save and leave.
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { libraryCalls } from '../api/library';
+import { showFailure, showToast } from '../store/toasts';
+import { useLeaveGuard } from './useConfirm';
+import { useWords } from './useWords';
+
+const differences = (form, saved) =>
+    Object.fromEntries(
+        Object.entries(form).filter(
+            ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name]),
+        ),
+    );
+
+/**
+ * Edits the item that the route's `id` names, or a new one. `toForm(item)` gives the form's values,
+ * and a blank form for no item. `toFields(form)` gives what the server takes, or throws a RuleError.
+ * Until `isReady`, show a QueryPlaceholder for `query`.
+ */
+export function useItemEditor(itemType, { toForm, toFields }) {
+    const { t } = useWords();
+    const id = useRoute().params?.id;
+    const navigation = useNavigation();
+    const queryClient = useQueryClient();
+
+    // Never refreshed unasked, or the save would carry a version that the curator did not see.
+    const query = useQuery({
+        queryKey: ['account', 'editing', itemType, id],
+        queryFn: () => libraryCalls.read(itemType, id),
+        enabled: Boolean(id),
+        staleTime: Infinity,
+        gcTime: 0,
+    });
+    const item = query.data;
+
+    // Only what the curator changed is kept, so it can be laid over a newer version.
+    const [edits, setEdits] = useState({});
+    const saved = toForm(item);
+    const form = { ...saved, ...edits };
+    const isEdited = Object.keys(edits).length > 0;
+
+    const saving = useMutation({
+        async mutationFn(state) {
+            if (!item) return libraryCalls.create(itemType, { ...toFields(form), state });
+            const fields = isEdited ? toFields(form) : {};
+            return libraryCalls.change(itemType, id, { ...fields, state, version: item.version });
+        },
+        onSuccess({ state }) {
+            queryClient.invalidateQueries({ queryKey: [itemType] });
+            queryClient.invalidateQueries({ queryKey: ['account', 'console'] });
+            showToast(t(`console.saved.${state === item?.state ? 'same' : state}`), 'green');
+        },
+    });
+
+    useLeaveGuard(isEdited && !saving.isSuccess);
+    useEffect(() => {
+        if (saving.isSuccess && navigation.isFocused()) navigation.goBack();
+    }, [navigation, saving.isSuccess]);
+
+    return {
+        query,
+        item,
+        form,
+        isReady: !id || Boolean(item),
+        error: saving.error,
+        /** The last save's error, if it is about this field. */
+        errorOf: (field) => (saving.error?.details?.field === field ? saving.error : undefined),
+        /** The state that is being saved, while a save is under way. */
+        savingAs: saving.isPending || saving.isSuccess ? saving.variables : null,
+        save: (state) => saving.mutate(state),
+
+        change(values) {
+            setEdits((earlier) => differences({ ...earlier, ...values }, saved));
+            if (saving.isError) saving.reset();
+        },
+
+        async loadNewer() {
+            const { error } = await query.refetch();
+            if (error) return showFailure(error);
+            saving.reset();
+            showToast(t('console.newerLoaded'));
+        },
+    };
+}
