@@ -1,11 +1,16 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { usePreferences } from '../store/preferences';
 import { THEME } from '../theme';
 
+// One listener for the app. On web, useColorScheme subscribes anew at each render and misses changes.
+const useSystem = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystem.setState({ scheme: colorScheme }));
+
 export function useTheme() {
     const choice = usePreferences((preferences) => preferences.theme);
-    const system = useColorScheme();
+    const system = useSystem((state) => state.scheme);
     return THEME[choice === 'system' ? system : choice] ?? THEME.light;
 }
 
