@@ -1,3 +1,71 @@
-export default function TableRowScreen() {
-    return null;
+import { useLayoutEffect } from 'react';
+
+import { ROW_SHAPES } from '../../../core/tables/rowShapes.js';
+import RowForm from '../../components/tables/RowForm';
+import ActionButton from '../../components/ui/ActionButton';
+import Notice from '../../components/ui/Notice';
+import Row from '../../components/ui/Row';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useRowEditor } from '../../hooks/useRowEditor';
+import { useWords } from '../../hooks/useWords';
+import { showToast } from '../../store/toasts';
+
+export default function TableRowScreen({ navigation, route: { params } }) {
+    const { t } = useWords();
+    const ask = useConfirm();
+    const { row, action, isEdited, change, loadLatest } = useRowEditor(params.table, params.rowKey);
+    const { error, isPending, variables } = action;
+
+    const title = t(`tables.names.${params.table}`);
+    useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+    const run = (name) =>
+        action.mutate(name, { onSuccess: () => showToast(t(`tables.done.${name}`), 'green') });
+    async function retire() {
+        const question = { title: t('tables.retireTitle'), message: t('tables.retireLine') };
+        if (await ask({ ...question, yes: t('common.retire') })) run('retire');
+    }
+
+    const reload =
+        error?.code === 'staleEdit'
+            ? { title: t('tables.loadLatest'), onPress: loadLatest }
+            : undefined;
+    const actions = (
+        <>
+            {error && (
+                <Notice
+                    error={error}
+                    text={error.details.field && t('tables.checkField')}
+                    action={reload}
+                />
+            )}
+            <Row even={120}>
+                {isEdited && (
+                    <ActionButton
+                        kind="danger"
+                        title={t('common.retire')}
+                        busy={isPending && variables === 'retire'}
+                        onPress={retire}
+                    />
+                )}
+                <ActionButton
+                    title={t('common.publish')}
+                    busy={isPending && variables === 'publish'}
+                    onPress={() => run('publish')}
+                />
+            </Row>
+        </>
+    );
+
+    return (
+        <ScreenFrame footer={actions}>
+            <RowForm
+                fields={ROW_SHAPES[params.table].fields}
+                row={row}
+                error={error}
+                onChange={change}
+            />
+        </ScreenFrame>
+    );
 }

@@ -1,0 +1,23 @@
+import { startSite } from '../support/browser.js';
+import { fill, see, tap } from '../support/page.js';
+
+export default async function tablesTour({ t, open, stop }) {
+    const site = await startSite(t);
+    const page = await open(site, { as: site.curator, path: '/app/console/tables' });
+    await see(page, 'Army Camp');
+    await stop(page, 'list');
+
+    await tap(page, /^Army Camp/);
+    await tap(page, /^Level 2/);
+    await fill(page, 'Cost', 'lots');
+    await tap(page, 'Publish');
+    await see(page, '“Cost” must be a whole number');
+    await stop(page, 'upgrade-row');
+
+    const medals = await open(site, {
+        as: site.curator,
+        path: '/app/console/tables/medalRewards/48000001',
+    });
+    await see(medals, 'Medals by place');
+    await stop(medals, 'medal-row');
+}

@@ -1,0 +1,99 @@
+// A row's list. Numbers are a grid; groups, such as a hero's hundred levels, open one at a time.
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { slotsOf } from '../../../core/tables/fields.js';
+import { useWords } from '../../hooks/useWords';
+import { GAP } from '../../theme';
+import ActionButton from '../ui/ActionButton';
+import Glyph from '../ui/Glyph';
+import ListRow from '../ui/ListRow';
+import Row from '../ui/Row';
+import GroupFields from './GroupFields';
+import ValueField from './ValueField';
+
+const CELL_WIDTH = 84;
+
+/** A new entry starts as a copy of the last, one level up. */
+function following({ of }, entries) {
+    const last = entries.at(-1) ?? (of.isTuple ? [] : '');
+    return of.fields?.level && of.isTuple ? [Number(last[0] ?? 0) + 1, ...last.slice(1)] : last;
+}
+
+export default function ListFields({ field, path, value, error, onChange }) {
+    const { t } = useWords();
+    const entries = value ?? [];
+    const [opened, setOpened] = useState(null);
+    const propsOf = (entry, index) => ({
+        field: field.of,
+        path: [...path, index + 1],
+        value: entry,
+        error,
+        onChange: (changed) =>
+            onChange(entries.map((other, at) => (at === index ? changed : other))),
+    });
+
+    const drawNumber = (entry, index) => (
+        <ValueField
+            key={index}
+            label={t(`tables.numbered.${field.numberedBy ?? 'entry'}`, { number: index + 1 })}
+            {...propsOf(entry, index)}
+        />
+    );
+
+    function drawGroup(entry, index) {
+        const isOpen =
+            opened === index ||
+            Boolean(error?.details.field?.startsWith(`${path[0]}.${index + 1}.`));
+        const [title, ...rest] = slotsOf(field.of)
+            .filter(([, inner, slot]) => inner.type === 'whole' && entry[slot] !== undefined)
+            .map(([name, , slot]) => `${t(`tables.fields.${name}`)} ${entry[slot]}`);
+        return (
+            <View key={index} style={{ gap: GAP.small }}>
+                <ListRow
+                    title={title ?? t('tables.numbered.entry', { number: index + 1 })}
+                    detail={isOpen ? '' : rest.join(' · ')}
+                    aria-expanded={isOpen}
+                    trailing={<Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
+                    onPress={() => setOpened(isOpen ? null : index)}
+                />
+                {isOpen && <GroupFields {...propsOf(entry, index)} />}
+            </View>
+        );
+    }
+
+    function add() {
+        setOpened(entries.length);
+        onChange([...entries, following(field, entries)]);
+    }
+
+    return (
+        <>
+            {field.of.type === 'whole' ? (
+                <Row even={CELL_WIDTH}>{entries.map(drawNumber)}</Row>
+            ) : (
+                entries.map(drawGroup)
+            )}
+            <Row wrap>
+                {entries.length < field.max && (
+                    <ActionButton
+                        compact
+                        kind="secondary"
+                        icon="add"
+                        title={t('common.add')}
+                        label={t('tables.addTo', { name: t(`tables.fields.${path[0]}`) })}
+                        onPress={add}
+                    />
+                )}
+                {entries.length > field.min && (
+                    <ActionButton
+                        compact
+                        kind="plain"
+                        title={t('tables.removeLast')}
+                        onPress={() => onChange(entries.slice(0, -1))}
+                    />
+                )}
+            </Row>
+        </>
+    );
+}

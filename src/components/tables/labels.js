@@ -1,0 +1,33 @@
+// Words for tables' rows and fields.
+
+function rowTitle(table, key, row, { terms }) {
+    if (table === 'hallCapacities') return terms.level('main', row.hall);
+    if (table === 'oreCosts') return terms.word(row.rarity);
+    return (table === 'medalRewards' ? terms.warLeague : terms.item)(key, row.name);
+}
+
+export function choiceTitle(name, value, { t, terms }) {
+    if (name === 'village') return terms.word(value === 'home' ? 'homeVillage' : 'builderBase');
+    if (name === 'resource') return terms.resource(value);
+    return name === 'rarity' ? terms.word(value) : t(`tables.choices.${value}`);
+}
+
+/** A table's rows as a picker's options. The Builder Base reuses many names, so it is marked. */
+export const rowOptions = (table, rows, words) =>
+    Object.entries(rows).map(([key, row]) => ({
+        key,
+        value: Number(key),
+        title: rowTitle(table, key, row, words),
+        detail: [
+            row.village === 'builder' && words.terms.word('builderBase'),
+            row.kind && choiceTitle('kind', row.kind, words),
+        ]
+            .filter(Boolean)
+            .join(' · '),
+    }));
+
+/** The row's error if it is about this field, worded with the field's label in place of its path. */
+export const errorAt = (error, path, label) =>
+    error?.details.field === path.join('.')
+        ? { code: error.code, details: { ...error.details, name: label } }
+        : null;
