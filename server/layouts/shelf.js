@@ -11,6 +11,7 @@ import {
     VILLAGES,
 } from '../../core/library/vocabulary.js';
 import { foldForSearch } from '../../core/text.js';
+import { markChecked } from '../curation/linkChecks.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { filledText, integer, listOf, oneOf, orNull, text } from '../http/schemas.js';
 import { pictureAddress, readPictureAddress } from '../pictures/addresses.js';
@@ -81,6 +82,11 @@ export const layoutShelf = {
             .where('linkId', '=', linkId)
             .executeTakeFirst();
         return new HttpProblem(409, 'layoutDuplicate', { ...holder, field: 'gameLink' });
+    },
+
+    // Reports and idle days were about the old link.
+    async afterChange(db, before, after) {
+        if (after.linkId !== before.linkId) await markChecked(db, [after.id], after.updatedAt);
     },
 
     async starters() {

@@ -1,0 +1,9 @@
+export const MB = 1024 * 1024;
+
+export const PICTURE_LIMIT_MB = 20;
+export const PICTURE_LIMIT_MEGAPIXELS = 50;
+
+export const IMPORT_LIMIT_MB = 40;
+export const IMPORT_ROW_LIMIT = 100_000;
+
+export const SELECTION_LIMIT = 1000;

@@ -1,0 +1,80 @@
+import { RuleError, attempt } from '../RuleError.js';
+import { IMPORT_ROW_LIMIT } from '../curation/limits.js';
+import { suggestTitle } from '../curation/suggestTitle.js';
+import { placeLayout } from '../library/placeLayout.js';
+import { CREDIT_LIMIT, TITLE_LIMIT } from '../library/vocabulary.js';
+import { bundledTables } from '../tables/index.js';
+import { readPasted } from '../text.js';
+import { DEFAULT_CATEGORY, categoryNamed, traitsNamed } from './labels.js';
+import { looksLikeJson, readJson } from './readJson.js';
+import { readLines } from './readLines.js';
+
+const ADDRESS_LIMIT = 2000;
+// What people and spreadsheets write for "nothing here".
+const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
+
+/** A cell as one line of plain text. */
+function tidy(cell = '') {
+    const text = readPasted(cell, Infinity)
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .normalize();
+    return BLANK.test(text) ? '' : text;
+}
+
+function checkLevel(cell, { level, hall }) {
+    const [stated] = /\d+/.exec(cell ?? '') ?? [];
+    // A capital row may give its district or that district's hall.
+    if (stated && ![level, hall].includes(Number(stated))) {
+        throw new RuleError('layoutLevelMismatch', { actual: hall, stated: Number(stated) });
+    }
+}
+
+function readFields(record, tables) {
+    if (record.isShifted) throw new RuleError('importRowShifted');
+    const place = placeLayout({ gameLink: record.link }, tables);
+    checkLevel(record.level, place);
+
+    const [title, credit, imageUrl] = [record.title, record.credit, record.picture].map(tidy);
+    if (title.length > TITLE_LIMIT) throw new RuleError('titleTooLong', { limit: TITLE_LIMIT });
+    if (credit.length > CREDIT_LIMIT) throw new RuleError('creditTooLong', { limit: CREDIT_LIMIT });
+    if (imageUrl && (!/^https?:\/\//i.test(imageUrl) || imageUrl.length > ADDRESS_LIMIT)) {
+        throw new RuleError('pictureAddressInvalid');
+    }
+    return {
+        gameLink: place.gameLink,
+        title: title || suggestTitle(place.linkId),
+        traits: traitsNamed(`${record.tags ?? ''} ${record.category ?? ''}`),
+        credit,
+        imageUrl,
+    };
+}
+
+/**
+ * Reads CSV, JSON or a list of links. Each row of the file gives `{row, title, error}`, or
+ * `{row, fields, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields` are a layout's.
+ */
+export function readImport(text, { category = DEFAULT_CATEGORY } = {}, tables = bundledTables) {
+    const content = text.replace(/^\ufeff/, '');
+    const records = looksLikeJson(content) ? readJson(content) : readLines(content);
+    if (records.length > IMPORT_ROW_LIMIT) {
+        throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
+    }
+    if (!records.some(({ link }) => link)) throw new RuleError('importEmpty');
+
+    return records.map((record) => {
+        const title = tidy(record.title).slice(0, TITLE_LIMIT);
+        const { value: fields, error } = attempt(() => readFields(record, tables));
+        if (error) return { row: record.row, title, error };
+
+        const theirCategory = tidy(record.category).slice(0, TITLE_LIMIT);
+        const ours = categoryNamed(theirCategory);
+        return {
+            row: record.row,
+            fields: { ...fields, category: ours ?? category },
+            isTitleSupplied: title === '',
+            theirCategory,
+            isCategoryChosen: !ours,
+        };
+    });
+}

@@ -1,0 +1,41 @@
+import { RuleError } from '../RuleError.js';
+import { findColumns, mentionsLink, toRecord } from './columns.js';
+
+// A Markdown list of links starts with a bracket too.
+export const looksLikeJson = (text) => /^\s*(\{|\[\s*(["{\]]|$))/.test(text);
+
+const isObject = (value) => typeof value === 'object' && value !== null;
+const asText = (value) => (isObject(value) ? '' : String(value ?? ''));
+const asCell = (value) => (Array.isArray(value) ? value.map(asText).join(', ') : asText(value));
+
+const asColumns = (entry) => (isObject(entry) ? entry : { link: entry });
+const cellsOf = (entry) => Object.values(asColumns(entry)).map(asCell);
+const holdsLink = (entry) => cellsOf(entry).some(mentionsLink);
+
+function parse(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw new RuleError('importJsonBroken');
+    }
+}
+
+/** The layouts of a list, of the lists in a wrapper such as `{bases: [...]}`, or a single one. */
+function entriesOf(value) {
+    if (Array.isArray(value)) return value;
+    const lists = Object.values(value).filter(
+        (part) => Array.isArray(part) && part.some(holdsLink),
+    );
+    return lists.length > 0 ? lists.flat() : [value];
+}
+
+export function readJson(text) {
+    // Entries mostly share their keys, so each set of keys is worked out once.
+    const columnsByKeys = new Map();
+    return entriesOf(parse(text)).map((entry, index) => {
+        const names = Object.keys(asColumns(entry));
+        const keys = JSON.stringify(names);
+        if (!columnsByKeys.has(keys)) columnsByKeys.set(keys, findColumns(names));
+        return toRecord(index + 1, cellsOf(entry), columnsByKeys.get(keys));
+    });
+}

@@ -1,0 +1,4 @@
+/** Prints a line that may hold a file's text, whose control characters a terminal would obey. */
+export const printLine = (text) => console.log(text.replace(/\p{Cc}/gu, ' '));
+
+export const figure = (count) => count.toLocaleString('en');
