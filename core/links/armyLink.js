@@ -1,0 +1,131 @@
+// An army link's code: h<heroes> i<castle troops> d<castle spells> u<troops> s<spells>.
+import { RuleError } from '../RuleError.js';
+import { findGameLinks, writeGameLink } from './gameLinks.js';
+
+export const COUNT_LIMIT = 999;
+export const KINDS_LIMIT = 200;
+export const EQUIPMENT_SLOTS = 2;
+
+/** In the order that the game writes them. */
+const SECTIONS = { h: 'heroes', i: 'castleTroops', d: 'castleSpells', u: 'troops', s: 'spells' };
+const ID_LIMIT = 999_999;
+
+const STACK = /^(\d+)x(\d{1,6})$/;
+const HERO = /^(\d{1,6})(?:m(\d{1,6}))?(?:p(\d{1,6}))?(?:e(\d{1,6})(?:_(\d{1,6}))?)?$/;
+const BARE_CODE = /^(?:army=)?([hidus]\d\S*)$/i;
+// What a sentence or Markdown leaves on the end of a link. Three dots are not that, but a cut.
+const CLOSING_MARKS = /[.:~]{1,2}$|(?<=x\d{1,6})_{1,2}$/;
+// A link that a chat app shortened, or mail wrapped, would otherwise read as a smaller army.
+const CUT_SHORT = /^(?:…|\r?\n[-_\dhidusmpex]{0,40}\dx\d)/;
+
+export const emptyArmy = () =>
+    Object.fromEntries(Object.values(SECTIONS).map((name) => [name, []]));
+
+function checkCount(count) {
+    if (Number.isInteger(count) && count >= 1 && count <= COUNT_LIMIT) return count;
+    throw new RuleError('armyCountInvalid', { limit: COUNT_LIMIT });
+}
+
+function checkVariety({ heroes, ...stacked }) {
+    const kinds = Object.values(stacked).reduce(
+        (sum, stacks) => sum + new Set(stacks.map(({ id }) => id)).size,
+        heroes.length,
+    );
+    if (kinds > KINDS_LIMIT) throw new RuleError('armyTooVaried', { limit: KINDS_LIMIT });
+}
+
+function readNumbers(pattern, entry) {
+    const match = pattern.exec(entry);
+    if (!match) throw new RuleError('armyLinkDamaged');
+    return match.slice(1).map((digits) => (digits === undefined ? null : Number(digits)));
+}
+
+function readStack(entry) {
+    const [count, id] = readNumbers(STACK, entry);
+    return { id, count: checkCount(count) };
+}
+
+function readHero(entry) {
+    const [id, mode, pet, ...equipment] = readNumbers(HERO, entry);
+    return { id, mode, pet, equipment: equipment.filter((piece) => piece !== null) };
+}
+
+function readCode(code) {
+    const army = emptyArmy();
+    for (const section of code.split(/(?=[hidus])/)) {
+        const name = SECTIONS[section[0]];
+        if (!name || army[name].length > 0) throw new RuleError('armyLinkDamaged');
+        army[name] = section
+            .slice(1)
+            .split('-')
+            .map(name === 'heroes' ? readHero : readStack);
+    }
+    checkVariety(army);
+    return army;
+}
+
+function findCode(pasted) {
+    const { text, links } = findGameLinks(pasted);
+    const found =
+        links.length === 0
+            ? (BARE_CODE.exec(text)?.slice(1) ?? [])
+            : links
+                  .filter(({ action }) => action === 'copyarmy')
+                  .map(({ parameters }) => parameters.get('army') ?? '');
+    if (found.length === 0) {
+        const isLayout = links.some(({ action }) => action === 'openlayout');
+        throw new RuleError(isLayout ? 'armyLinkIsLayout' : 'armyLinkMissing');
+    }
+
+    const codes = new Set(found.map((code) => code.toLowerCase().replace(CLOSING_MARKS, '')));
+    if (codes.size > 1) throw new RuleError('armyLinkSeveral');
+    const following = text.slice(text.lastIndexOf(found[0]) + found[0].length);
+    if (CUT_SHORT.test(following)) throw new RuleError('armyLinkDamaged');
+    return [...codes][0];
+}
+
+/**
+ * Reads the one army link, or bare code, in pasted text. Units are `{id, count}` and heroes
+ * `{id, mode, pet, equipment}`, in the link's order and with its repeats, so nothing is lost.
+ */
+export const readArmyLink = (pasted) => readCode(findCode(pasted));
+
+function checkId(id) {
+    if (Number.isInteger(id) && id >= 0 && id <= ID_LIMIT) return id;
+    throw new RuleError('armyMalformed');
+}
+
+function checkList(list, limit = Infinity) {
+    if (Array.isArray(list) && list.length <= limit) return list;
+    throw new RuleError('armyMalformed');
+}
+
+const marked = (letter, id) => (id === null || id === undefined ? '' : letter + checkId(id));
+
+function writeStack(stack) {
+    const id = checkId(stack?.id);
+    return `${checkCount(stack.count)}x${id}`;
+}
+
+function writeHero(hero) {
+    const id = checkId(hero?.id);
+    const pieces = checkList(hero.equipment ?? [], EQUIPMENT_SLOTS).map(checkId);
+    const equipment = pieces.length > 0 ? `e${pieces.join('_')}` : '';
+    return `${id}${marked('m', hero.mode)}${marked('p', hero.pet)}${equipment}`;
+}
+
+/** The `army=` value of an army's link: empty for an empty army. A missing list counts as empty. */
+export const writeArmyCode = (army) =>
+    Object.entries(SECTIONS)
+        .map(([letter, name]) => {
+            const write = name === 'heroes' ? writeHero : writeStack;
+            const entries = checkList(army?.[name] ?? []).map(write);
+            return entries.length > 0 ? letter + entries.join('-') : '';
+        })
+        .join('');
+
+export function writeArmyLink(army) {
+    const code = writeArmyCode(army);
+    if (!code) throw new RuleError('armyEmpty');
+    return writeGameLink({ action: 'CopyArmy', army: code });
+}
