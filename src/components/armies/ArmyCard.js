@@ -1,4 +1,33 @@
-export default function ArmyCard() {
-    return null;
-}
-export const ARMY_CARD_WIDTH = 280;
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN } from '../../constants/screens';
+import CopyButton from '../library/CopyButton';
+import CopyCount from '../library/CopyCount';
+import HeartButton from '../library/HeartButton';
+import ArmyCardFrame from './ArmyCardFrame';
+import ArmyMarks from './ArmyMarks';
+
+export const ARMY_CARD_WIDTH = 270;
+
+/** `showsLevel` is for lists that mix levels. */
+export default memo(function ArmyCard({ army, showsLevel }) {
+    const navigation = useNavigation();
+    return (
+        <ArmyCardFrame
+            army={army}
+            marks={<ArmyMarks army={army} showsLevel={showsLevel} />}
+            onOpen={() => navigation.navigate(SCREEN.armyDetail, { id: army.id })}
+            actions={
+                <>
+                    <CopyCount item={army} style={styles.count} />
+                    <HeartButton itemType="army" item={army} />
+                    <CopyButton compact itemType="army" item={army} style={styles.copy} />
+                </>
+            }
+        />
+    );
+});
+
+const styles = StyleSheet.create({ count: { flex: 1 }, copy: { minWidth: '45%' } });

@@ -1,3 +1,95 @@
-export default function ArmiesScreen() {
-    return null;
+// It shares its hall with Layouts, so both open where the player left either.
+import { useLayoutEffect, useState } from 'react';
+
+import { DIFFICULTIES } from '../../../core/armies/vocabulary.js';
+import ArmyCard, { ARMY_CARD_WIDTH } from '../../components/armies/ArmyCard';
+import ArmyToolStrip from '../../components/armies/ArmyToolStrip';
+import FavouritesLink from '../../components/library/FavouritesLink';
+import LevelChips from '../../components/library/LevelChips';
+import SearchAndSort from '../../components/library/SearchAndSort';
+import ChipRow from '../../components/ui/ChipRow';
+import PagedList from '../../components/ui/PagedList';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import { SCREEN } from '../../constants/screens';
+import { useMyHall } from '../../hooks/useArmy';
+import { useArmySearch } from '../../hooks/useArmySearch';
+import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
+import { useSettledValue } from '../../hooks/useSettledValue';
+import { useWords } from '../../hooks/useWords';
+import { chooseLevel, usePreferences } from '../../store/preferences';
+
+const renderCard = (army) => <ArmyCard army={army} />;
+
+export default function ArmiesScreen({ navigation }) {
+    const { t, terms } = useWords();
+    const level = useMyHall();
+    const sort = usePreferences((preferences) => preferences.sort);
+    const [difficulty, setDifficulty] = useState(null);
+    const [typed, setTyped] = useState('');
+    const search = useSettledValue(typed).trim();
+
+    const list = useArmySearch(useShelfList('army', { level, difficulty, sort }), search);
+    const { countOf, refetchCounts } = useShelfCounts('army');
+
+    const headerTitle = terms.level('main', level);
+    useLayoutEffect(() => {
+        navigation.setOptions({
+            headerTitle,
+            headerRight: () => <FavouritesLink itemType="army" />,
+        });
+    }, [navigation, headerTitle]);
+
+    const difficulties = [null, ...DIFFICULTIES].map((value) => ({
+        value,
+        title: value ? t(`armies.difficulties.${value}`) : t('common.all'),
+        count: countOf({ level, difficulty: value }),
+        showsCount: true,
+    }));
+    const showAll = {
+        title: t('common.showAll'),
+        onPress() {
+            setDifficulty(null);
+            setTyped('');
+        },
+    };
+    const build = {
+        title: t('myArmies.build'),
+        onPress: () => navigation.navigate(SCREEN.armyBuilder),
+    };
+    const empty = {
+        icon: search ? 'search' : 'flag',
+        title: t(search ? 'common.noMatches' : 'armies.empty'),
+        line: t(search ? 'armies.noMatchesLine' : 'armies.emptyLine'),
+        action: search || difficulty ? showAll : build,
+    };
+
+    const filters = (
+        <>
+            <LevelChips
+                value={level}
+                countOf={(other) => countOf({ level: other, difficulty })}
+                onChange={(chosen) => chooseLevel('main', chosen)}
+            />
+            <ChipRow
+                label={t('armies.difficulty')}
+                options={difficulties}
+                value={difficulty}
+                onChange={setDifficulty}
+            />
+            <SearchAndSort label={t('armies.search')} value={typed} onChangeText={setTyped} />
+        </>
+    );
+
+    return (
+        <ScreenFrame scroll={false} header={<ArmyToolStrip />}>
+            <PagedList
+                list={list}
+                header={filters}
+                empty={empty}
+                minCardWidth={ARMY_CARD_WIDTH}
+                renderCard={renderCard}
+                onRefresh={refetchCounts}
+            />
+        </ScreenFrame>
+    );
 }

@@ -1,3 +1,126 @@
+// The players' builder, with a curator's fields at the head of its overview.
+import { useState } from 'react';
+
+import { RuleError, attempt } from '../../../core/RuleError.js';
+import { lowestHall } from '../../../core/armies/checkArmy.js';
+import {
+    DEFAULT_PURPOSE,
+    DIFFICULTIES,
+    NOTES_LIMIT,
+    PURPOSES,
+} from '../../../core/armies/vocabulary.js';
+import { libraryLevels } from '../../../core/library/levels.js';
+import { TITLE_LIMIT } from '../../../core/library/vocabulary.js';
+import { emptyArmy, readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
+import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
+import EditorActions from '../../components/console/EditorActions';
+import ChoiceTiles from '../../components/ui/ChoiceTiles';
+import Panel from '../../components/ui/Panel';
+import PasteField from '../../components/ui/PasteField';
+import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import TextField from '../../components/ui/TextField';
+import { CATEGORY_LOOK } from '../../constants/library';
+import { useMyHall } from '../../hooks/useArmy';
+import { useItemEditor } from '../../hooks/useItemEditor';
+import { useTables } from '../../hooks/useTables';
+import { useWords } from '../../hooks/useWords';
+
+const formOf = (item, hall) => ({
+    name: item?.name ?? '',
+    level: item?.level ?? hall,
+    difficulty: item?.difficulty ?? DIFFICULTIES[0],
+    purpose: item?.purpose ?? DEFAULT_PURPOSE,
+    notes: item?.notes ?? '',
+    army: item ? readArmyLink(item.gameLink) : emptyArmy(),
+});
+
+function toFields({ army, ...fields }) {
+    if (!fields.name.trim()) throw new RuleError('armyNameMissing', { field: 'name' });
+    return { ...fields, gameLink: writeArmyLink(army) };
+}
+
 export default function ArmyEditorScreen() {
-    return null;
+    const { t } = useWords();
+    const tables = useTables();
+    const myHall = useMyHall();
+    const editor = useItemEditor('army', { toForm: (item) => formOf(item, myHall), toFields });
+    const { form, change } = editor;
+    const [pasted, setPasted] = useState({ text: '' });
+
+    function paste(text) {
+        const { value: army, error } = text.trim() ? attempt(() => readArmyLink(text)) : {};
+        setPasted({ text, error });
+        if (!army) return;
+        // A link carries no hall, so a new army starts at the lowest that can train it.
+        const lowest = !editor.item && lowestHall(army, tables);
+        const level = lowest ? Math.max(lowest, libraryLevels('main', tables)[0]) : form.level;
+        change({ army, level });
+    }
+
+    function build(part) {
+        // The pasted text no longer says what the army is.
+        if (part.army) setPasted({ text: '' });
+        change(part);
+    }
+
+    if (!editor.isReady) {
+        return (
+            <ScreenFrame>
+                <QueryPlaceholder query={editor.query} />
+            </ScreenFrame>
+        );
+    }
+    return (
+        <ArmyWorkbench
+            army={form.army}
+            level={form.level}
+            footer={<EditorActions editor={editor} disabled={Boolean(pasted.error)} />}
+            onChange={build}
+        >
+            <Panel>
+                <PasteField
+                    label={t('armyCheck.link')}
+                    hint={t('armyEditor.linkHint')}
+                    error={pasted.error}
+                    value={pasted.text}
+                    onChangeText={paste}
+                />
+                <TextField
+                    label={t('armyBuilder.name')}
+                    error={editor.errorOf('name')}
+                    maxLength={TITLE_LIMIT}
+                    value={form.name}
+                    onChangeText={(name) => change({ name })}
+                />
+                <ChoiceTiles
+                    label={t('armies.difficulty')}
+                    options={DIFFICULTIES.map((value) => ({
+                        value,
+                        title: t(`armies.difficulties.${value}`),
+                    }))}
+                    value={form.difficulty}
+                    onChange={(difficulty) => change({ difficulty })}
+                />
+                <ChoiceTiles
+                    label={t('armies.purpose')}
+                    options={PURPOSES.map((value) => ({
+                        value,
+                        title: t(`layouts.categories.${value}`),
+                        ...CATEGORY_LOOK[value],
+                    }))}
+                    value={form.purpose}
+                    onChange={(purpose) => change({ purpose })}
+                />
+                <TextField
+                    multiline
+                    label={t('armies.notes')}
+                    hint={t('armyEditor.notesHint')}
+                    maxLength={NOTES_LIMIT}
+                    value={form.notes}
+                    onChangeText={(notes) => change({ notes })}
+                />
+            </Panel>
+        </ArmyWorkbench>
+    );
 }

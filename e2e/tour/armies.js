@@ -1,0 +1,58 @@
+import { startSite } from '../support/browser.js';
+import { fill, pick, see, tap } from '../support/page.js';
+
+const FAULTY =
+    'Try https://link.clashofclans.com/en?action=CopyArmy&army=h0p4e17-1p4u4x107-16x110s5x2';
+
+export default async function armiesTour({ t, open, stop }) {
+    const site = await startSite(t, { starters: true });
+    const page = await open(site, { path: '/app/armies', as: site.curator });
+    await pick(page, 'Town Hall 17');
+    await see(page, 'Mass Hydra');
+    await stop(page, 'list');
+
+    await tap(page, /Mass Hydra/, 'link');
+    await see(page, 'Strategy');
+    await stop(page, 'detail');
+
+    await tap(page, 'Open in builder');
+    await tap(page, 'Level: Town Hall 17');
+    await tap(page, 'Town Hall 14');
+    await see(page, 'is locked until');
+    await stop(page, 'builder-problems');
+    await tap(page, 'Fit to my hall');
+    await see(page, 'What changed');
+    await stop(page, 'builder-fitted');
+
+    await pick(page, 'Troops');
+    await tap(page, 'Increase Dragon');
+    await stop(page, 'builder-troops');
+    await tap(page, 'Decrease Dragon');
+    await pick(page, 'Heroes');
+    await stop(page, 'builder-heroes');
+    await pick(page, 'Clan Castle');
+    await stop(page, 'builder-castle');
+    await tap(page, 'Save');
+    await stop(page, 'builder-save');
+    await tap(page, 'Keep in My armies');
+    await see(page, 'Saved under My armies.');
+
+    await page.goto('/app/armies/mine');
+    await see(page, 'Mass Hydra');
+    await stop(page, 'mine');
+
+    await page.goto('/app/armies/check');
+    await see(page, 'What is in that link?');
+    await stop(page, 'check-empty');
+    await fill(page, 'Army link', FAULTY);
+    await see(page, 'Unknown unit 107');
+    await stop(page, 'check-faulty');
+    await fill(page, 'Army link', 'u10x8s6x0');
+    await see(page, 'Can be trained from');
+    await stop(page, 'check-sound');
+
+    await page.goto('/app/console/army');
+    await tap(page, 'Publish');
+    await see(page, 'Give the army a name.');
+    await stop(page, 'editor');
+}

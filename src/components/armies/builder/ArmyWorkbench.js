@@ -1,0 +1,142 @@
+// The builder that players and curators share: live meters above, one part of the army at a time.
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { PARTS } from '../../../../core/armies/armyText.js';
+import { checkArmy } from '../../../../core/armies/checkArmy.js';
+import { listContents } from '../../../../core/armies/contents.js';
+import { OWN_METERS, PART_LOOK } from '../../../constants/armies';
+import { useArmyWords, useCapacity } from '../../../hooks/useArmy';
+import { useTables } from '../../../hooks/useTables';
+import { themedStyles } from '../../../hooks/useTheme';
+import { useWords } from '../../../hooks/useWords';
+import { GAP, READING_WIDTH } from '../../../theme';
+import ChipRow from '../../ui/ChipRow';
+import Notice from '../../ui/Notice';
+import ScreenFrame from '../../ui/ScreenFrame';
+import MeterRow from '../MeterRow';
+import ArmyOverview from './ArmyOverview';
+import CastleEditor from './CastleEditor';
+import GroupEditor from './GroupEditor';
+import HeroesEditor from './HeroesEditor';
+
+const OVERVIEW = 'overview';
+
+/** `onChange` takes `{army}` or `{level}`. `children` head the overview; `footer` holds the actions. */
+export default function ArmyWorkbench({
+    army,
+    level,
+    startsAt = OVERVIEW,
+    footer,
+    onChange,
+    children,
+}) {
+    const { t } = useWords();
+    const { titles } = useArmyWords();
+    const styles = useStyles();
+    const tables = useTables();
+    const capacity = useCapacity(level);
+    const { hall } = capacity;
+    const scroller = useRef(null);
+    const [page, setPage] = useState(startsAt);
+
+    const contents = listContents(army, tables);
+    const [problem] = checkArmy(army, hall, tables).problems;
+    const setArmy = (next) => onChange({ army: next });
+
+    function turnTo(next) {
+        setPage(next);
+        scroller.current?.scrollTo({ y: 0, animated: false });
+    }
+
+    const isInUse = (group) => group === page || capacity[group] > 0 || contents[group].length > 0;
+    const pages = [
+        { value: OVERVIEW, title: t('armyBuilder.overview') },
+        ...Object.keys(PARTS)
+            .filter((part) => part === 'heroes' || PARTS[part].some(isInUse))
+            .map((part) => ({ value: part, title: titles[part], ...PART_LOOK[part] })),
+    ];
+    const header = (
+        <View style={styles.bar}>
+            <View style={styles.controls}>
+                <ChipRow
+                    label={t('armyBuilder.part')}
+                    options={pages}
+                    value={page}
+                    onChange={turnTo}
+                />
+                <MeterRow
+                    names={page === 'castle' ? PARTS.castle : OWN_METERS}
+                    contents={contents}
+                    capacity={capacity}
+                />
+            </View>
+        </View>
+    );
+    const problemAndFooter = (
+        <>
+            {problem && page !== OVERVIEW && <Notice error={problem} />}
+            {footer}
+        </>
+    );
+
+    function renderPage() {
+        if (page === 'heroes') {
+            return (
+                <HeroesEditor army={army} heroes={contents.heroes} hall={hall} onChange={setArmy} />
+            );
+        }
+        if (page === 'castle') {
+            return (
+                <CastleEditor
+                    army={army}
+                    contents={contents}
+                    capacity={capacity}
+                    onChange={setArmy}
+                />
+            );
+        }
+        if (page !== OVERVIEW) {
+            return (
+                <GroupEditor
+                    key={page}
+                    group={page}
+                    army={army}
+                    stacks={contents[page]}
+                    capacity={capacity}
+                    onChange={setArmy}
+                />
+            );
+        }
+        return (
+            <>
+                {children}
+                <ArmyOverview
+                    army={army}
+                    contents={contents}
+                    hall={hall}
+                    onChange={onChange}
+                    onStart={() => turnTo('troops')}
+                />
+            </>
+        );
+    }
+
+    return (
+        <ScreenFrame scrollRef={scroller} header={header} footer={problemAndFooter}>
+            {renderPage()}
+        </ScreenFrame>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    bar: { borderBottomWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    controls: {
+        width: '100%',
+        maxWidth: READING_WIDTH,
+        alignSelf: 'center',
+        gap: GAP.small,
+        paddingHorizontal: GAP.medium,
+        paddingVertical: GAP.small,
+    },
+}));

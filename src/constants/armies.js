@@ -1,0 +1,23 @@
+export const DIFFICULTY_TONE = { easy: 'green', medium: 'amber', hard: 'red' };
+
+/** With no game art, each part of an army is told by its tone and icon, the same everywhere. */
+export const PART_LOOK = {
+    troops: { tone: 'blue', icon: 'people' },
+    spells: { tone: 'pink', icon: 'flask' },
+    sieges: { tone: 'amber', icon: 'construct' },
+    heroes: { tone: 'violet', icon: 'star' },
+    castle: { tone: 'teal', icon: 'business' },
+};
+
+/** The part that each of a hall's capacities measures. */
+export const PART_MEASURED = {
+    troops: 'troops',
+    spells: 'spells',
+    sieges: 'sieges',
+    heroSlots: 'heroes',
+    castleTroops: 'troops',
+    castleSpells: 'spells',
+    castleSieges: 'sieges',
+};
+
+export const OWN_METERS = ['troops', 'spells', 'sieges', 'heroSlots'];
