@@ -39,6 +39,5 @@ export function enforceAccess(app) {
         if (guard === undefined) throw new Error(`${route.method} ${route.url} states no access.`);
         // Before parsing, so that a stranger's upload is never read.
         if (guard) route.preParsing = (request) => guard(request);
-        route.schema['x-access'] = route.schema.access;
     });
 }

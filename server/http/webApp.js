@@ -37,6 +37,6 @@ export async function webApp(app) {
     });
 
     for (const address of ['/', '/app', '/app/*']) {
-        app.get(address, { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+        app.get(address, (_, reply) => reply.sendFile('index.html'));
     }
 }

@@ -55,5 +55,19 @@ export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {})
         child.stderr.on('data', listen);
         exited.then(() => reject(new Error(`The server stopped: ${output}`)));
     });
-    return { address, stop, pid: child.pid, output: () => output };
+
+    async function call(method, path, { token, installId, body } = {}) {
+        const headers = {
+            'content-type': 'application/json',
+            ...(token && { authorization: `Bearer ${token}` }),
+            ...(installId && { 'x-install-id': installId }),
+        };
+        const response = await fetch(address + path, {
+            method,
+            headers,
+            body: JSON.stringify(body),
+        });
+        return { status: response.status, body: await response.json() };
+    }
+    return { address, call, stop, pid: child.pid, output: () => output };
 }

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { copyFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { sqliteFileIn } from '../db/open.js';
+import { freshInstall, runCli, scratchFolder, spawnServer } from '../testing/cli.js';
+
+const ADA = { email: 'ada@example.com', password: 'correct horse' };
+
+test('a first start tells how to become curator, and following it works', async (t) => {
+    const env = await freshInstall(t);
+    const server = await spawnServer(t, env);
+    assert.match(
+        server.output(),
+        /clash-companion curator <your email>[^]*clash-companion pictures/,
+    );
+
+    assert.match(
+        (await runCli(['curator', ADA.email], env)).stderr,
+        /Register it in the app first/,
+    );
+    const { token } = (await server.call('POST', '/auth/register', { body: ADA })).body;
+    assert.equal((await runCli(['curator', ' Ada@Example.com'], env)).code, 0);
+    assert.equal((await server.call('GET', '/account', { token })).body.role, 'curator');
+
+    await server.stop();
+    assert.doesNotMatch((await spawnServer(t, env)).output(), /no curator/);
+});
+
+test('a password reset signs the account out, and the new password works', async (t) => {
+    const env = await freshInstall(t);
+    const { call } = await spawnServer(t, env);
+    const { token } = (await call('POST', '/auth/register', { body: ADA })).body;
+
+    const [, password] = /New password: (\S+)/.exec(
+        (await runCli(['password', ADA.email], env)).stdout,
+    );
+    assert.equal((await call('GET', '/account', { token })).status, 401);
+    assert.equal((await call('POST', '/auth/login', { body: ADA })).status, 401);
+    assert.equal((await call('POST', '/auth/login', { body: { ...ADA, password } })).status, 200);
+});
+
+test('a backup of a running SQLite server restores, and overwrites no file', async (t) => {
+    const env = { DATA_DIR: await scratchFolder(t) };
+    const { token } = (
+        await (await spawnServer(t, env)).call('POST', '/auth/register', { body: ADA })
+    ).body;
+    const file = join(await scratchFolder(t), "today's backup.sqlite");
+    assert.equal((await runCli(['backup', file], env)).code, 0);
+    assert.match((await runCli(['backup', file], env)).stderr, /already exists/);
+
+    const DATA_DIR = await scratchFolder(t);
+    await copyFile(file, sqliteFileIn(DATA_DIR));
+    const { call } = await spawnServer(t, { DATA_DIR });
+    assert.equal((await call('GET', '/account', { token })).body.email, ADA.email);
+});
+
+test('a backup of PostgreSQL is pointed to its own tools, without the password', async () => {
+    const { code, stderr } = await runCli(['backup', 'out'], {
+        DATABASE_URL: 'postgres://me:secret@127.0.0.1:1/db',
+    });
+    assert.equal(code, 1);
+    assert.match(stderr, /pg_dump/);
+    assert.doesNotMatch(stderr, /secret/);
+});
+
+test('a bad setting or a busy port stops the server with its cause', async (t) => {
+    const env = await freshInstall(t);
+    assert.match(
+        (await runCli(['serve'], { ...env, PORT: 'eighty' })).stderr,
+        /PORT must be a whole number/,
+    );
+
+    const PORT = new URL((await spawnServer(t, env)).address).port;
+    assert.match((await runCli(['serve'], { ...env, PORT })).stderr, /is in use/);
+});
+
+test('the demo says that it is one, has a curator, and leaves the real data alone', async (t) => {
+    const env = await freshInstall(t);
+    const demo = await spawnServer(t, env, { command: 'demo' });
+    const [, email, password] = /Curator: +(\S+)\s+Password: (\S+)/.exec(demo.output());
+
+    assert.equal((await demo.call('GET', '/health')).body.demo, true);
+    assert.equal(
+        (await demo.call('POST', '/auth/login', { body: { email, password } })).body.profile.role,
+        'curator',
+    );
+    assert.match((await runCli(['password', email], env)).stderr, /No account/);
+});
