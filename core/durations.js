@@ -53,15 +53,13 @@ function addUpParts(text, refuse) {
     if (parts.map(([whole]) => whole).join('') !== text) throw refuse('durationInvalid');
 
     let total = 0;
-    const seen = [];
+    let lastUnit = Infinity;
     for (const [index, [, amount, word]] of parts.entries()) {
         if (MAYBE_THOUSANDS.test(amount)) throw refuse('durationAmbiguous', { amount });
         const mayBeBare = word === '' && index === parts.length - 1;
-        const unit = mayBeBare
-            ? BARE_UNIT_AFTER.get(seen.at(-1) ?? Infinity)
-            : SECONDS_BY_WORD.get(word);
-        if (!unit || seen.includes(unit)) throw refuse('durationInvalid');
-        seen.push(unit);
+        const unit = mayBeBare ? BARE_UNIT_AFTER.get(lastUnit) : SECONDS_BY_WORD.get(word);
+        if (!unit || unit >= lastUnit) throw refuse('durationInvalid');
+        lastUnit = unit;
         total += Number(amount.replace(',', '.')) * unit;
     }
     return total;

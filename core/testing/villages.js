@@ -1,0 +1,32 @@
+// Village exports made from the tables, for tests and benchmarks.
+import { bundledTables } from '../tables/index.js';
+import { queueOf } from '../upgrades/items.js';
+import { rowsOfNewHall } from '../upgrades/newHall.js';
+import { HALL_ID } from '../upgrades/vocabulary.js';
+
+export const EXPORTED_AT = Date.UTC(2027, 0, 1, 12);
+
+const LIST_OF_QUEUE = { builders: 'buildings', laboratory: 'units', pets: 'pets' };
+
+/** The lists of a new hall's export. `alter` may turn each of its rows into any others. */
+export function newHallLists(hall, alter = (row) => row, base = 'home') {
+    const lists = {};
+    for (const { id, level, count } of rowsOfNewHall(hall, { base, builders: 5 }, bundledTables)) {
+        if (count === 0) continue;
+        const item = bundledTables.upgradeDurations[id];
+        const row = { data: id, lvl: level, cnt: count };
+        const list = LIST_OF_QUEUE[queueOf(item)] + (base === 'home' ? '' : '2');
+        (lists[list] ??= []).push(...[id === HALL_ID[base] ? row : alter(row, item)].flat());
+    }
+    return lists;
+}
+
+/** The lists of a hall with nothing left to do, below the halls that merge. */
+export const maxedLists = (hall, alter) => {
+    const lists = newHallLists(hall + 1, alter);
+    lists.buildings.find(({ data }) => data === HALL_ID.home).lvl = hall;
+    return lists;
+};
+
+export const exportOf = (lists, time = EXPORTED_AT) =>
+    JSON.stringify({ tag: '#2PP', timestamp: Math.floor(time / 1000), ...lists });

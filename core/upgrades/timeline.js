@@ -1,0 +1,48 @@
+// Views of a plan at a moment. Times are seconds from the plan's origin.
+import { HOUR_SECONDS } from '../time.js';
+import { QUEUES } from './vocabulary.js';
+
+// A job that was due this recently is still shown as the one to start.
+const GRACE = HOUR_SECONDS;
+
+/** Where `nowMs` falls in a plan. A plan that starts in the future is seen from its start. */
+export const momentIn = (plan, nowMs) =>
+    Math.max(plan.startSeconds, Math.floor((nowMs - plan.originAt) / 1000));
+
+export const timeIn = (plan, seconds) => plan.originAt + seconds * 1000;
+
+/** The queues that had work when the plan started. */
+export const activeQueues = (plan) =>
+    QUEUES.filter((queue) => plan[queue].finishSeconds > plan.startSeconds);
+
+export const jobsLeft = (lane, moment) => lane.jobs.filter(({ end }) => end > moment);
+
+/** The lanes that still have work. */
+export const activeLanes = (plan, moment) =>
+    QUEUES.flatMap((queue) => plan[queue].lanes).filter(({ jobs }) => jobs.at(-1)?.end > moment);
+
+/** A lane's `next` job to start, and the `current` one that holds its worker until then. */
+export function nextOnLane(lane, moment) {
+    const [first, second] = jobsLeft(lane, moment);
+    const isUnderWay = first.isRunning || first.start < moment - GRACE;
+    return isUnderWay ? { current: first, next: second } : { next: first };
+}
+
+/**
+ * A lane's jobs between two times as bars `{job, left, width}`, in shares of that stretch. Neighbours
+ * thinner than `thinnest` join one bar, so that a thousand jobs draw no more than a hundred do.
+ */
+export function laneBars(lane, from, to, thinnest) {
+    const shareAt = (time) => Math.min(1, Math.max(0, (time - from) / (to - from)));
+    const bars = [];
+    for (const job of lane.jobs) {
+        if (job.end <= from || job.start >= to) continue;
+        const left = shareAt(job.start);
+        const right = shareAt(job.end);
+        const last = bars.at(-1);
+        const joins = last && left - last.left < thinnest && right - left < thinnest;
+        if (joins) last.width = right - last.left;
+        else bars.push({ job, left, width: right - left });
+    }
+    return bars;
+}

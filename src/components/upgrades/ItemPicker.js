@@ -1,0 +1,16 @@
+import { groupOf } from '../../../core/upgrades/items.js';
+import PickerSheet from '../ui/PickerSheet';
+import { usePlanWords } from './usePlanWords';
+
+/** Picks one of some table rows by its official name, and gives its id. */
+export default function ItemPicker({ items, ...props }) {
+    const { names } = usePlanWords();
+    const options = items
+        .map((item) => ({
+            value: item.id,
+            title: names.item(item.id),
+            detail: names.group(groupOf(item)),
+        }))
+        .sort((a, b) => a.title.localeCompare(b.title));
+    return <PickerSheet options={options} {...props} />;
+}

@@ -1,0 +1,88 @@
+// The way in by hand: upgrades typed as times, or picked from the table.
+import { useState } from 'react';
+
+import { attempt } from '../../../core/RuleError.js';
+import { itemsOf, takesAnything } from '../../../core/upgrades/items.js';
+import { addEntries, readTypedEntries } from '../../../core/upgrades/listWork.js';
+import { useTables } from '../../hooks/useTables';
+import { useWords } from '../../hooks/useWords';
+import ActionButton from '../ui/ActionButton';
+import IconAction from '../ui/IconAction';
+import TextField from '../ui/TextField';
+import BuilderStepper from './BuilderStepper';
+import EntryList from './EntryList';
+import ItemPicker from './ItemPicker';
+import LevelsSheet from './LevelsSheet';
+
+export default function ListInput({ inputs, change }) {
+    const { t } = useWords();
+    const tables = useTables();
+    const [text, setText] = useState('');
+    const [error, setError] = useState();
+    const [isPicking, setPicking] = useState(false);
+    const [picked, setPicked] = useState(null);
+    const { base } = inputs.options;
+    const entries = inputs.lists[base];
+    const setEntries = (list) => change({ lists: { ...inputs.lists, [base]: list } });
+
+    function add(readEntries) {
+        const outcome = attempt(() => setEntries(addEntries(entries, readEntries())));
+        setError(outcome.error);
+        return !outcome.error;
+    }
+    function addTyped() {
+        if (add(() => readTypedEntries(text))) setText('');
+    }
+
+    return (
+        <>
+            <BuilderStepper inputs={inputs} change={change} />
+            <TextField
+                exact
+                label={t('upgrades.list.time')}
+                placeholder={t('upgrades.list.timeExample')}
+                hint={t('upgrades.list.timeHint')}
+                enterKeyHint="done"
+                blurOnSubmit={false}
+                value={text}
+                error={error}
+                trailing={
+                    <IconAction
+                        icon="add-circle"
+                        tone="violet"
+                        label={t('common.add')}
+                        onPress={addTyped}
+                    />
+                }
+                onChangeText={(typed) => {
+                    setText(typed);
+                    setError(undefined);
+                }}
+                onSubmitEditing={addTyped}
+            />
+            <ActionButton
+                compact
+                kind="secondary"
+                icon="search"
+                title={t('upgrades.list.pick')}
+                onPress={() => setPicking(true)}
+            />
+            <EntryList entries={entries} onChange={setEntries} />
+            {isPicking && (
+                <ItemPicker
+                    title={t('upgrades.list.item')}
+                    items={itemsOf(base, tables).filter(takesAnything)}
+                    onPick={(id) => setPicked(tables.upgradeDurations[id])}
+                    onClose={() => setPicking(false)}
+                />
+            )}
+            {picked && (
+                <LevelsSheet
+                    item={picked}
+                    onAdd={(entry) => add(() => [entry])}
+                    onClose={() => setPicked(null)}
+                />
+            )}
+        </>
+    );
+}

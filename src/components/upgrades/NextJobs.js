@@ -1,0 +1,55 @@
+// What each worker starts next, and when.
+import { StyleSheet, View } from 'react-native';
+
+import { nextOnLane } from '../../../core/upgrades/timeline.js';
+import { GAP } from '../../theme';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import Panel from '../ui/Panel';
+import Row from '../ui/Row';
+import LaneMark from './LaneMark';
+import { usePlanWords } from './usePlanWords';
+
+export default function NextJobs({ base, lanes, moment }) {
+    const { t, format, names } = usePlanWords();
+
+    function renderWhen({ start }) {
+        if (start <= moment) return <Badge tone="green" text={t('upgrades.next.now')} />;
+        return <Badge text={t('upgrades.next.in', { time: format.duration(start - moment) })} />;
+    }
+
+    function renderLane(lane) {
+        const { current, next } = nextOnLane(lane, moment);
+        return (
+            <Row key={`${lane.queue}${lane.number}`} gap={GAP.small + GAP.tiny} style={styles.lane}>
+                <LaneMark lane={lane} label={names.lane(lane, base)} />
+                <View style={styles.words}>
+                    <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
+                    <Row wrap gap={GAP.tiny + 2}>
+                        {next && renderWhen(next)}
+                        <AppText size="small" tone="soft" style={styles.detail}>
+                            {next
+                                ? names.price(next)
+                                : t('upgrades.next.last', {
+                                      time: format.duration(current.end - moment),
+                                  })}
+                        </AppText>
+                    </Row>
+                    {current && next && (
+                        <AppText size="caption" tone="soft">
+                            {t('upgrades.next.after', { job: names.job(current) })}
+                        </AppText>
+                    )}
+                </View>
+            </Row>
+        );
+    }
+
+    return <Panel title={t('upgrades.next.title')}>{lanes.map(renderLane)}</Panel>;
+}
+
+const styles = StyleSheet.create({
+    lane: { alignItems: 'flex-start' },
+    words: { flex: 1, gap: 2 },
+    detail: { flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+// The answer: when it all ends, and for each queue when it ends and why not sooner.
+import { View } from 'react-native';
+
+import { activeQueues, timeIn } from '../../../core/upgrades/timeline.js';
+import { themedStyles } from '../../hooks/useTheme';
+import { GAP } from '../../theme';
+import AnswerCard from '../ui/AnswerCard';
+import AppText from '../ui/AppText';
+import Row from '../ui/Row';
+import { usePlanWords } from './usePlanWords';
+
+function limitKey({ kind, id, level }) {
+    if (kind === 'chain') return id ? 'chain' : 'typed';
+    return level ? 'gateLevel' : 'gate';
+}
+
+function reasonsFor(plan, queue, { t, format, names }) {
+    const { limit, averageSeconds } = plan[queue];
+    const { kind, id, level, seconds } = limit;
+    const time = format.duration(seconds);
+    const held =
+        kind !== 'work' &&
+        t(`upgrades.limits.${limitKey(limit)}`, { name: id && names.item(id), level, time });
+
+    if (queue !== 'builders') return [held || t('upgrades.limits.research', { time })];
+    return [t('upgrades.average', { time: format.duration(averageSeconds) }), held].filter(Boolean);
+}
+
+export default function PlanAnswer({ plan, moment }) {
+    const words = usePlanWords();
+    const { t, format, names } = words;
+    const styles = useStyles();
+    const queues = activeQueues(plan);
+    const label = plan.hall
+        ? t('upgrades.toMax', { hall: names.hall(plan.base, plan.hall) })
+        : t('upgrades.yourList');
+    if (queues.length === 0) return <AnswerCard label={label} answer={t('upgrades.nothingLeft')} />;
+
+    const left = plan.finishSeconds - moment;
+    const answer =
+        left > 0 ? t('upgrades.finishIn', { time: format.duration(left) }) : t('upgrades.finished');
+    const date = format.dateTime(timeIn(plan, plan.finishSeconds));
+    if (queues.length === 1) {
+        const lines = [...reasonsFor(plan, queues[0], words), date];
+        return <AnswerCard label={label} answer={answer} lines={lines} />;
+    }
+
+    function renderQueue(queue) {
+        const { finishSeconds } = plan[queue];
+        const own = finishSeconds - moment;
+        return (
+            <View key={queue} style={styles.queue}>
+                <Row spread wrap gap={GAP.tiny}>
+                    <AppText bold tone="onFill">
+                        {names.queue(queue, plan.base)}
+                    </AppText>
+                    <AppText size="small" tone="onFill">
+                        <AppText bold tone="onFill">
+                            {own > 0 ? format.duration(own) : t('upgrades.finished')}
+                        </AppText>
+                        {` · ${format.date(timeIn(plan, finishSeconds))}`}
+                    </AppText>
+                </Row>
+                {reasonsFor(plan, queue, words).map((reason) => (
+                    <AppText key={reason} size="caption" tone="onFill">
+                        {reason}
+                    </AppText>
+                ))}
+            </View>
+        );
+    }
+    return (
+        <AnswerCard label={label} answer={answer} lines={[date]}>
+            {queues.map(renderQueue)}
+        </AnswerCard>
+    );
+}
+
+const useStyles = themedStyles((theme) => ({
+    queue: {
+        marginTop: GAP.tiny,
+        paddingTop: GAP.small,
+        borderTopWidth: 1,
+        borderColor: theme.onFillFaint,
+    },
+}));
