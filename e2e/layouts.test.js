@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sharedBrowser, startSite } from './support/browser.js';
-import { clipboardText, fill, pick, see, seeNo, tap } from './support/page.js';
+import { clipboardText, eventually, fill, pick, see, seeNo, tap } from './support/page.js';
+import { addPicture } from './support/pictures.js';
 
 const openApp = await sharedBrowser();
 
@@ -39,4 +40,68 @@ test("Share copies the layout's own address, which opens it", async (t) => {
     const address = await clipboardText(page);
     assert.equal(address, `${site.address}/app/layouts/${layout.id}`);
     await see(await openApp(t, site, { path: address }), 'A clan mate');
+});
+
+test('a long scroll keeps few cards mounted, and Back returns to the same place', async (t) => {
+    const site = await startSite(t);
+    for (let number = 0; number < 200; number += 1)
+        await site.addLayout({ title: `Base ${number}.` });
+    const page = await openApp(t, site);
+    const grid = page.getByTestId('layout-grid');
+    const cards = page.getByTestId('layout-card');
+    const scrollTop = () => grid.evaluate((element) => element.scrollTop);
+
+    await eventually(async () => {
+        await grid.evaluate((element) => element.scrollBy(0, 1500));
+        assert.ok((await scrollTop()) > 15_000);
+    });
+    await eventually(async () => assert.ok((await cards.count()) < 80));
+
+    const card = cards.nth(Math.floor((await cards.count()) / 2)).getByRole('link');
+    const [title] = /Base \d+\./.exec(await card.innerText());
+    const sameCard = page.getByRole('link', { name: title });
+    await sameCard.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await page.waitForTimeout(500);
+    const before = await sameCard.boundingBox();
+    await sameCard.click();
+    await see(page, 'Added');
+    await page.goBack();
+    await page.waitForTimeout(500);
+    await eventually(async () =>
+        assert.ok(Math.abs((await sameCard.boundingBox()).y - before.y) < 2),
+    );
+});
+
+test('the picture zooms by double tap and pinch, and pans', async (t) => {
+    const site = await startSite(t);
+    const { id } = await site.addLayout({ imageUrl: await addPicture(site) });
+    const page = await openApp(t, site, { path: `/app/layouts/${id}` });
+    await tap(page, 'Zoom into the picture');
+    const box = () => page.getByTestId('zoomed-picture').boundingBox();
+    const untilWidth = (width) =>
+        eventually(async () => assert.equal(Math.round((await box()).width), width));
+    await untilWidth(390);
+
+    const touchScreen = await page.context().newCDPSession(page);
+    async function stroke(pointsAt) {
+        const touch = (type, xs) =>
+            touchScreen.send('Input.dispatchTouchEvent', {
+                type,
+                touchPoints: xs.map((x, finger) => ({ x, y: 422, id: finger })),
+            });
+        await touch('touchStart', pointsAt(0));
+        for (let step = 1; step <= 10; step += 1) await touch('touchMove', pointsAt(10 * step));
+        await touch('touchEnd', []);
+    }
+
+    await stroke((spread) => [165 - spread, 225 + spread]);
+    await eventually(async () => assert.ok((await box()).width > 600));
+    const { x } = await box();
+    await stroke((distance) => [100 + distance]);
+    await eventually(async () => assert.ok((await box()).x > x + 40));
+
+    await page.mouse.dblclick(195, 422);
+    await untilWidth(390);
+    await page.mouse.dblclick(195, 422);
+    await untilWidth(3 * 390);
 });
