@@ -1,1 +1,12 @@
-export async function billingRoutes() {}
+import { toProfile, updateUser } from '../accounts/users.js';
+
+const schema = {
+    summary: 'Records Remove Ads, for which no money is taken, and answers the profile',
+    access: 'player',
+};
+
+export async function billingRoutes(app) {
+    app.put('/purchases/remove-ads', { schema }, async ({ user }) =>
+        toProfile(await updateUser(app.db, user.id, { adFree: 1 })),
+    );
+}
