@@ -1,0 +1,64 @@
+// The pieces being upgraded, under what they cost together.
+import { useState } from 'react';
+
+import { topEquipmentLevel } from '../../../core/equipment/ore.js';
+import { useTables } from '../../hooks/useTables';
+import { useWords } from '../../hooks/useWords';
+import ActionButton from '../ui/ActionButton';
+import PickerSheet from '../ui/PickerSheet';
+import Placeholder from '../ui/Placeholder';
+import OreTotal from './OreTotal';
+import PieceCard from './PieceCard';
+import { describePiece } from './describePiece';
+
+/** `ore` is planOre's answer for `pieces`. */
+export default function OrePlanner({ pieces, ore, onChange }) {
+    const words = useWords();
+    const { t } = words;
+    const tables = useTables();
+    const [isPicking, setPicking] = useState(false);
+
+    const addAction = { title: t('equipment.add'), icon: 'add', onPress: () => setPicking(true) };
+    const add = (id) =>
+        onChange([...pieces, { id, current: 1, target: topEquipmentLevel(id, tables) }]);
+    const listUnplanned = () =>
+        Object.values(tables.equipment)
+            .filter(({ id }) => !pieces.some((piece) => piece.id === id))
+            .sort((a, b) => a.hero - b.hero)
+            .map(({ id }) => ({ value: id, ...describePiece(id, tables, words) }));
+
+    return (
+        <>
+            {pieces.length === 0 ? (
+                <Placeholder
+                    icon="diamond"
+                    title={t('equipment.empty')}
+                    line={t('equipment.emptyLine')}
+                    action={{ ...addAction, kind: 'primary' }}
+                />
+            ) : (
+                <OreTotal total={ore.total} isPartial={ore.costs.some(({ error }) => error)} />
+            )}
+            {pieces.map((piece, index) => (
+                <PieceCard
+                    key={piece.id}
+                    piece={piece}
+                    cost={ore.costs[index]}
+                    onChange={(changed) =>
+                        onChange(pieces.map((other) => (other === piece ? changed : other)))
+                    }
+                    onRemove={() => onChange(pieces.filter((other) => other !== piece))}
+                />
+            ))}
+            {pieces.length > 0 && <ActionButton kind="secondary" {...addAction} />}
+            {isPicking && (
+                <PickerSheet
+                    title={t('equipment.add')}
+                    options={listUnplanned()}
+                    onPick={add}
+                    onClose={() => setPicking(false)}
+                />
+            )}
+        </>
+    );
+}
