@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { startLibreStandIn } from '../server/translation/testing/libreStandIn.js';
+import { sharedBrowser, startSite } from './support/browser.js';
+import {
+    clipboardText,
+    eventually,
+    field,
+    fill,
+    openTab,
+    see,
+    seeNo,
+    tap,
+} from './support/page.js';
+
+const openApp = await sharedBrowser();
+
+test('a message is translated after a failure, copied, and not kept', async (t) => {
+    const libre = await startLibreStandIn(t);
+    const page = await openApp(t, await startSite(t, { env: libre.env }), {
+        path: '/app/tools/translate',
+    });
+    await fill(page, 'Text to translate', 'Viel Glück im Krieg');
+    await tap(page, 'Translate into: English');
+    await tap(page, /^Spanish/);
+
+    libre.answer = (_body, reply) => reply.code(500).send({ error: 'Cannot translate text' });
+    await tap(page, 'Translate');
+    await see(page, 'The translator did not answer.');
+    libre.answer = null;
+    await tap(page, 'Try again');
+    await see(page, 'German → Spanish');
+    await tap(page, 'Copy translation');
+    await see(page, 'Copied.');
+    assert.equal(await clipboardText(page), 'Buena suerte en la guerra');
+
+    await page.reload();
+    await tap(page, 'Translate into: Spanish');
+    assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /Glück|suerte/);
+});
+
+test('an ore plan saved on one device is edited on another', async (t) => {
+    const site = await startSite(t);
+    const player = await site.signUp();
+    const page = await openApp(t, site, { as: player, path: '/app/tools/equipment' });
+    for (const piece of ['Rage Vial', 'Fireball']) {
+        await tap(page, 'Add equipment');
+        await fill(page, 'Search', piece);
+        await tap(page, new RegExp(`^${piece}`));
+    }
+    await see(page, '83,320');
+    await tap(page, 'Save Plan');
+    await see(page, 'Plan saved.');
+
+    const other = await openApp(t, site, { as: player, path: '/app/plans' });
+    await tap(other, /83,320 Shiny Ore/);
+    assert.equal(await field(other, 'Target level of Fireball').inputValue(), '27');
+    await tap(other, 'Remove Fireball');
+    await tap(other, 'Save Plan');
+    await see(other, 'Plan saved.');
+    const { items } = (await player.get('/plans')).body;
+    assert.deepEqual(
+        items.map(({ result }) => result),
+        [{ shiny: 27260, glowy: 1920, starry: 0 }],
+    );
+});
+
+test("a guest's purchase joins the account at sign-in, and leaves with it", async (t) => {
+    const site = await startSite(t);
+    const login = { email: 'player@example.com', password: 'long enough' };
+    const player = site.withToken((await site.guest.post('/auth/register', login)).body.token);
+    const page = await openApp(t, site, { path: '/app/settings' });
+    await tap(page, 'Remove Ads');
+    await tap(page, 'Confirm');
+    await see(page, 'This device is ad-free.');
+
+    await tap(page, 'Sign in');
+    await fill(page, 'Email', login.email);
+    await fill(page, 'Password', login.password);
+    await tap(page, 'Sign in');
+    await see(page, 'Your account is ad-free on every device.');
+    await eventually(async () => assert.equal((await player.get('/account')).body.adFree, true));
+    await page.waitForFunction(() => !localStorage['companion.purchase'].includes('guest'));
+    await seeNo(page, /^Ad$/);
+
+    await tap(page, 'Sign out');
+    await openTab(page, 'Layouts');
+    await tap(page, /Got potions/, 'link');
+    await see(page, 'Time remaining');
+});

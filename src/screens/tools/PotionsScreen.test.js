@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { usePlans } from '../../store/plans';
+import { openApp } from '../../testing/openApp';
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('potions that outlast the job also give the wait in the game', async () => {
+    openApp('tools/potions');
+    await type('Time remaining', '20h');
+    await type('Potions', '3');
+
+    expect(screen.getByText('0 h remaining')).toBeOnTheScreen();
+    expect(screen.getByText('Finish time: now')).toBeOnTheScreen();
+    expect(screen.getByText('In the game: 2 h, with 2 potions')).toBeOnTheScreen();
+});
+
+test('a time that cannot be read shows an error and cannot be saved', async () => {
+    openApp('tools/potions');
+    await type('Time remaining', 'soon');
+
+    await screen.findByRole('alert');
+    expect(screen.getByRole('button', { name: 'Save Plan' })).toBeDisabled();
+});
+
+test('a saved plan counts from its own start, until told to count from now', async () => {
+    const inputs = {
+        remaining: '2d',
+        potions: 2,
+        startedAt: new Date(2026, 2, 5, 10).toISOString(),
+    };
+    usePlans.setState({
+        plans: [{ id: 'p', tool: 'potion', name: 'Eagle', inputs, result: { seconds: 108_000 } }],
+    });
+    openApp('tools/potions?planId=p');
+
+    await screen.findByText('Finish time: 6 Mar 2026, 16:00');
+    fireEvent.press(screen.getByRole('button', { name: 'Count from now' }));
+    expect(screen.queryByText(/Mar 2026/)).toBeNull();
+    expect(screen.getByText('1 d 6 h remaining')).toBeOnTheScreen();
+});
