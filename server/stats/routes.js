@@ -1,1 +1,97 @@
-export async function statsRoutes() {}
+import { TAG_KINDS } from '../../core/stats/follows.js';
+import { HISTORY_DAYS, LONGEST_HISTORY_DAYS } from '../../core/stats/history.js';
+import { TAG_TEXT_LIMIT, readTag } from '../../core/tags.js';
+import { DAY_MS, MINUTE_MS } from '../../core/time.js';
+import { withinPatience } from '../game/patience.js';
+import { idParams, integer, object, oneOf, text } from '../http/schemas.js';
+import { readCurrentWar, settled } from './currentWar.js';
+import { addFollow, listFollows, removeFollow } from './follows.js';
+import { readProfile, toProblem } from './profiles.js';
+import { deleteOldSnapshots, findLastProfile, listSnapshots } from './snapshots.js';
+import { isMissing, takeDueSnapshots, takeFirstSnapshot } from './tracking.js';
+
+const tag = text(TAG_TEXT_LIMIT);
+const kind = oneOf(TAG_KINDS);
+const byTag = (summary) => ({ summary, access: 'public', params: object({ tag }, ['tag']) });
+
+const schemas = {
+    player: byTag('Answers a player, or if the game fails, the last snapshot marked `stale`'),
+    clan: byTag('Answers a clan with its members and war, or the last snapshot marked `stale`'),
+    war: byTag('Answers `{war}`: the ordinary or league war that a clan is in, or null'),
+    snapshots: {
+        summary: "Lists a tag's daily snapshots, oldest first",
+        access: 'public',
+        querystring: object(
+            { tag, kind, days: integer(1, LONGEST_HISTORY_DAYS, { default: HISTORY_DAYS[0] }) },
+            ['tag'],
+        ),
+    },
+    follows: { summary: 'Lists followed tags, newest first', access: 'player' },
+    follow: {
+        summary: 'Follows a player or a clan, and takes its first snapshot',
+        access: 'player',
+        body: object({ tag, kind }, ['tag', 'kind']),
+    },
+    unfollow: { summary: 'Stops following', access: 'player', params: idParams },
+};
+
+const subjectOf = (given) => ({ tag: readTag(given.tag), kind: given.kind });
+
+export async function statsRoutes(app) {
+    const { db, now } = app;
+
+    async function liveOrLast(subject) {
+        const { value, error } = await settled(readProfile(app, subject));
+        if (!error) return value;
+        const last = !isMissing(error) && (await findLastProfile(db, subject));
+        if (!last) throw error;
+        return { ...last, stale: toProblem(error) };
+    }
+
+    app.get('/players/:tag', { schema: schemas.player }, async ({ params }) =>
+        liveOrLast(subjectOf({ ...params, kind: 'player' })),
+    );
+
+    app.get('/clans/:tag', { schema: schemas.clan }, async ({ params }) =>
+        liveOrLast(subjectOf({ ...params, kind: 'clan' })),
+    );
+
+    app.get('/clans/:tag/war', { schema: schemas.war }, async ({ params }) => ({
+        war: await withinPatience(readCurrentWar(app, readTag(params.tag))),
+    }));
+
+    app.get('/snapshots', { schema: schemas.snapshots }, async ({ query }) =>
+        listSnapshots(db, { ...query, ...subjectOf(query) }, now()),
+    );
+
+    app.get('/follows', { schema: schemas.follows }, ({ user }) => listFollows(db, user.id));
+
+    app.post('/follows', { schema: schemas.follow }, async ({ user, body }, reply) => {
+        const subject = subjectOf(body);
+        const { follow, isNew } = await addFollow(db, user.id, subject, now());
+        if (!isNew) return follow;
+
+        // While the game is away the follow stands, and its first snapshot stays due.
+        const { value: profile, error } = await settled(readProfile(app, subject));
+        if (isMissing(error)) {
+            await removeFollow(db, user.id, follow.id);
+            throw error;
+        }
+        if (profile) await takeFirstSnapshot(app, profile);
+        return reply.code(201).send(follow);
+    });
+
+    app.delete('/follows/:id', { schema: schemas.unfollow }, async ({ user, params }, reply) => {
+        await removeFollow(db, user.id, params.id);
+        return reply.code(204).send();
+    });
+
+    app.jobs.push(
+        {
+            name: 'snapshots',
+            everyMs: MINUTE_MS / 2,
+            run: (signal) => takeDueSnapshots(app, signal),
+        },
+        { name: 'oldSnapshots', everyMs: DAY_MS, run: () => deleteOldSnapshots(db, now()) },
+    );
+}

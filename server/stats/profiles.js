@@ -1,0 +1,90 @@
+// Players and clans as the app shows them, read live from the game.
+import { latestGames, readClanGames } from '../../core/stats/clanGames.js';
+import { withinPatience } from '../game/patience.js';
+import { readCurrentWar, readOwnLeague, settled } from './currentWar.js';
+import { isFollowed } from './follows.js';
+import { findGamesReadings } from './snapshots.js';
+
+export const toProblem = ({ code, message }) => ({ code, message });
+
+const leagueOf = (league) => (league ? { id: league.id, name: league.name } : null);
+
+async function readPlayer({ game }, tag, options) {
+    const player = await game.player(tag, options);
+    return {
+        name: player.name,
+        level: player.expLevel,
+        townHallLevel: player.townHallLevel,
+        league: leagueOf(player.leagueTier),
+        clan: player.clan ? { tag: player.clan.tag, name: player.clan.name } : null,
+        trophies: player.trophies,
+        bestTrophies: player.bestTrophies,
+        warStars: player.warStars,
+        donations: player.donations,
+        donationsReceived: player.donationsReceived,
+    };
+}
+
+/** Stars by member tag. A member of the roster who has not attacked has 0; any other has none. */
+function leagueStarsOf(league, clanTag) {
+    const roster = league?.clans.find(({ tag }) => tag === clanTag)?.members ?? [];
+    const stars = new Map(roster.map(({ tag }) => [tag, 0]));
+    for (const member of league?.wars.flatMap((war) => war.clan.members) ?? []) {
+        stars.set(member.tag, (stars.get(member.tag) ?? 0) + member.stars);
+    }
+    return stars;
+}
+
+/** `newReadings` are snapshots that are being taken, and so are not stored yet. */
+export async function withClanGames({ db, now }, clan, newReadings = []) {
+    const stored = await findGamesReadings(db, clan.tag, latestGames(now()));
+    const { startedAt, unknown, pointsOf } = readClanGames([...stored, ...newReadings], now());
+    const isUnwatched = unknown && !(await isFollowed(db, clan));
+    return {
+        ...clan,
+        games: { startedAt, unknown: isUnwatched ? 'notFollowed' : unknown },
+        members: clan.members.map((member) => ({ ...member, gamesPoints: pointsOf(member.tag) })),
+    };
+}
+
+/** A war or league that cannot be read leaves the rest of the profile standing. */
+async function readClan(app, tag, options) {
+    const clan = await app.game.clan(tag, options);
+    const lookUps = [readCurrentWar(app, tag, options), readOwnLeague(app.game, tag, options)];
+    const [war, league] = await Promise.all(
+        lookUps.map((lookUp) => settled(options.background ? lookUp : withinPatience(lookUp))),
+    );
+    const stars = leagueStarsOf(league.value, tag);
+    const whyNoStars = league.error ? 'unreadable' : 'noLeague';
+
+    return withClanGames(app, {
+        tag,
+        kind: 'clan',
+        name: clan.name,
+        level: clan.clanLevel,
+        memberCount: clan.members,
+        trophies: clan.clanPoints ?? null,
+        warLeague: leagueOf(clan.warLeague),
+        war: war.value ?? null,
+        warProblem: war.error ? toProblem(war.error) : null,
+        league: { unknown: league.value ? null : whyNoStars },
+        members: (clan.memberList ?? []).map((member) => ({
+            tag: member.tag,
+            name: member.name,
+            role: member.role,
+            donations: member.donations,
+            trophies: member.trophies,
+            leagueStars: stars.get(member.tag) ?? null,
+        })),
+    });
+}
+
+const READERS = { player: readPlayer, clan: readClan };
+
+export const readProfile = async (app, { tag, kind }, options = {}) => ({
+    tag,
+    kind,
+    ...(await READERS[kind](app, tag, options)),
+    takenAt: app.now().toISOString(),
+    stale: null,
+});

@@ -1,0 +1,126 @@
+// Snapshots and their schedule. A subject is `{tag, kind}`.
+import { LONGEST_HISTORY_DAYS, historyStart } from '../../core/stats/history.js';
+import { DAY_MS, MINUTE_MS, isoAfter } from '../../core/time.js';
+
+// A snapshot that fails, or whose server stops, is due again after this long.
+export const RETRY_MS = 15 * MINUTE_MS;
+const DUE_PER_BATCH = 100;
+// A few on each side of the games' start, since a member's reading can fail on any one day.
+const READINGS_PER_SIDE = 3;
+
+export const about =
+    ({ tag, kind }) =>
+    (eb) =>
+        eb.and({ tag, kind });
+
+const hasFollower = (eb) =>
+    eb.exists(
+        eb
+            .selectFrom('follows')
+            .select('id')
+            .whereRef('follows.tag', '=', 'trackedTags.tag')
+            .whereRef('follows.kind', '=', 'trackedTags.kind'),
+    );
+
+const toSnapshot = (row) => ({ ...row, memberStats: JSON.parse(row.memberStats) });
+
+/** Oldest first. Without a `kind`, a tag's snapshots of both kinds. */
+export async function listSnapshots(db, { tag, kind, days }, now) {
+    const rows = await db
+        .selectFrom('snapshots')
+        .selectAll()
+        .where('tag', '=', tag)
+        .$if(Boolean(kind), (query) => query.where('kind', '=', kind))
+        .where('takenAt', '>=', historyStart(days, now))
+        .orderBy('takenAt')
+        .execute();
+    return { items: rows.map(toSnapshot), next: null };
+}
+
+/** The clan's last snapshots from before the games began, and its last since. */
+export async function findGamesReadings(db, tag, { startedAt }) {
+    const lastWhere = (comparison) =>
+        db
+            .selectFrom('snapshots')
+            .select(['takenAt', 'memberStats'])
+            .where(about({ tag, kind: 'clan' }))
+            .where('takenAt', comparison, startedAt)
+            .orderBy('takenAt', 'desc')
+            .limit(READINGS_PER_SIDE)
+            .execute();
+    return (await Promise.all(['<=', '>'].map(lastWhere))).flat().map(toSnapshot);
+}
+
+export async function findLastProfile(db, subject) {
+    const row = await db
+        .selectFrom('trackedTags')
+        .select('profile')
+        .where(about(subject))
+        .executeTakeFirst();
+    return JSON.parse(row?.profile ?? null);
+}
+
+export const findDueSubjects = (db, now) =>
+    db
+        .selectFrom('trackedTags')
+        .select(['tag', 'kind'])
+        .where('dueAt', '<=', now.toISOString())
+        .where(hasFollower)
+        .orderBy('dueAt')
+        .limit(DUE_PER_BATCH)
+        .execute();
+
+/** Takes on a due snapshot, and tells whether it did. Of the servers that try at once, one does. */
+export async function claimSnapshot(db, subject, now) {
+    const { numUpdatedRows } = await db
+        .updateTable('trackedTags')
+        .set({ dueAt: isoAfter(now, RETRY_MS) })
+        .where(about(subject))
+        .where('dueAt', '<=', now.toISOString())
+        .executeTakeFirst();
+    return numUpdatedRows > 0n;
+}
+
+export const postponeSnapshot = (db, subject, dueAt) =>
+    db.updateTable('trackedTags').set({ dueAt }).where(about(subject)).execute();
+
+/** Stores a profile as a snapshot, in place of any from the 24 hours before it. */
+export const saveSnapshot = (db, profile, dueAt = isoAfter(profile.takenAt, DAY_MS)) =>
+    db.transaction().execute(async (trx) => {
+        const { tag, kind, name, takenAt, trophies, warStars, donations, donationsReceived } =
+            profile;
+        const memberStats = profile.members && JSON.stringify(profile.members);
+        await trx
+            .updateTable('trackedTags')
+            .set({ name, dueAt, profile: JSON.stringify(profile) })
+            .where(about(profile))
+            .execute();
+        await trx
+            .deleteFrom('snapshots')
+            .where(about(profile))
+            .where('takenAt', '>', isoAfter(takenAt, -DAY_MS))
+            .execute();
+        await trx
+            .insertInto('snapshots')
+            .values({
+                tag,
+                kind,
+                takenAt,
+                trophies,
+                warStars,
+                donations,
+                donationsReceived,
+                memberStats,
+            })
+            .execute();
+    });
+
+export async function deleteOldSnapshots(db, now) {
+    const oldest = historyStart(LONGEST_HISTORY_DAYS, now);
+    await db.deleteFrom('snapshots').where('takenAt', '<', oldest).execute();
+    await db
+        .deleteFrom('trackedTags')
+        .where('dueAt', '<', oldest)
+        .where((eb) => eb.not(hasFollower(eb)))
+        .execute();
+}
