@@ -1,3 +1,34 @@
+import { Notifier } from '../../actions/notifier';
+import { useWords } from '../../hooks/useWords';
+import { useReminders } from '../../store/reminders';
+import DeliveryNote from '../reminders/DeliveryNote';
+import ActionButton from '../ui/ActionButton';
+import Badge from '../ui/Badge';
+import Panel from '../ui/Panel';
+
+const TONES = { granted: 'green', denied: 'amber' };
+
 export default function NotificationsPanel() {
-    return null;
+    const { t } = useWords();
+    const permission = useReminders((stored) => stored.permission);
+    const status = (
+        <Badge
+            tone={TONES[permission]}
+            text={t(`notifications.statuses.${permission}`)}
+            style={{ flexShrink: 1 }}
+        />
+    );
+
+    return (
+        <Panel title={t('notifications.title')} aside={status}>
+            <DeliveryNote />
+            {permission === 'undetermined' && (
+                <ActionButton
+                    kind="secondary"
+                    title={t('notifications.allow')}
+                    onPress={Notifier.requestPermission}
+                />
+            )}
+        </Panel>
+    );
 }

@@ -1,3 +1,29 @@
-export default function ClanScreen() {
-    return null;
+import HistoryPanel from '../../components/stats/HistoryPanel';
+import MemberTable from '../../components/stats/MemberTable';
+import ProfileFrame from '../../components/stats/ProfileFrame';
+import ProfileHead from '../../components/stats/ProfileHead';
+import WarPanel from '../../components/stats/WarPanel';
+import { useFreshReminders } from '../../hooks/useFreshReminders';
+import { useWords } from '../../hooks/useWords';
+
+export default function ClanScreen({ route }) {
+    const { t, terms } = useWords();
+    useFreshReminders();
+    const factsOf = ({ memberCount, warLeague }) => [
+        t('stats.members', { count: memberCount }),
+        warLeague && terms.warLeague(warLeague.id, warLeague.name),
+    ];
+
+    return (
+        <ProfileFrame kind="clan" tag={route.params.tag}>
+            {(clan) => (
+                <>
+                    <ProfileHead profile={clan} facts={factsOf(clan)} />
+                    <WarPanel clan={clan} />
+                    <MemberTable clan={clan} />
+                    <HistoryPanel profile={clan} />
+                </>
+            )}
+        </ProfileFrame>
+    );
 }

@@ -1,0 +1,80 @@
+import { HOUR_MS } from '../../core/time.js';
+import { seedDemoHistory } from '../../server/demo/history.js';
+import {
+    GAME_PATHS,
+    inventClan,
+    inventLeague,
+    inventMembers,
+    startMockGame,
+} from '../../server/testing/mockGame.js';
+import { startSite } from '../support/browser.js';
+import { fill, openTab, pick, see, tap } from '../support/page.js';
+
+const CLAN = { tag: '#2PP0LY', name: 'Night Lanterns' };
+const PRIVATE_TAG = '#2PP9';
+
+async function startWorld(t) {
+    const game = await startMockGame(t, { maxAge: 0 });
+    const players = inventMembers(CLAN, 6);
+    const clan = inventClan({ ...CLAN, players });
+    game.addPlayer(players[0]);
+    game.addClan(clan);
+    game.addLeague(inventLeague({ clan, clanCount: 4, battleRound: 2 }));
+    game.addPlayer({ ...players[1], tag: PRIVATE_TAG });
+    game.addClan(inventClan({ tag: PRIVATE_TAG, name: 'Quiet Company', size: 3 }));
+    game.fail('privateLog', GAME_PATHS.currentWar(PRIVATE_TAG));
+
+    const site = await startSite(t, { env: game.env });
+    await seedDemoHistory(site.app, site.curator, { playerTag: players[0].tag, clanTag: CLAN.tag });
+    return { game, site, player: players[0] };
+}
+
+export default async function statsTour({ t, open, stop }) {
+    const { game, site, player } = await startWorld(t);
+
+    const guest = await open(site, { path: '/app/stats' });
+    await fill(guest, 'Player or clan tag', '#abc!');
+    await tap(guest, 'Search');
+    await see(guest, "That tag isn't valid");
+    await stop(guest, 'guest');
+    await fill(guest, 'Player or clan tag', PRIVATE_TAG);
+    await tap(guest, 'Search');
+    await tap(guest, /Quiet Company/, 'link');
+    await see(guest, 'war log is private');
+    await stop(guest, 'private-clan');
+    await guest.goto('/app/reminders');
+    await see(guest, 'No reminders');
+    await stop(guest, 'no-reminders');
+
+    const page = await open(site, { path: '/app/stats', as: site.curator });
+    await see(page, '2 of 20');
+    await stop(page, 'followed');
+
+    await tap(page, /Night Lanterns/, 'link');
+    await see(page, 'League round 2');
+    await stop(page, 'clan');
+    await tap(page, 'Remind me', 'switch');
+    await see(page, '1 h before the end');
+
+    game.fail('throttled');
+    await tap(page, new RegExp(`^${player.name}`), 'link');
+    await see(page, 'This is the last snapshot');
+    await pick(page, '30 days');
+    await page.locator('canvas').last().waitFor();
+    await stop(page, 'player');
+    game.recover();
+
+    await page.goto('/app/reminders');
+    await tap(page, 'Add shield reminder');
+    await fill(page, 'Hours', '2');
+    await stop(page, 'shield');
+    await tap(page, 'Save');
+    await see(page, 'Reminder set for');
+    await stop(page, 'reminders');
+
+    await page.clock.install({ time: Date.now() + 1.5 * HOUR_MS });
+    await page.goto('/');
+    await openTab(page, 'Stats');
+    await see(page, 'Ends in');
+    await stop(page, 'alert');
+}

@@ -1,0 +1,71 @@
+// A clan's members. The tiles that sort the table are also the key to its icons.
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { MEMBER_FIGURES, sortMembers } from '../../../core/stats/members.js';
+import { useFigures } from '../../hooks/useFigures';
+import { useOpenProfile } from '../../hooks/useOpenProfile';
+import { useWords } from '../../hooks/useWords';
+import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
+import ChoiceTiles from '../ui/ChoiceTiles';
+import Panel from '../ui/Panel';
+import MemberRow from './MemberRow';
+
+export default function MemberTable({ clan: { members, games, league } }) {
+    const { t, terms, format } = useWords();
+    const open = useOpenProfile();
+    const columns = MEMBER_FIGURES.map(useFigures());
+    const [figure, setFigure] = useState(MEMBER_FIGURES[0]);
+    const [isRising, setRising] = useState(false);
+
+    if (members.length === 0) return <Panel title={t('stats.noMembers')} />;
+
+    const direction = (
+        <ActionButton
+            compact
+            kind="plain"
+            icon="swap-vertical"
+            title={t(isRising ? 'stats.lowestFirst' : 'stats.highestFirst')}
+            style={{ flexShrink: 1 }}
+            onPress={() => setRising(!isRising)}
+        />
+    );
+    // Why a column is unknown is always said; what a known one counts, when it is the one sorted by.
+    const notes = [
+        (games.unknown || figure === 'gamesPoints') &&
+            t(`stats.games.${games.unknown ?? 'known'}`, {
+                date: format.dayMonth(games.startedAt),
+            }),
+        (league.unknown || figure === 'leagueStars') &&
+            t(`stats.league.${league.unknown ?? 'known'}`),
+    ].filter(Boolean);
+
+    return (
+        <Panel title={terms.word('members')} aside={direction}>
+            <ChoiceTiles
+                bare
+                label={t('stats.sortBy')}
+                options={columns}
+                value={figure}
+                onChange={setFigure}
+            />
+            {notes.map((note) => (
+                <AppText key={note} size="caption" tone="soft">
+                    {note}
+                </AppText>
+            ))}
+            <View>
+                {sortMembers(members, figure, isRising).map((member) => (
+                    <MemberRow
+                        key={member.tag}
+                        member={member}
+                        columns={columns}
+                        sortedBy={figure}
+                        onPress={() => open({ kind: 'player', tag: member.tag })}
+                    />
+                ))}
+            </View>
+        </Panel>
+    );
+}

@@ -1,0 +1,40 @@
+// Who a profile is about, with a badge for each of its `facts`, and the Follow button.
+import { StyleSheet, View } from 'react-native';
+
+import { KIND_LOOK } from '../../constants/stats';
+import { useWords } from '../../hooks/useWords';
+import { GAP } from '../../theme';
+import AppText from '../ui/AppText';
+import Badge from '../ui/Badge';
+import Panel from '../ui/Panel';
+import Row from '../ui/Row';
+import FollowButton from './FollowButton';
+import KindDisc from './KindDisc';
+
+export default function ProfileHead({ profile, facts }) {
+    const { t } = useWords();
+    const { kind, name, tag, level } = profile;
+    return (
+        <Panel>
+            <Row gap={GAP.medium}>
+                <KindDisc kind={kind} size={56} />
+                <View style={styles.words}>
+                    <AppText size="heading" role="heading" aria-level={2}>
+                        {name}
+                    </AppText>
+                    <AppText size="small" tone="soft" selectable>
+                        {tag}
+                    </AppText>
+                </View>
+            </Row>
+            <Row wrap>
+                {[t('stats.level', { level }), ...facts].filter(Boolean).map((fact) => (
+                    <Badge key={fact} text={fact} tone={KIND_LOOK[kind].tone} />
+                ))}
+            </Row>
+            <FollowButton profile={profile} />
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });
