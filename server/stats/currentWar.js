@@ -1,17 +1,7 @@
-import { RuleError } from '../../core/RuleError.js';
 import { isWarOn } from '../../core/reminders/reminderRules.js';
 import { readLeague } from '../game/league.js';
 import { readWar } from '../game/wars.js';
-
-/** `{value}`, or `{error}` if the game refuses or fails. */
-export const settled = (lookUp) =>
-    lookUp.then(
-        (value) => ({ value }),
-        (error) => {
-            if (error instanceof RuleError) return { error };
-            throw error;
-        },
-    );
+import { settled } from './outcomes.js';
 
 export const readOwnLeague = (game, tag, options) =>
     readLeague(game, tag, { ...options, ownOnly: true });

@@ -1,11 +1,10 @@
 // Players and clans as the app shows them, read live from the game.
 import { latestGames, readClanGames } from '../../core/stats/clanGames.js';
 import { withinPatience } from '../game/patience.js';
-import { readCurrentWar, readOwnLeague, settled } from './currentWar.js';
+import { readCurrentWar, readOwnLeague } from './currentWar.js';
 import { isFollowed } from './follows.js';
+import { settled, toProblem } from './outcomes.js';
 import { findGamesReadings } from './snapshots.js';
-
-export const toProblem = ({ code, message }) => ({ code, message });
 
 const leagueOf = (league) => (league ? { id: league.id, name: league.name } : null);
 

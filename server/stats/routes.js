@@ -4,11 +4,12 @@ import { TAG_TEXT_LIMIT, readTag } from '../../core/tags.js';
 import { DAY_MS, MINUTE_MS } from '../../core/time.js';
 import { withinPatience } from '../game/patience.js';
 import { idParams, integer, object, oneOf, text } from '../http/schemas.js';
-import { readCurrentWar, settled } from './currentWar.js';
+import { readCurrentWar } from './currentWar.js';
 import { addFollow, listFollows, removeFollow } from './follows.js';
-import { readProfile, toProblem } from './profiles.js';
+import { isMissing, settled, toProblem } from './outcomes.js';
+import { readProfile } from './profiles.js';
 import { deleteOldSnapshots, findLastProfile, listSnapshots } from './snapshots.js';
-import { isMissing, takeDueSnapshots, takeFirstSnapshot } from './tracking.js';
+import { takeDueSnapshots, takeFirstSnapshot } from './tracking.js';
 
 const tag = text(TAG_TEXT_LIMIT);
 const kind = oneOf(TAG_KINDS);

@@ -1,12 +1,10 @@
 // Takes the snapshots of followed tags: the first on following, then one every 24 hours.
 import { DAY_MS, isoAfter } from '../../core/time.js';
-import { settled } from './currentWar.js';
+import { isMissing, settled } from './outcomes.js';
 import { readProfile, withClanGames } from './profiles.js';
 import { claimSnapshot, findDueSubjects, postponeSnapshot, saveSnapshot } from './snapshots.js';
 
 const BACKGROUND = { background: true };
-
-export const isMissing = (error) => error?.statusCode === 404;
 
 /**
  * A clan's members take too long to read while someone waits. So its first snapshot is saved without
