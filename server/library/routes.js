@@ -43,7 +43,8 @@ export function addShelfRoutes(app, shelf) {
     app.post(`${path}/:id/copy`, { schema: schemas.copy }, async (request) => {
         const copy = { itemId: request.params.id, visitor: visitorOf(request), ...request.query };
         const outcome = await countCopy(db, shelf, copy, now());
-        if (outcome.counted) answers.clear();
+        // The counts are the dearest answer, and a copy never changes them.
+        if (outcome.counted) answers.clearExcept(`${path}/counts`);
         return outcome;
     });
 
