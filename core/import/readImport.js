@@ -4,18 +4,23 @@ import { suggestTitle } from '../curation/suggestTitle.js';
 import { placeLayout } from '../library/placeLayout.js';
 import { CREDIT_LIMIT, TITLE_LIMIT } from '../library/vocabulary.js';
 import { bundledTables } from '../tables/index.js';
-import { readPasted } from '../text.js';
 import { DEFAULT_CATEGORY, categoryNamed, traitsNamed } from './labels.js';
-import { looksLikeJson, readJson } from './readJson.js';
+import { findJson, readJson } from './readJson.js';
 import { readLines } from './readLines.js';
 
 const ADDRESS_LIMIT = 2000;
 // What people and spreadsheets write for "nothing here".
 const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
+// Joiners stay, because emoji and some scripts are spelt with them.
+const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
+const CODE_FENCE = /^```\w*/gm;
+// Such as 12, 12.0, TH12 or Town Hall 12.
+const STATED_LEVEL = /^[\p{L} .-]*(\d+)(?:[.,]0+)?$/u;
 
 /** A cell as one line of plain text. */
 function tidy(cell = '') {
-    const text = readPasted(cell, Infinity)
+    const text = cell
+        .replace(INVISIBLE, '')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim()
         .normalize();
@@ -23,7 +28,7 @@ function tidy(cell = '') {
 }
 
 function checkLevel(cell, { level, hall }) {
-    const [stated] = /\d+/.exec(cell ?? '') ?? [];
+    const [, stated] = STATED_LEVEL.exec(tidy(cell)) ?? [];
     // A capital row may give its district or that district's hall.
     if (stated && ![level, hall].includes(Number(stated))) {
         throw new RuleError('layoutLevelMismatch', { actual: hall, stated: Number(stated) });
@@ -55,8 +60,9 @@ function readFields(record, tables) {
  * `{row, fields, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields` are a layout's.
  */
 export function readImport(text, { category = DEFAULT_CATEGORY } = {}, tables = bundledTables) {
-    const content = text.replace(/^\ufeff/, '');
-    const records = looksLikeJson(content) ? readJson(content) : readLines(content);
+    const content = text.replace(/^\ufeff/, '').replace(CODE_FENCE, '');
+    const json = findJson(content);
+    const records = json ? readJson(json) : readLines(content);
     if (records.length > IMPORT_ROW_LIMIT) {
         throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
     }

@@ -1,8 +1,12 @@
 import { RuleError } from '../RuleError.js';
 import { findColumns, mentionsLink, toRecord } from './columns.js';
 
-// A Markdown list of links starts with a bracket too.
-export const looksLikeJson = (text) => /^\s*(\{|\[\s*(["{\]]|$))/.test(text);
+/** The text without its comment lines, if that starts as JSON does. */
+export function findJson(text) {
+    const json = text.replace(/^[ \t]*(\/\/|#).*/gm, '').trim();
+    // A Markdown list of links starts with a bracket too.
+    return /^(\{|\[\s*(["{\]]|$))/.test(json) ? json : null;
+}
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 const asText = (value) => (isObject(value) ? '' : String(value ?? ''));

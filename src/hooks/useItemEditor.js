@@ -1,11 +1,12 @@
 // The life of a curator's form for one layout or army: load, edit, save and leave.
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { libraryCalls } from '../api/library';
 import { showFailure, showToast } from '../store/toasts';
 import { useLeaveGuard } from './useConfirm';
+import { useShelfChange } from './useConsole';
 import { useWords } from './useWords';
 
 const differences = (form, saved) =>
@@ -24,7 +25,6 @@ export function useItemEditor(itemType, { toForm, toFields }) {
     const { t } = useWords();
     const id = useRoute().params?.id;
     const navigation = useNavigation();
-    const queryClient = useQueryClient();
 
     // Never refreshed unasked, or the save would carry a version that the curator did not see.
     const query = useQuery({
@@ -42,15 +42,13 @@ export function useItemEditor(itemType, { toForm, toFields }) {
     const form = { ...saved, ...edits };
     const isEdited = Object.keys(edits).length > 0;
 
-    const saving = useMutation({
+    const saving = useShelfChange(itemType, {
         async mutationFn(state) {
             if (!item) return libraryCalls.create(itemType, { ...toFields(form), state });
             const fields = isEdited ? toFields(form) : {};
             return libraryCalls.change(itemType, id, { ...fields, state, version: item.version });
         },
         onSuccess({ state }) {
-            queryClient.invalidateQueries({ queryKey: [itemType] });
-            queryClient.invalidateQueries({ queryKey: ['account', 'console'] });
             showToast(t(`console.saved.${state === item?.state ? 'same' : state}`), 'green');
         },
     });

@@ -1,3 +1,31 @@
-export default function ReportLink() {
-    return null;
+// Links die unseen, so a player who meets a dead one can tell the curators.
+import { useMutation } from '@tanstack/react-query';
+
+import { curationCalls } from '../../api/curation';
+import { useWords } from '../../hooks/useWords';
+import { showFailure } from '../../store/toasts';
+import ActionButton from '../ui/ActionButton';
+import Notice from '../ui/Notice';
+
+export default function ReportLink({ layout }) {
+    const { t } = useWords();
+    const { data, variables, isPending, mutate } = useMutation({
+        mutationFn: curationCalls.reportLink,
+        onError: showFailure,
+    });
+
+    if (layout.state !== 'published') return null;
+    if (data && variables === layout.id) {
+        return <Notice tone="green" text={t(data.counted ? 'report.thanks' : 'report.already')} />;
+    }
+    return (
+        <ActionButton
+            compact
+            kind="plain"
+            icon="flag-outline"
+            title={t('report.action')}
+            busy={isPending}
+            onPress={() => mutate(layout.id)}
+        />
+    );
 }

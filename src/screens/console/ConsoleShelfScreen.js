@@ -1,3 +1,77 @@
-export default function ConsoleShelfScreen() {
-    return null;
+// All the layouts or all the armies, in any state, last edited first.
+import { useLayoutEffect, useState } from 'react';
+
+import { ITEM_STATES } from '../../../core/library/vocabulary.js';
+import ShelfCard from '../../components/console/ShelfCard';
+import ChipRow from '../../components/ui/ChipRow';
+import HeaderAction from '../../components/ui/HeaderAction';
+import PagedList from '../../components/ui/PagedList';
+import ScreenFrame from '../../components/ui/ScreenFrame';
+import SearchField from '../../components/ui/SearchField';
+import { EDITOR_OF } from '../../constants/console';
+import { useConsoleShelf } from '../../hooks/useConsole';
+import { useSettledValue } from '../../hooks/useSettledValue';
+import { useWords } from '../../hooks/useWords';
+
+export default function ConsoleShelfScreen({ navigation, route }) {
+    const { t } = useWords();
+    const itemType = route.params.itemType === 'army' ? 'army' : 'layout';
+    const [state, setState] = useState(null);
+    const [typed, setTyped] = useState('');
+    const q = useSettledValue(typed).trim();
+    const list = useConsoleShelf(itemType, { state, q });
+
+    const addTitle = t(`console.add.${itemType}`);
+    useLayoutEffect(() => {
+        const add = () => navigation.navigate(EDITOR_OF[itemType]);
+        navigation.setOptions({
+            title: t(`library.shelves.${itemType}`),
+            headerRight: () => <HeaderAction icon="add" label={addTitle} onPress={add} />,
+        });
+    }, [navigation, t, itemType, addTitle]);
+
+    const states = [null, ...ITEM_STATES].map((value) => ({
+        value,
+        title: value ? t(`library.states.${value}`) : t('common.all'),
+    }));
+    const filters = (
+        <>
+            <SearchField label={t('common.search')} value={typed} onChangeText={setTyped} />
+            <ChipRow
+                label={t('console.state')}
+                options={states}
+                value={state}
+                onChange={setState}
+            />
+        </>
+    );
+    const noMatches = {
+        icon: 'search',
+        title: t('common.noMatches'),
+        line: t('console.noMatchesLine'),
+        action: {
+            title: t('common.showAll'),
+            onPress() {
+                setState(null);
+                setTyped('');
+            },
+        },
+    };
+    const nothingYet = {
+        icon: 'albums',
+        title: t('console.empty'),
+        line: t(`console.addLines.${itemType}`),
+        action: { title: addTitle, onPress: () => navigation.navigate(EDITOR_OF[itemType]) },
+    };
+
+    return (
+        <ScreenFrame scroll={false}>
+            <PagedList
+                list={list}
+                header={filters}
+                empty={q || state ? noMatches : nothingYet}
+                renderCard={(item) => <ShelfCard itemType={itemType} item={item} />}
+            />
+        </ScreenFrame>
+    );
 }

@@ -1,0 +1,74 @@
+import { madeUpLayoutLink } from '../../core/testing/links.js';
+import { DAY_MS } from '../../core/time.js';
+import { plainPicture } from '../../server/testing/uploads.js';
+import { startSite } from '../support/browser.js';
+import { chooseFile } from '../support/curating.js';
+import { fill, pick, see, tap } from '../support/page.js';
+
+const CSV = [
+    'Name,Type,Link',
+    `Ring road,War,${madeUpLayoutLink('ring')}`,
+    `Loot keeper,Farm,${madeUpLayoutLink('loot')}`,
+    `,Legend,${madeUpLayoutLink('legend')}`,
+    `Cut short,War,${madeUpLayoutLink('cut').slice(0, -9)}`,
+].join('\n');
+
+export default async function curationTour({ t, open, stop }) {
+    const site = await startSite(t);
+    const ring = await site.addLayout({ title: 'Ring road', gameLink: madeUpLayoutLink('ring') });
+    await site.addLayout({ title: 'Spiral garden with a rather long name', category: 'artistic' });
+    await site.addLayout({ title: 'Box base', state: 'draft', category: 'trophy' });
+    await site.addLayout({ title: 'Old island', state: 'retired', category: 'farming' });
+    await site.guest.post(`/layouts/${ring.id}/report`);
+    site.skip(76 * DAY_MS);
+
+    const curator = await site.signUp({ role: 'curator' });
+    const page = await open(site, { as: curator, path: '/app/console' });
+    await see(page, '1 reported link');
+    await stop(page, 'menu');
+
+    await tap(page, /Add a layout/);
+    await see(page, 'Pick a screenshot');
+    await stop(page, 'editor-empty');
+    await fill(page, 'Layout link', `Try this one! ${madeUpLayoutLink('ring')}`);
+    await chooseFile(
+        page,
+        'Pick a screenshot',
+        'base.png',
+        'image/png',
+        await plainPicture().png().toBuffer(),
+    );
+    await see(page, 'Change');
+    await pick(page, 'War');
+    await stop(page, 'editor');
+    await tap(page, 'Publish');
+    await see(page, 'already has this link');
+    await stop(page, 'editor-duplicate');
+
+    await page.goto('/app/console/shelf/layout');
+    await see(page, 'Old island');
+    await stop(page, 'shelf');
+
+    await page.goto('/app/console/attention');
+    await see(page, '1 report');
+    await stop(page, 'reported');
+    await tap(page, 'Replace link');
+    await tap(page, 'Save');
+    await see(page, 'No layout link found');
+    await stop(page, 'replace');
+    await tap(page, 'Close');
+    await pick(page, 'Not copied');
+    await see(page, 'Spiral garden');
+    await tap(page, 'Select Ring road', 'checkbox');
+    await stop(page, 'idle');
+
+    await page.goto('/app/console/import');
+    await see(page, 'From a file');
+    await stop(page, 'import');
+    await chooseFile(page, 'Choose a file', 'layouts.csv', 'text/csv', CSV);
+    await see(page, '2 to add');
+    await stop(page, 'import-preview');
+    await tap(page, 'Import');
+    await see(page, '2 added');
+    await stop(page, 'import-report');
+}

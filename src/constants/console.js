@@ -1,0 +1,17 @@
+import { SCREEN } from './screens';
+
+export const EDITOR_OF = { layout: SCREEN.layoutEditor, army: SCREEN.armyEditor };
+
+export const STATE_TONE = { draft: 'amber', published: 'green', retired: 'slate' };
+
+export const OUTCOME_LOOK = {
+    added: { tone: 'green', icon: 'add-circle' },
+    duplicate: { tone: 'amber', icon: 'copy' },
+    refused: { tone: 'red', icon: 'close-circle' },
+};
+
+export const REASON_LOOK = {
+    reported: { tone: 'red', icon: 'flag' },
+    idle: { tone: 'amber', icon: 'hourglass' },
+    noPicture: { tone: 'blue', icon: 'image' },
+};

@@ -1,0 +1,44 @@
+// An import's three steps: choose what to read, see the preview, and add it.
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
+import { curationCalls } from '../api/curation';
+import { pickDocument } from '../lib/pickers';
+import { showFailure } from '../store/toasts';
+import { useLeaveGuard } from './useConfirm';
+import { useShelfChange } from './useConsole';
+
+export function useLayoutImport() {
+    const [pasted, setPasted] = useState('');
+    const [options, setOptions] = useState({ category: DEFAULT_CATEGORY, state: 'published' });
+
+    const previewing = useMutation({
+        mutationFn: (content) => curationCalls.importLayouts(content, { preview: true }),
+    });
+    const content = previewing.variables;
+    const importing = useShelfChange('layout', {
+        mutationFn: () => curationCalls.importLayouts(content, options),
+        onSuccess: () => content === pasted && setPasted(''),
+    });
+    useLeaveGuard(pasted.trim() !== '');
+
+    return {
+        pasted,
+        setPasted,
+        options,
+        changeOptions: (changes) => setOptions({ ...options, ...changes }),
+        previewing,
+        importing,
+        /** The preview, then the result; nothing until a file or text has been read. */
+        report: importing.data ?? previewing.data,
+        fileName: content?.name,
+        previewPasted: () => previewing.mutate(pasted),
+        previewFile: () =>
+            pickDocument().then((file) => file && previewing.mutate(file), showFailure),
+        startOver() {
+            previewing.reset();
+            importing.reset();
+        },
+    };
+}

@@ -1,0 +1,19 @@
+// The system's pickers. Each resolves to a file, or to null when it is closed without a choice.
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { RuleError } from '../../core/RuleError.js';
+import { fileOfAsset } from './fileOfAsset';
+
+const chosenFile = (picking, failureCode) =>
+    picking.then(
+        ({ canceled, assets }) => (canceled ? null : fileOfAsset(assets[0])),
+        () => Promise.reject(new RuleError(failureCode)),
+    );
+
+// "Compatible" makes an iPhone hand over JPEG for its HEIC pictures, which the server cannot read.
+const PICTURES = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
+
+export const pickPicture = () => chosenFile(launchImageLibraryAsync(PICTURES), 'pictureUnreadable');
+
+export const pickDocument = () => chosenFile(getDocumentAsync(), 'fileUnreadable');

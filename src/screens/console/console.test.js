@@ -1,0 +1,101 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { useSession } from '../../store/session';
+import { layoutOf } from '../../testing/fixtures';
+import { listOf, openApp, profileOf, refusal } from '../../testing/openApp';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../../lib/fileOfAsset', () => ({
+    fileOfAsset: ({ size }) => new Blob([new Uint8Array(size)]),
+}));
+
+const layout = layoutOf();
+const picked = (size) => ({ canceled: false, assets: [{ size }] });
+const press = async (name, role = 'button') =>
+    fireEvent.press(await screen.findByRole(role, { name }));
+const sent = (calls, route) => calls.filter((call) => call.route === route);
+
+function openAsCurator(path, routes) {
+    useSession.setState({ token: 'token', profile: profileOf({ role: 'curator' }) });
+    return openApp(`console/${path}`, routes);
+}
+
+test('a layout is published from its link, a screenshot and a category', async () => {
+    const imageUrl = `/pictures/${'a'.repeat(32)}/large.webp`;
+    const calls = openAsCurator('layout', {
+        'POST /pictures': { imageUrl },
+        'POST /layouts': layout,
+    });
+    fireEvent.changeText(await screen.findByLabelText('Layout link'), `See ${layout.gameLink} !`);
+    await screen.findByText('Town Hall 12');
+
+    launchImageLibraryAsync.mockResolvedValueOnce(picked(21 * 1024 * 1024));
+    await press('Pick a screenshot');
+    await screen.findByText('That file is too large. The limit is 20 MB.');
+    launchImageLibraryAsync.mockResolvedValueOnce(picked(100));
+    await press('Pick a screenshot');
+    await screen.findByText('Change');
+    await press('War', 'radio');
+    await press('Publish');
+
+    await screen.findByText('Published.');
+    expect(sent(calls, 'POST /pictures')).toHaveLength(1);
+    expect(sent(calls, 'POST /layouts')[0].body).toMatchObject({
+        gameLink: layout.gameLink,
+        imageUrl,
+        category: 'war',
+        state: 'published',
+    });
+});
+
+test('retiring an unedited layout sends only its state and version', async () => {
+    const route = `PATCH /layouts/${layout.id}`;
+    const calls = openAsCurator(`layout/${layout.id}`, {
+        [`GET /layouts/${layout.id}`]: layout,
+        [route]: refusal(409, 'staleEdit'),
+    });
+    await press('Retire');
+
+    await screen.findByText('Load newer version');
+    expect(sent(calls, route)[0].body).toEqual({ state: 'retired', version: 1 });
+});
+
+test('the list of armies gives the level and difficulty', async () => {
+    const army = {
+        id: 'a',
+        name: 'Dragon rush',
+        level: 9,
+        difficulty: 'easy',
+        state: 'draft',
+        copyCount: 0,
+    };
+    openAsCurator('shelf/army', { 'GET /console/armies': listOf([army]) });
+
+    await screen.findByRole('button', { name: 'Publish Dragon rush' });
+    expect(screen.getByText('Town Hall 9 · Easy')).toBeOnTheScreen();
+});
+
+test('a chosen file is previewed, and a failed import can be tried again', async () => {
+    const report = {
+        added: 1,
+        duplicate: 0,
+        refused: 0,
+        titlesSupplied: 0,
+        categories: [],
+        rows: [],
+    };
+    openAsCurator('import', {
+        'POST /console/layouts/import': ({ query }) =>
+            query.preview ? report : refusal(500, 'serverFault'),
+    });
+    getDocumentAsync.mockResolvedValueOnce(picked(100));
+    await press('Choose a file');
+    await screen.findByText('1 to add');
+    await press('Import');
+
+    await screen.findByText('The server had a problem. Try again in a moment.');
+    expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
+});
