@@ -31,7 +31,7 @@ function readTable(lines, { index, delimiter, names, columns }) {
     const text = lines
         .slice(index + 1)
         .join('\n')
-        .replaceAll(`${delimiter} "`, `${delimiter}"`);
+        .replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1$2');
     const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
     if (errors.length > 0)
         throw new RuleError('importQuoteBroken', { row: firstRow + errors[0].row });
