@@ -1,7 +1,7 @@
 import { GROUPS, GROUP_NAMES } from './contents.js';
 import { AIR_MODE, hasModes } from './units.js';
 
-export const ENGLISH_WORDS = {
+const ENGLISH_WORDS = {
     nameOf: (unit) => unit.name ?? `Unknown unit ${unit.id}`,
     airMode: 'Air mode',
     titles: {

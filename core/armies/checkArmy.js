@@ -1,6 +1,6 @@
 // What stops a hall from training an army. A problem is `{code, details}`, as a RuleError has.
 import { bundledTables } from '../tables/index.js';
-import { GROUPS, GROUP_NAMES, listContents, measureContents, unitsIn } from './contents.js';
+import { GROUPS, GROUP_NAMES, listContents, measureContents, allUnitsIn } from './contents.js';
 import { capacityOf, hallsOf } from './units.js';
 
 const OVER_CAPACITY = {
@@ -14,7 +14,7 @@ const OVER_CAPACITY = {
     castleSieges: 'armyOverCastleSieges',
 };
 
-export const problemWith = (unit, code, more) => ({
+const problemWith = (unit, code, more) => ({
     code,
     details: { termId: unit.gameId, name: unit.name ?? `#${unit.id}`, ...more },
 });
@@ -79,7 +79,7 @@ const distinct = (problems) => [
 /** The `problems` at a hall, and the `unknowns`: units too new to check, which refuse nothing. */
 export function checkArmy(army, hall, tables = bundledTables) {
     const contents = listContents(army, tables);
-    const unknowns = unitsIn(contents)
+    const unknowns = allUnitsIn(contents)
         .filter((unit) => unit.isUnknown)
         .map(({ id }) => ({ code: 'armyUnitUnknown', details: { id } }));
     return { problems: distinct(problemsAt(contents, hall, tables)), unknowns: distinct(unknowns) };

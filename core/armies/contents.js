@@ -39,12 +39,13 @@ export const listContents = (army, tables = bundledTables) => ({
     heroes: army.heroes.map((hero) => listHero(hero, tables)),
 });
 
-export const unitsWith = ({ unit, pet, equipment }) => [unit, pet, ...equipment].filter(Boolean);
+/** What a card lists and a search finds. Equipment would drown it: Giant Arrow is no Giant. */
+export const mainUnitsIn = (contents) =>
+    [...GROUP_NAMES, 'heroes'].flatMap((group) => contents[group].map(({ unit }) => unit));
 
-/** Every unit in the army, pets and equipment included. */
-export const unitsIn = (contents) => [
-    ...GROUP_NAMES.flatMap((group) => contents[group].map(({ unit }) => unit)),
-    ...contents.heroes.flatMap(unitsWith),
+export const allUnitsIn = (contents) => [
+    ...mainUnitsIn(contents),
+    ...contents.heroes.flatMap(({ pet, equipment }) => (pet ? [pet, ...equipment] : equipment)),
 ];
 
 export const spaceOf = ({ unit, count }) => (unit.space ?? 0) * count;

@@ -127,5 +127,8 @@ export const writeArmyCode = (army) =>
 export function writeArmyLink(army) {
     const code = writeArmyCode(army);
     if (!code) throw new RuleError('armyEmpty');
-    return writeGameLink({ action: 'CopyArmy', army: code });
+    const link = writeGameLink({ action: 'CopyArmy', army: code });
+    // Links get stored, so one past the reader's limits is refused now rather than when shown.
+    readArmyLink(link);
+    return link;
 }

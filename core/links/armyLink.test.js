@@ -77,6 +77,7 @@ test('only a sound army is written', () => {
     const refusals = [
         ['armyEmpty', {}],
         ['armyEmpty', null],
+        ['textTooLong', { troops: Array(LINK_TEXT_LIMIT / 4).fill({ id: 0, count: 1 }) }],
         ['armyCountInvalid', { troops: [{ id: 1, count: 1.5 }] }],
         ['armyMalformed', { troops: [{ id: '1s2x2', count: 1 }] }],
         ['armyMalformed', { troops: [null] }],

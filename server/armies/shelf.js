@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { contentsAsText } from '../../core/armies/armyText.js';
-import { listContents, unitsIn } from '../../core/armies/contents.js';
+import { listContents, mainUnitsIn } from '../../core/armies/contents.js';
 import { placeArmy } from '../../core/armies/placeArmy.js';
 import {
     DEFAULT_PURPOSE,
@@ -37,7 +37,7 @@ export const armyShelf = {
     toColumns({ name, difficulty, purpose = DEFAULT_PURPOSE, notes, level, ...link }, tables) {
         const { army, gameLink } = placeArmy({ ...link, level }, tables);
         const contents = listContents(army, tables);
-        const unitNames = unitsIn(contents).map((unit) => unit.name);
+        const unitNames = mainUnitsIn(contents).map((unit) => unit.name);
         return {
             level,
             gameLink,

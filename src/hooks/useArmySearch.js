@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { listContents, unitsIn } from '../../core/armies/contents.js';
+import { listContents, mainUnitsIn } from '../../core/armies/contents.js';
 import { readArmyLink } from '../../core/links/armyLink.js';
 import { matchesSearch } from '../../core/text.js';
 import { useArmyWords } from './useArmy';
@@ -25,7 +25,7 @@ export function useArmySearch({ query, items }, search) {
 
     const texts = useMemo(() => {
         const textOf = ({ name, purpose, gameLink }) => {
-            const units = unitsIn(listContents(readArmyLink(gameLink), tables));
+            const units = mainUnitsIn(listContents(readArmyLink(gameLink), tables));
             const unitNames = units.flatMap((unit) => [nameOf(unit), unit.name]);
             return [name, t(`layouts.categories.${purpose}`), ...unitNames].join(' ');
         };

@@ -7,6 +7,9 @@ import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
 import Notice from '../ui/Notice';
 
+const asList = (lines) =>
+    lines.length === 1 ? lines[0] : lines.map((line) => `• ${line}`).join('\n');
+
 export default function ArmyVerdict({ army, hall }) {
     const { t } = useWords();
     const { nameOf } = useArmyWords();
@@ -22,13 +25,12 @@ export default function ArmyVerdict({ army, hall }) {
 
     return (
         <>
-            {problems.length === 0 && <Notice tone="green" text={t(allClear, { hall })} />}
-            {problems.map((problem, index) => (
-                <Notice key={index} tone="red" text={describeError(problem)} />
-            ))}
-            {doubts.map((text) => (
-                <Notice key={text} tone="amber" text={text} />
-            ))}
+            {problems.length > 0 ? (
+                <Notice tone="red" text={asList(problems.map(describeError))} />
+            ) : (
+                <Notice tone="green" text={t(allClear, { hall })} />
+            )}
+            {doubts.length > 0 && <Notice tone="amber" text={asList(doubts)} />}
         </>
     );
 }

@@ -1,4 +1,5 @@
 // "320/320" over a bar, in its part's tone. It turns red when over, and shows "+" when uncertain.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GROUPS } from '../../../core/armies/contents.js';
@@ -11,7 +12,7 @@ import Glyph from '../ui/Glyph';
 import Meter from '../ui/Meter';
 import Row from '../ui/Row';
 
-export default function CapacityMeter({ name, used, isUncertain, room, style }) {
+export default memo(function CapacityMeter({ name, used, isUncertain, room, style }) {
     const { t } = useWords();
     const part = PART_MEASURED[name];
     const title = useArmyWords().titles[part];
@@ -39,6 +40,6 @@ export default function CapacityMeter({ name, used, isUncertain, room, style }) 
             <Meter share={used / room} tone={tone} height={4} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({ meter: { gap: 2, minWidth: 48 } });

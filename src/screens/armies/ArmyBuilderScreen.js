@@ -3,7 +3,8 @@ import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
-import { emptyArmy, readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
+import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
+import { emptyArmy, writeArmyLink } from '../../../core/links/armyLink.js';
 import { shareAddress } from '../../actions/copying';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import SaveArmySheet from '../../components/armies/builder/SaveArmySheet';
@@ -17,12 +18,10 @@ import { useLeaveGuard } from '../../hooks/useConfirm';
 import { useWords } from '../../hooks/useWords';
 import { useMyArmies } from '../../store/myArmies';
 
-function startingPoint({ id, link, name = '' } = {}, level) {
+function startingPoint({ id, link = '', name = '' } = {}, level) {
     const kept = useMyArmies.getState().armies.find((army) => army.id === id);
     const { gameLink, ...start } = kept ?? { name, level, gameLink: link };
-    const { value: army = emptyArmy(), error } = gameLink
-        ? attempt(() => readArmyLink(gameLink))
-        : {};
+    const { army = emptyArmy(), error } = readPastedArmy(gameLink);
     return { ...start, army, error };
 }
 

@@ -2,10 +2,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { attempt } from '../../../core/RuleError.js';
 import { lowestHall } from '../../../core/armies/checkArmy.js';
 import { listContents } from '../../../core/armies/contents.js';
-import { readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
+import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
 import ArmyContents from '../../components/armies/ArmyContents';
 import ArmyVerdict from '../../components/armies/ArmyVerdict';
 import CopyButton from '../../components/library/CopyButton';
@@ -29,13 +28,9 @@ export default function ArmyCheckScreen({ navigation }) {
     const tables = useTables();
     const hall = useMyHall();
     const [text, setText] = useState('');
-    const { value: army, error } = useMemo(
-        () => (text.trim() ? attempt(() => readArmyLink(text)) : {}),
-        [text],
-    );
+    const { army, gameLink, error } = useMemo(() => readPastedArmy(text), [text]);
 
     function renderActions() {
-        const gameLink = writeArmyLink(army);
         return (
             <Row>
                 <ActionButton

@@ -1,8 +1,9 @@
 // The players' builder, with a curator's fields at the head of its overview.
 import { useState } from 'react';
 
-import { RuleError, attempt } from '../../../core/RuleError.js';
+import { RuleError } from '../../../core/RuleError.js';
 import { lowestHall } from '../../../core/armies/checkArmy.js';
+import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
 import {
     DEFAULT_PURPOSE,
     DIFFICULTIES,
@@ -49,7 +50,7 @@ export default function ArmyEditorScreen() {
     const [pasted, setPasted] = useState({ text: '' });
 
     function paste(text) {
-        const { value: army, error } = text.trim() ? attempt(() => readArmyLink(text)) : {};
+        const { army, error } = readPastedArmy(text);
         setPasted({ text, error });
         if (!army) return;
         // A link carries no hall, so a new army starts at the lowest that can train it.

@@ -1,17 +1,15 @@
 // The builder that players and curators share: live meters above, one part of the army at a time.
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PARTS } from '../../../../core/armies/armyText.js';
 import { checkArmy } from '../../../../core/armies/checkArmy.js';
 import { listContents } from '../../../../core/armies/contents.js';
-import { OWN_METERS, PART_LOOK } from '../../../constants/armies';
-import { useArmyWords, useCapacity } from '../../../hooks/useArmy';
+import { OWN_METERS } from '../../../constants/armies';
+import { useCapacity } from '../../../hooks/useArmy';
 import { useTables } from '../../../hooks/useTables';
 import { themedStyles } from '../../../hooks/useTheme';
-import { useWords } from '../../../hooks/useWords';
 import { GAP, READING_WIDTH } from '../../../theme';
-import ChipRow from '../../ui/ChipRow';
 import Notice from '../../ui/Notice';
 import ScreenFrame from '../../ui/ScreenFrame';
 import MeterRow from '../MeterRow';
@@ -19,8 +17,7 @@ import ArmyOverview from './ArmyOverview';
 import CastleEditor from './CastleEditor';
 import GroupEditor from './GroupEditor';
 import HeroesEditor from './HeroesEditor';
-
-const OVERVIEW = 'overview';
+import PageChips, { OVERVIEW } from './PageChips';
 
 /** `onChange` takes `{army}` or `{level}`. `children` head the overview; `footer` holds the actions. */
 export default function ArmyWorkbench({
@@ -31,8 +28,6 @@ export default function ArmyWorkbench({
     onChange,
     children,
 }) {
-    const { t } = useWords();
-    const { titles } = useArmyWords();
     const styles = useStyles();
     const tables = useTables();
     const capacity = useCapacity(level);
@@ -44,25 +39,19 @@ export default function ArmyWorkbench({
     const [problem] = checkArmy(army, hall, tables).problems;
     const setArmy = (next) => onChange({ army: next });
 
-    function turnTo(next) {
+    const turnTo = useCallback((next) => {
         setPage(next);
         scroller.current?.scrollTo({ y: 0, animated: false });
-    }
+    }, []);
 
-    const isInUse = (group) => group === page || capacity[group] > 0 || contents[group].length > 0;
-    const pages = [
-        { value: OVERVIEW, title: t('armyBuilder.overview') },
-        ...Object.keys(PARTS)
-            .filter((part) => part === 'heroes' || PARTS[part].some(isInUse))
-            .map((part) => ({ value: part, title: titles[part], ...PART_LOOK[part] })),
-    ];
+    const isInUse = (group) => capacity[group] > 0 || contents[group].length > 0;
     const header = (
         <View style={styles.bar}>
             <View style={styles.controls}>
-                <ChipRow
-                    label={t('armyBuilder.part')}
-                    options={pages}
-                    value={page}
+                <PageChips
+                    page={page}
+                    spells={isInUse('spells')}
+                    sieges={isInUse('sieges')}
                     onChange={turnTo}
                 />
                 <MeterRow
