@@ -6,9 +6,7 @@ import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
 import Notice from '../ui/Notice';
-
-const asList = (lines) =>
-    lines.length === 1 ? lines[0] : lines.map((line) => `• ${line}`).join('\n');
+import FindingList from './FindingList';
 
 export default function ArmyVerdict({ army, hall }) {
     const { t } = useWords();
@@ -25,12 +23,9 @@ export default function ArmyVerdict({ army, hall }) {
 
     return (
         <>
-            {problems.length > 0 ? (
-                <Notice tone="red" text={asList(problems.map(describeError))} />
-            ) : (
-                <Notice tone="green" text={t(allClear, { hall })} />
-            )}
-            {doubts.length > 0 && <Notice tone="amber" text={asList(doubts)} />}
+            {problems.length === 0 && <Notice tone="green" text={t(allClear, { hall })} />}
+            <FindingList tone="red" icon="alert-circle" lines={problems.map(describeError)} />
+            <FindingList tone="amber" icon="warning" lines={doubts} />
         </>
     );
 }
