@@ -1,0 +1,67 @@
+// From a clan tag: what the game says of the clan's league, which fills in the other two tabs.
+import { viewReading } from '../../../core/medals/worksheet.js';
+import { useTables } from '../../hooks/useTables';
+import { useWords } from '../../hooks/useWords';
+import { describeError } from '../../i18n/describeError';
+import ActionButton from '../ui/ActionButton';
+import Notice from '../ui/Notice';
+import Placeholder from '../ui/Placeholder';
+import Spinner from '../ui/Spinner';
+import ClanSummary from './ClanSummary';
+import ClanTagForm from './ClanTagForm';
+import OutlookCard from './OutlookCard';
+import StandingsPanel from './StandingsPanel';
+
+export default function ClanReading({ inputs, query, reading, lookUp, choose, onHandOut }) {
+    const { t } = useWords();
+    const tables = useTables();
+    const { error, isFetching } = query;
+    const form = <ClanTagForm clanTag={inputs.clanTag} busy={isFetching} onLookUp={lookUp} />;
+
+    function renderNothingRead() {
+        if (isFetching) return <Spinner />;
+        if (!error) {
+            const [title, line] = [t('medals.tag.empty'), t('medals.tag.emptyLine')];
+            return <Placeholder icon="podium" title={title} line={line} />;
+        }
+        return (
+            <>
+                <Notice error={error} />
+                {!error.isMissing && <Notice text={t('medals.tag.byHand')} />}
+            </>
+        );
+    }
+
+    function renderReading() {
+        const view = viewReading(reading, inputs, tables);
+        const { season, league } = view;
+        const shown = { season, league, isLive: season === reading.season };
+        const fillIn = {
+            title: t('medals.tag.fillIn'),
+            onPress: () => choose({}, { force: true }),
+        };
+        return (
+            <>
+                {error && (
+                    <Notice
+                        tone="amber"
+                        icon="cloud-offline"
+                        text={`${describeError(error)} ${t('common.showingSaved')}`}
+                    />
+                )}
+                {!inputs.followsGame && <Notice text={t('medals.tag.editsKept')} action={fillIn} />}
+                {season && <OutlookCard {...shown} ownTag={inputs.ownTag} />}
+                <ClanSummary reading={reading} view={view} inputs={inputs} onChoose={choose} />
+                {season?.position && <StandingsPanel {...shown} clanTag={reading.clan.tag} />}
+                <ActionButton icon="gift" title={t('medals.tag.handOut')} onPress={onHandOut} />
+            </>
+        );
+    }
+
+    return (
+        <>
+            {form}
+            {reading ? renderReading() : renderNothingRead()}
+        </>
+    );
+}
