@@ -8,7 +8,8 @@ export const STAR_WORDS =
     'stars?|sterne?|estrellas?|estrelas?|[eé]toiles?|stell[ae]|зв[её]зд[аы]?|y[ıi]ld[ıi]z(?:lar)?';
 const MARK = `(?:${STAR_SIGN}|\\*|${STAR_WORDS})`;
 const GAP = '[\\s,;:|=(\\[–—-]';
-const NUMBER = '(\\d+(?:\\.\\d+)?)(?:\\s*/\\s*\\d+)?';
+// A dash that touches only the number is a minus sign, which no count of stars has.
+const NUMBER = '((?:(?<=[\\s,;:|])-)?\\d+(?:\\.\\d+)?)(?:\\s*/\\s*\\d+)?';
 
 // Each gives the name and then the stars. A number that is marked as stars may have more after it.
 const FORMS = [

@@ -95,7 +95,8 @@ export function fillFromReading(reading, worksheet, tables = bundledTables) {
     const own = season && roster.find(({ id }) => id === worksheet.ownTag);
     const seasonId = season?.id ?? null;
     const keepsChoices = seasonId === worksheet.seasonId;
-    const keepsBonuses = keepsChoices && roster.some(({ id }) => worksheet.bonusIds?.includes(id));
+    const isListed = (id) => roster.some((member) => member.id === id);
+    const keepsBonuses = keepsChoices && worksheet.bonusIds?.every(isListed);
 
     return {
         league,

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 
 import { gameProblem } from './problems.js';
@@ -18,7 +17,7 @@ export function createBudget({ perSecond, queueLimit }) {
             if (turns.size >= queueLimit) return reject(gameProblem('gameRateLimited'));
             turns.add(() => {
                 resolve(task());
-                return sleep(TURN_MS);
+                return new Promise((release) => setTimeout(release, TURN_MS));
             });
         });
 }

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+
+import { attempt } from '../RuleError.js';
+import { forAll } from '../testing/property.js';
+import { ROSTER_TEXT_LIMIT, mergeRoster, readRoster, replaceMember } from './roster.js';
+
+const pairs = (text) => readRoster(text).map(({ name, stars }) => [name, stars]);
+
+const SAME_ROSTER = {
+    spaces: 'Ada Lee 12\nBo 7',
+    'blank rows and Windows line ends':
+        '\ufeff\r\n  Ada  Lee   12 \r\n,,\r\n\r\nBo\u00a07\u200b\r\n',
+    commas: 'Ada Lee,12,\nBo, 7',
+    'quoted cells': '"Ada Lee","12"\n"Bo","7"',
+    tabs: 'Ada Lee\t12\t\nBo\t7\t',
+    'colons and words': 'Ada Lee: 12 Stars\nBo = 7 stars',
+    'dashes and signs': '- Ada Lee - 12⭐️\n• Bo — ⭐ 7',
+    'a sign before the number': 'Ada Lee ⭐12\nBo: ★7',
+    brackets: 'Ada Lee (12)\nBo [7★]',
+    'out of 21': 'Ada Lee 12/21\nBo 7 / 21',
+    numbering: '1. Ada Lee 12\n2) Bo 7',
+    'a rank column': '1\tAda Lee\t12\n2\tBo\t7',
+    'one line': 'Ada Lee 12, Bo 7',
+    'stars first': '12 Ada Lee\n7⭐ Bo',
+    'other figures after marked stars': 'Ada Lee: 12 stars, 274 medals\nBo 7★ 91% 3/7',
+    'a title': 'CWL 2026-06\nAda Lee 12\nBo 7',
+    'a title above a header': 'Night Lanterns, June\n\nNAME;STARS\nAda Lee;12\nBo;7\nTotal;19',
+    'a header parted by spaces': 'Our clan\nName Stars\nAda Lee 12\nBo 7',
+    "a bot's export":
+        'Tag,Player Name,TH,Attacks,Total Stars,Avg Stars\n#2PP,Ada Lee,16,5,12,2.4\n#2PY,Bo,15,3,7.0,2.3',
+    'columns the other way round': 'Stars\tName\n12\tAda Lee\n7\tBo',
+    'an empty first heading': '\tName\tStars\n1\tAda Lee\t12\n2\tBo\t7',
+    Markdown: '| Name | Stars |\n|---|--:|\n| Ada Lee | 12 |\n| Bo | 7 |',
+    German: 'Spieler;Angriffe;Sterne\nAda Lee;5;12\nBo;3;7',
+    Russian: 'Игрок\tЗвёзды\nAda Lee\t12\nBo\t7',
+};
+
+for (const [way, text] of Object.entries(SAME_ROSTER)) {
+    test(`a roster reads the same with ${way}`, () => {
+        assert.deepEqual(pairs(text), [
+            ['Ada Lee', 12],
+            ['Bo', 7],
+        ]);
+    });
+}
+
+test('names keep their digits, signs and script', () => {
+    const names = [
+        'Mini 2',
+        'xX_9_Xx',
+        '007',
+        '★Star★',
+        'Женя',
+        '龍王',
+        '=SUM(A1)',
+        'CWL King',
+        'Bo-',
+        'a, b',
+    ];
+    const text = names.map((name) => `${name} 9`).join('\n');
+    assert.deepEqual(
+        pairs(text),
+        names.map((name) => [name, 9]),
+    );
+    assert.deepEqual(pairs('Mini 1 8\nMini 2 3'), [
+        ['Mini 1', 8],
+        ['Mini 2', 3],
+    ]);
+    assert.deepEqual(pairs('Name,Stars\n"Lee, Ada",3\nBo,'), [
+        ['Lee, Ada', 3],
+        ['Bo', 0],
+    ]);
+});
+
+test('drawn stars are counted, and names alone start at 8', () => {
+    assert.deepEqual(pairs('Ada ⭐⭐⭐\nBo ★★☆'), [
+        ['Ada', 3],
+        ['Bo', 2],
+    ]);
+    for (const text of ['Ada\nBo99', 'Ada, Bo99']) {
+        assert.deepEqual(pairs(text), [
+            ['Ada', 8],
+            ['Bo99', 8],
+        ]);
+    }
+});
+
+test('what is wrong or unclear is named with its line', () => {
+    const faults = [
+        ['\n\nAda 12\nBo', 'rosterStarsMissing', 4],
+        ['Name,Stars\nAda', 'rosterStarsMissing', 2],
+        ['Ada 12\nBo 22', 'rosterStarsInvalid', 2],
+        ['Ada 2.5', 'rosterStarsInvalid', 1],
+        ['Ada 12\nBo -3', 'rosterStarsInvalid', 2],
+        ['Name,Stars\nAda,many', 'rosterStarsInvalid', 2],
+        ['Ada 12 7\nBo 7 3', 'rosterStarsUnclear', 1],
+        ['Ada,12,7', 'rosterStarsUnclear', 1],
+        ['Name,Stars\n,4', 'rosterNameInvalid', 2],
+        [`${'a'.repeat(41)} 4`, 'rosterNameInvalid', 1],
+        ['Name,Stars\n"Ada,4', 'rosterQuoteOpen', 2],
+        [' \n', 'rosterEmpty'],
+        ['Name,Stars', 'rosterEmpty'],
+        ['Ada 1\n'.repeat(101), 'rosterFull'],
+        ['a'.repeat(ROSTER_TEXT_LIMIT + 1), 'textTooLong'],
+        [null, 'textExpected'],
+    ];
+    for (const [text, code, line] of faults) {
+        const { error } = attempt(() => readRoster(text));
+        assert.deepEqual([error?.code, error?.details.line], [code, line], text?.slice(0, 30));
+    }
+});
+
+test('any text gives sound members or a named error', () => {
+    const piece = fc.constantFrom(
+        ...'Ada|Name|Stars|7|22|1.|⭐|"|,|;|\t|\n| |-|(|:|/|Total'.split('|'),
+        '|',
+    );
+    const texts = fc.oneof(
+        fc.string({ unit: 'binary' }),
+        fc.string({ unit: piece, size: 'medium' }),
+    );
+    forAll(
+        [texts],
+        (text) => {
+            for (const { name, stars } of attempt(() => readRoster(text)).value ?? []) {
+                assert.ok(name.trim() !== '' && Number.isInteger(stars) && stars <= 21);
+            }
+        },
+        3000,
+    );
+});
+
+test('pasting again updates those listed, and keeps two players of one name apart', () => {
+    const first = mergeRoster([], readRoster('Ada 3\nBo 4\nBo 5'));
+    assert.deepEqual(mergeRoster(first, readRoster('bo 9\nCy 1')), [
+        { id: '1', name: 'Ada', stars: 3 },
+        { id: '2', name: 'Bo', stars: 9 },
+        { id: '3', name: 'Bo', stars: 5 },
+        { id: '4', name: 'Cy', stars: 1 },
+    ]);
+});
+
+test("a removed member's bonus does not pass to the next one added", () => {
+    const roster = mergeRoster([], readRoster('Ada 3\nBo 4'));
+    assert.deepEqual(replaceMember({ roster, bonusIds: ['1', '2'] }, '2', null), {
+        roster: [roster[0]],
+        bonusIds: ['1'],
+    });
+});
