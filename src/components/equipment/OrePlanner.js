@@ -1,5 +1,5 @@
 // The pieces being upgraded, under what they cost together.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { topEquipmentLevel } from '../../../core/equipment/ore.js';
 import { useTables } from '../../hooks/useTables';
@@ -11,8 +11,8 @@ import OreTotal from './OreTotal';
 import PieceCard from './PieceCard';
 import { describePiece } from './describePiece';
 
-/** `ore` is planOre's answer for `pieces`. */
-export default function OrePlanner({ pieces, ore, onChange }) {
+/** `ore` is planOre's answer for `pieces`, and `change` is useCalculator's. */
+export default function OrePlanner({ pieces, ore, change }) {
     const words = useWords();
     const { t } = words;
     const tables = useTables();
@@ -20,7 +20,14 @@ export default function OrePlanner({ pieces, ore, onChange }) {
 
     const addAction = { title: t('equipment.add'), icon: 'add', onPress: () => setPicking(true) };
     const add = (id) =>
-        onChange([...pieces, { id, current: 1, target: topEquipmentLevel(id, tables) }]);
+        change({ pieces: [...pieces, { id, current: 1, target: topEquipmentLevel(id, tables) }] });
+    const replace = useCallback(
+        ({ id }, ...replacements) =>
+            change((inputs) => ({
+                pieces: inputs.pieces.flatMap((piece) => (piece.id === id ? replacements : piece)),
+            })),
+        [change],
+    );
     const listUnplanned = () =>
         Object.values(tables.equipment)
             .filter(({ id }) => !pieces.some((piece) => piece.id === id))
@@ -39,16 +46,8 @@ export default function OrePlanner({ pieces, ore, onChange }) {
             ) : (
                 <OreTotal total={ore.total} isPartial={ore.costs.some(({ error }) => error)} />
             )}
-            {pieces.map((piece, index) => (
-                <PieceCard
-                    key={piece.id}
-                    piece={piece}
-                    cost={ore.costs[index]}
-                    onChange={(changed) =>
-                        onChange(pieces.map((other) => (other === piece ? changed : other)))
-                    }
-                    onRemove={() => onChange(pieces.filter((other) => other !== piece))}
-                />
+            {pieces.map((piece) => (
+                <PieceCard key={piece.id} piece={piece} onReplace={replace} />
             ))}
             {pieces.length > 0 && <ActionButton kind="secondary" {...addAction} />}
             {isPicking && (

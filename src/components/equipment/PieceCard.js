@@ -1,13 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ORES, topEquipmentLevel } from '../../../core/equipment/ore.js';
+import { attempt } from '../../../core/RuleError.js';
+import { ORES, oreForPiece, topEquipmentLevel } from '../../../core/equipment/ore.js';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import IconAction from '../ui/IconAction';
 import Labelled from '../ui/Labelled';
-import ListRow from '../ui/ListRow';
 import NumberStepper from '../ui/NumberStepper';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
@@ -15,16 +16,17 @@ import { describePiece } from './describePiece';
 
 const ORE_TONES = { shiny: 'blue', glowy: 'violet', starry: 'amber' };
 
-/** `cost` is `{value}` or `{error}`. */
-export default function PieceCard({ piece, cost, onChange, onRemove }) {
+/** `onReplace(piece, ...replacements)` gets the changed piece, or none to remove it. */
+function PieceCard({ piece, onReplace }) {
     const words = useWords();
     const { t, terms, format } = words;
     const tables = useTables();
     const { title: name, detail } = describePiece(piece.id, tables, words);
+    const cost = attempt(() => oreForPiece(piece, tables));
 
     const levelRow = (field) => (
         <Row>
-            <AppText size="small" style={styles.label}>
+            <AppText size="small" style={styles.words}>
                 {t(`equipment.${field}`)}
             </AppText>
             <NumberStepper
@@ -33,21 +35,30 @@ export default function PieceCard({ piece, cost, onChange, onRemove }) {
                 min={1}
                 max={topEquipmentLevel(piece.id, tables)}
                 value={piece[field]}
-                onChange={(level) => onChange({ ...piece, [field]: level })}
+                onChange={(level) => onReplace(piece, { ...piece, [field]: level })}
             />
         </Row>
-    );
-    const remove = (
-        <IconAction
-            icon="trash-outline"
-            label={t('common.removeNamed', { name })}
-            onPress={onRemove}
-        />
     );
 
     return (
         <Panel>
-            <ListRow title={name} detail={detail} trailing={remove} />
+            <Row>
+                <View style={styles.words}>
+                    <AppText bold role="heading" aria-level={2}>
+                        {name}
+                    </AppText>
+                    {detail && (
+                        <AppText size="small" tone="soft">
+                            {detail}
+                        </AppText>
+                    )}
+                </View>
+                <IconAction
+                    icon="trash-outline"
+                    label={t('common.removeNamed', { name })}
+                    onPress={() => onReplace(piece)}
+                />
+            </Row>
             {levelRow('current')}
             <Labelled error={cost.error}>{levelRow('target')}</Labelled>
             {cost.value && (
@@ -65,4 +76,7 @@ export default function PieceCard({ piece, cost, onChange, onRemove }) {
     );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+// A plan can hold every piece, and a step changes only one.
+export default memo(PieceCard);
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

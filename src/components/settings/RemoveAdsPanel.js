@@ -54,7 +54,10 @@ export default function RemoveAdsPanel() {
                     <ActionButton
                         kind="secondary"
                         title={t('ads.remove')}
-                        onPress={() => setBuying(true)}
+                        onPress={() => {
+                            restore.reset();
+                            setBuying(true);
+                        }}
                     />
                 )}
                 <ActionButton

@@ -5,6 +5,7 @@ import HeroMilestones from '../../components/equipment/HeroMilestones';
 import OrePlanner from '../../components/equipment/OrePlanner';
 import PlanNotice from '../../components/plans/PlanNotice';
 import SavePlanPanel from '../../components/plans/SavePlanPanel';
+import Notice from '../../components/ui/Notice';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { useCalculator } from '../../hooks/useCalculator';
@@ -27,7 +28,7 @@ export default function HeroEquipmentScreen() {
 
     const ore = planOre(pieces, tables);
     const hasInput = pieces.length > 0 || Object.keys(heroLevels).length > 0;
-    const result = hasInput && ore.costs.every(({ value }) => value) ? ore.total : null;
+    const result = ore.costs.every(({ value }) => value) ? ore.total : null;
 
     const tabs = (
         <SectionTabs
@@ -41,22 +42,23 @@ export default function HeroEquipmentScreen() {
         <ScreenFrame header={tabs}>
             <PlanNotice calculator={calculator} result={result} />
             {section === 'pieces' ? (
-                <OrePlanner
-                    pieces={pieces}
-                    ore={ore}
-                    onChange={(changed) => change({ pieces: changed })}
-                />
+                <OrePlanner pieces={pieces} ore={ore} change={change} />
             ) : (
                 <HeroMilestones
                     levels={heroLevels}
                     onChange={(changed) => change({ heroLevels: changed })}
                 />
             )}
-            <SavePlanPanel
-                calculator={calculator}
-                result={result}
-                suggestedName={terms.word('heroEquipment')}
-            />
+            {!result && section === 'heroes' && (
+                <Notice tone="amber" text={t('equipment.fixFirst')} />
+            )}
+            {hasInput && (
+                <SavePlanPanel
+                    calculator={calculator}
+                    result={result}
+                    suggestedName={terms.word('heroEquipment')}
+                />
+            )}
         </ScreenFrame>
     );
 }
