@@ -39,6 +39,8 @@ export default async function statsTour({ t, open, stop }) {
     await stop(guest, 'guest');
     await fill(guest, 'Player or clan tag', PRIVATE_TAG);
     await tap(guest, 'Search');
+    await see(guest, 'Quiet Company');
+    await stop(guest, 'both');
     await tap(guest, /Quiet Company/, 'link');
     await see(guest, 'war log is private');
     await stop(guest, 'private-clan');
@@ -74,7 +76,7 @@ export default async function statsTour({ t, open, stop }) {
 
     await page.clock.install({ time: Date.now() + 1.5 * HOUR_MS });
     await page.goto('/');
-    await openTab(page, 'Stats');
+    await openTab(page, 'Settings');
     await see(page, 'Ends in');
     await stop(page, 'alert');
 }

@@ -23,7 +23,16 @@ const schemas = {
         summary: "Lists a tag's daily snapshots, oldest first",
         access: 'public',
         querystring: object(
-            { tag, kind, days: integer(1, LONGEST_HISTORY_DAYS, { default: HISTORY_DAYS[0] }) },
+            {
+                tag,
+                kind,
+                days: integer(1, LONGEST_HISTORY_DAYS, { default: HISTORY_DAYS[0] }),
+                members: {
+                    type: 'boolean',
+                    default: true,
+                    description: 'False leaves out the bulky `memberStats`.',
+                },
+            },
             ['tag'],
         ),
     },

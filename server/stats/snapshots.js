@@ -22,13 +22,22 @@ const hasFollower = (eb) =>
             .whereRef('follows.kind', '=', 'trackedTags.kind'),
     );
 
-const toSnapshot = (row) => ({ ...row, memberStats: JSON.parse(row.memberStats) });
+const toSnapshot = (row) => ({ ...row, memberStats: JSON.parse(row.memberStats ?? null) });
 
 /** Oldest first. Without a `kind`, a tag's snapshots of both kinds. */
-export async function listSnapshots(db, { tag, kind, days }, now) {
+export async function listSnapshots(db, { tag, kind, days, members }, now) {
     const rows = await db
         .selectFrom('snapshots')
-        .selectAll()
+        .select([
+            'tag',
+            'kind',
+            'takenAt',
+            'trophies',
+            'warStars',
+            'donations',
+            'donationsReceived',
+        ])
+        .$if(members, (query) => query.select('memberStats'))
         .where('tag', '=', tag)
         .$if(Boolean(kind), (query) => query.where('kind', '=', kind))
         .where('takenAt', '>=', historyStart(days, now))

@@ -185,4 +185,6 @@ test("clan games points are the rise in each member's Games Champion value", asy
     const pointsOf = (members) => members.map(({ gamesPoints }) => gamesPoints);
     assert.deepEqual(pointsOf((await readClan()).members), [4000, 0, null]);
     assert.deepEqual(pointsOf((await snapshotsOf(clan)).at(-1).memberStats), [4000, 0, null]);
+    const { body } = await guest.get(`/snapshots?tag=${CLAN_TAG.slice(1)}&members=false`);
+    assert.equal(body.items[0].memberStats, null);
 });

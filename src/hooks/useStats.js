@@ -25,7 +25,8 @@ export const useGameProfile = (kind, tag) =>
 export const useSnapshots = (kind, tag) =>
     useQuery({
         queryKey: [...profileKey(kind, tag), 'snapshots'],
-        queryFn: () => statsCalls.snapshots({ tag, kind, days: LONGEST_HISTORY_DAYS }),
+        queryFn: () =>
+            statsCalls.snapshots({ tag, kind, days: LONGEST_HISTORY_DAYS, members: false }),
         ...KEPT_FOR_OFFLINE,
     });
 

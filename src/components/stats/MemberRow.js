@@ -1,25 +1,29 @@
 // One member: a name over four figures that line up down the table. The sorted one stands out.
-import { View } from 'react-native';
+import { memo } from 'react';
 
+import { MEMBER_FIGURES } from '../../../core/stats/members.js';
 import { ROLE_WORDS } from '../../constants/stats';
+import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
 import AppText from '../ui/AppText';
-import Glyph from '../ui/Glyph';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
+import MemberFigure from './MemberFigure';
 
-export default function MemberRow({ member, columns, sortedBy, onPress }) {
-    const { t, terms, format } = useWords();
+function MemberRow({ member, sortedBy }) {
+    const { terms } = useWords();
     const styles = useStyles();
-    const written = (figure, unknown) =>
-        member[figure] === null ? unknown : format.number(member[figure]);
-    const spoken = (name, figure) =>
-        t('stats.figure', { name, value: written(figure, t('stats.unknown')) });
+    const open = useOpenProfile();
 
     return (
-        <Tappable role="link" testID="member" style={styles.member} onPress={onPress}>
+        <Tappable
+            role="link"
+            testID="member"
+            style={styles.member}
+            onPress={() => open({ kind: 'player', tag: member.tag })}
+        >
             <Row spread>
                 <AppText bold style={styles.name}>
                     {member.name}
@@ -31,27 +35,20 @@ export default function MemberRow({ member, columns, sortedBy, onPress }) {
                 )}
             </Row>
             <Row gap={0}>
-                {columns.map(({ value: figure, title, icon, tone }) => (
-                    <View
+                {MEMBER_FIGURES.map((figure) => (
+                    <MemberFigure
                         key={figure}
-                        role="img"
-                        aria-label={spoken(title, figure)}
-                        style={[styles.cell, figure === 'leagueStars' && styles.narrow]}
-                    >
-                        <Glyph name={icon} size={14} tone={tone} />
-                        <AppText
-                            size="small"
-                            bold={figure === sortedBy}
-                            tone={figure === sortedBy ? undefined : 'soft'}
-                        >
-                            {written(figure, '–')}
-                        </AppText>
-                    </View>
+                        figure={figure}
+                        value={member[figure]}
+                        isSortedBy={figure === sortedBy}
+                    />
                 ))}
             </Row>
         </Tappable>
     );
 }
+
+export default memo(MemberRow);
 
 const useStyles = themedStyles((theme) => ({
     member: {
@@ -61,6 +58,4 @@ const useStyles = themedStyles((theme) => ({
         borderColor: theme.line,
     },
     name: { flexShrink: 1 },
-    cell: { flex: 5, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.tiny },
-    narrow: { flex: 3 },
 }));

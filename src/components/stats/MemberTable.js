@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { MEMBER_FIGURES, sortMembers } from '../../../core/stats/members.js';
 import { useFigures } from '../../hooks/useFigures';
-import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
@@ -14,7 +13,6 @@ import MemberRow from './MemberRow';
 
 export default function MemberTable({ clan: { members, games, league } }) {
     const { t, terms, format } = useWords();
-    const open = useOpenProfile();
     const columns = MEMBER_FIGURES.map(useFigures());
     const [figure, setFigure] = useState(MEMBER_FIGURES[0]);
     const [isRising, setRising] = useState(false);
@@ -31,14 +29,14 @@ export default function MemberTable({ clan: { members, games, league } }) {
             onPress={() => setRising(!isRising)}
         />
     );
-    // Why a column is unknown is always said; what a known one counts, when it is the one sorted by.
+    const needsNote = (column) =>
+        column === figure || members.some((member) => member[column] === null);
     const notes = [
-        (games.unknown || figure === 'gamesPoints') &&
+        needsNote('gamesPoints') &&
             t(`stats.games.${games.unknown ?? 'known'}`, {
                 date: format.dayMonth(games.startedAt),
             }),
-        (league.unknown || figure === 'leagueStars') &&
-            t(`stats.league.${league.unknown ?? 'known'}`),
+        needsNote('leagueStars') && t(`stats.league.${league.unknown ?? 'known'}`),
     ].filter(Boolean);
 
     return (
@@ -57,13 +55,7 @@ export default function MemberTable({ clan: { members, games, league } }) {
             ))}
             <View>
                 {sortMembers(members, figure, isRising).map((member) => (
-                    <MemberRow
-                        key={member.tag}
-                        member={member}
-                        columns={columns}
-                        sortedBy={figure}
-                        onPress={() => open({ kind: 'player', tag: member.tag })}
-                    />
+                    <MemberRow key={member.tag} member={member} sortedBy={figure} />
                 ))}
             </View>
         </Panel>

@@ -107,9 +107,9 @@ test("a guest's reminders join the account at sign-in, and leave with it", async
     });
     await screen.findByText('Scheduled');
 
-    act(signIn);
+    await act(async () => signIn());
     await waitFor(() => expect(screen.getAllByText('Scheduled')).toHaveLength(2));
     expect(account.map(({ id }) => id)).toEqual(['elsewhere', 'one']);
-    act(endLocalSession);
+    await act(async () => endLocalSession());
     await screen.findByText('No reminders');
 });
