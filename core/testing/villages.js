@@ -2,7 +2,7 @@
 import { bundledTables } from '../tables/index.js';
 import { queueOf } from '../upgrades/items.js';
 import { rowsOfNewHall } from '../upgrades/newHall.js';
-import { HALL_ID } from '../upgrades/vocabulary.js';
+import { HALL_ID, QUEUES } from '../upgrades/vocabulary.js';
 
 export const EXPORTED_AT = Date.UTC(2027, 0, 1, 12);
 
@@ -30,3 +30,7 @@ export const maxedLists = (hall, alter) => {
 
 export const exportOf = (lists, time = EXPORTED_AT) =>
     JSON.stringify({ tag: '#2PP', timestamp: Math.floor(time / 1000), ...lists });
+
+/** Every job on a plan's lanes. */
+export const jobsOf = (plan) =>
+    QUEUES.flatMap((queue) => plan[queue].lanes).flatMap(({ jobs }) => jobs);

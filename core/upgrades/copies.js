@@ -26,10 +26,9 @@ function countConsumed(byId, base, hall) {
     for (const { item, copies } of byId.values())
         for (const { id, count } of item.mergeOf ?? []) add(id, count * copies.length);
 
-    const halls = byId.get(HALL_ID[base]);
-    const { consumes } = halls.item;
     // A hall takes its input when its upgrade starts.
-    if (consumes && hall + (halls.copies[0].timer ? 1 : 0) >= consumes.atLevel) add(consumes.id, 1);
+    for (const { item, timer } of byId.get(HALL_ID[base])?.copies ?? [])
+        if (hall + (timer ? 1 : 0) >= item.consumes?.atLevel) add(item.consumes.id, 1);
     return consumed;
 }
 

@@ -121,7 +121,7 @@ function readHelpers(raw) {
 
 /** The hall level of one base of a village, or 0 if it has none. */
 export const hallOf = (village, base) =>
-    village[base].find(({ id }) => id === HALL_ID[base])?.level ?? 0;
+    village[base].find(({ id, count }) => id === HALL_ID[base] && count > 0)?.level ?? 0;
 
 /**
  * Gives `{takenAt, home, builder, helpers}`. `takenAt` is in milliseconds, and each base is a list

@@ -19,7 +19,7 @@ export default async function upgradesTour({ t, open, stop }) {
     await tap(page, /^Ricochet Cannon/);
     await see(page, 'From level');
     await stop(page, 'levels');
-    await page.getByRole('dialog').getByRole('button', { name: 'Add' }).click();
+    await tap(page, 'Add Ricochet Cannon');
     await see(page, 'Level 1 to 2');
     await stop(page, 'list');
 
@@ -43,7 +43,11 @@ export default async function upgradesTour({ t, open, stop }) {
     await scrollTo('Timeline');
     await stop(page, 'timeline');
     await pick(page, 'All');
+    await scrollTo('Timeline');
     await stop(page, 'whole');
+
+    await scrollTo('Total cost');
+    await stop(page, 'totals');
 
     await tap(page, /^Builder 1: /);
     await see(page, 'Running until');

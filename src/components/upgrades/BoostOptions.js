@@ -21,7 +21,7 @@ export default function BoostOptions({ options, helpers, onChange }) {
 
     const percents = GOLD_PASS_PERCENTS.map((percent) => ({
         value: percent,
-        title: percent ? t('upgrades.options.percent', { percent }) : t('upgrades.options.off'),
+        title: percent ? t('upgrades.percent', { percent }) : t('upgrades.options.off'),
     }));
     const renderPass = (name, term) => (
         <ChoiceTiles

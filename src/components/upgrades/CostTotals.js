@@ -3,18 +3,21 @@ import FactRow from '../ui/FactRow';
 import Panel from '../ui/Panel';
 import { usePlanWords } from './usePlanWords';
 
+function describeWalls({ cost, resource, altCost, altResource }, { t, terms, format, names }) {
+    const price = names.cost(cost, resource);
+    if (altCost === 0) return t('upgrades.cost.walls', { price });
+    return t(altCost === cost ? 'upgrades.cost.wallsEither' : 'upgrades.cost.wallsPartly', {
+        price,
+        part: format.number(altCost),
+        other: terms.resource(altResource),
+    });
+}
+
 export default function CostTotals({ cost: { byResource, walls } }) {
-    const { t, terms, format, names } = usePlanWords();
+    const words = usePlanWords();
+    const { t, terms, format } = words;
     const totals = Object.entries(byResource).sort(([, a], [, b]) => b - a);
     if (totals.length === 0) return null;
-
-    const wallsLine =
-        walls &&
-        t(walls.altCost > 0 ? 'upgrades.cost.wallsEither' : 'upgrades.cost.walls', {
-            cost: names.cost(walls.cost, walls.resource),
-            altCost: walls.altCost > 0 && format.number(walls.altCost),
-            altResource: walls.altCost > 0 && terms.resource(walls.altResource),
-        });
 
     return (
         <Panel title={t('upgrades.cost.title')}>
@@ -25,8 +28,9 @@ export default function CostTotals({ cost: { byResource, walls } }) {
                     value={format.number(amount)}
                 />
             ))}
+            {walls && <AppText size="small">{describeWalls(walls, words)}</AppText>}
             <AppText size="caption" tone="soft">
-                {[wallsLine, t('upgrades.cost.line')].filter(Boolean).join('\n')}
+                {t('upgrades.cost.line')}
             </AppText>
         </Panel>
     );

@@ -21,7 +21,8 @@ export default function ExportInput({ inputs, plan, change }) {
         if (error) return setRefused({ text, error });
 
         setRefused({ text: '' });
-        change({ village, options: { ...inputs.options, ...startingAt(Date.now()) } });
+        const start = startingAt(Date.now());
+        change(({ options }) => ({ village, options: { ...options, ...start } }));
         showToast(t('upgrades.export.read'), 'green');
     }
 

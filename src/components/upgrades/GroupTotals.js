@@ -38,7 +38,7 @@ export default function GroupTotals({ groups }) {
                     />
                     {progress !== null && (
                         <AppText size="caption" tone="soft" style={styles.percent}>
-                            {t('upgrades.options.percent', { percent: Math.floor(100 * progress) })}
+                            {t('upgrades.percent', { percent: Math.floor(100 * progress) })}
                         </AppText>
                     )}
                 </Row>

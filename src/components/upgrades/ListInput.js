@@ -12,7 +12,7 @@ import TextField from '../ui/TextField';
 import BuilderStepper from './BuilderStepper';
 import EntryList from './EntryList';
 import ItemPicker from './ItemPicker';
-import LevelsSheet from './LevelsSheet';
+import LevelsForm from './LevelsForm';
 
 export default function ListInput({ inputs, change }) {
     const { t } = useWords();
@@ -60,13 +60,21 @@ export default function ListInput({ inputs, change }) {
                 }}
                 onSubmitEditing={addTyped}
             />
-            <ActionButton
-                compact
-                kind="secondary"
-                icon="search"
-                title={t('upgrades.list.pick')}
-                onPress={() => setPicking(true)}
-            />
+            {picked ? (
+                <LevelsForm
+                    item={picked}
+                    onAdd={(entry) => add(() => [entry])}
+                    onClose={() => setPicked(null)}
+                />
+            ) : (
+                <ActionButton
+                    compact
+                    kind="secondary"
+                    icon="search"
+                    title={t('upgrades.list.pick')}
+                    onPress={() => setPicking(true)}
+                />
+            )}
             <EntryList entries={entries} onChange={setEntries} />
             {isPicking && (
                 <ItemPicker
@@ -74,13 +82,6 @@ export default function ListInput({ inputs, change }) {
                     items={itemsOf(base, tables).filter(takesAnything)}
                     onPick={(id) => setPicked(tables.upgradeDurations[id])}
                     onClose={() => setPicking(false)}
-                />
-            )}
-            {picked && (
-                <LevelsSheet
-                    item={picked}
-                    onAdd={(entry) => add(() => [entry])}
-                    onClose={() => setPicked(null)}
                 />
             )}
         </>

@@ -21,11 +21,11 @@ export default function NextJobs({ base, lanes, moment }) {
     function renderLane(lane) {
         const { current, next } = nextOnLane(lane, moment);
         return (
-            <Row key={`${lane.queue}${lane.number}`} gap={GAP.small + GAP.tiny} style={styles.lane}>
+            <Row key={`${lane.queue}${lane.number}`} gap={GAP.small + GAP.tiny} style={styles.top}>
                 <LaneMark lane={lane} label={names.lane(lane, base)} />
                 <View style={styles.words}>
                     <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
-                    <Row wrap gap={GAP.tiny + 2}>
+                    <Row style={styles.top}>
                         {next && renderWhen(next)}
                         <AppText size="small" tone="soft" style={styles.detail}>
                             {next
@@ -49,7 +49,7 @@ export default function NextJobs({ base, lanes, moment }) {
 }
 
 const styles = StyleSheet.create({
-    lane: { alignItems: 'flex-start' },
+    top: { alignItems: 'flex-start' },
     words: { flex: 1, gap: 2 },
-    detail: { flexShrink: 1 },
+    detail: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { HELPER_ID } from '../../../core/upgrades/vocabulary.js';
 import { GAP } from '../../theme';
 import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import ListRow from '../ui/ListRow';
 import BoostOptions from './BoostOptions';
@@ -27,9 +28,9 @@ function optionsInForce({ way, options }, { t, terms, names }) {
     ].filter(Boolean);
 }
 
-export default function OptionsRow({ inputs, plan, onChange }) {
+export default function OptionsRow({ inputs, plan, moment, onChange }) {
     const words = usePlanWords();
-    const { t } = words;
+    const { t, names } = words;
     const [isOpen, setOpen] = useState(false);
     const { way, options, village } = inputs;
     const title = t('upgrades.options.title');
@@ -60,6 +61,12 @@ export default function OptionsRow({ inputs, plan, onChange }) {
                             <LeaveOutOptions options={options} plan={plan} onChange={onChange} />
                         )}
                     </ScrollView>
+                    {/* The sheet hides the answer, so it repeats it. */}
+                    {plan && (
+                        <AppText bold center tone="violet">
+                            {names.finish(plan.finishSeconds - moment)}
+                        </AppText>
+                    )}
                     <ActionButton title={t('common.done')} onPress={close} />
                 </BottomSheet>
             )}

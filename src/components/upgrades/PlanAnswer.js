@@ -9,21 +9,24 @@ import AppText from '../ui/AppText';
 import Row from '../ui/Row';
 import { usePlanWords } from './usePlanWords';
 
-function limitKey({ kind, id, level }) {
-    if (kind === 'chain') return id ? 'chain' : 'typed';
-    return level ? 'gateLevel' : 'gate';
+function describeHold({ kind, id, level, seconds }, averageSeconds, { t, format, names }) {
+    const name = id && names.item(id);
+    if (kind === 'chain')
+        return t(`upgrades.limits.${id ? 'chain' : 'typed'}`, {
+            name,
+            time: format.duration(seconds),
+        });
+    const time = format.duration(seconds - averageSeconds);
+    return t(`upgrades.limits.${level ? 'gateLevel' : 'gate'}`, { name, level, time });
 }
 
-function reasonsFor(plan, queue, { t, format, names }) {
+/** A queue's amount of work, and what makes it take longer than that. */
+function reasonsFor(plan, queue, words) {
     const { limit, averageSeconds } = plan[queue];
-    const { kind, id, level, seconds } = limit;
-    const time = format.duration(seconds);
-    const held =
-        kind !== 'work' &&
-        t(`upgrades.limits.${limitKey(limit)}`, { name: id && names.item(id), level, time });
-
-    if (queue !== 'builders') return [held || t('upgrades.limits.research', { time })];
-    return [t('upgrades.average', { time: format.duration(averageSeconds) }), held].filter(Boolean);
+    const work = words.t(queue === 'builders' ? 'upgrades.average' : 'upgrades.limits.research', {
+        time: words.format.duration(averageSeconds),
+    });
+    return limit.kind === 'work' ? [work] : [work, describeHold(limit, averageSeconds, words)];
 }
 
 export default function PlanAnswer({ plan, moment }) {
@@ -36,9 +39,7 @@ export default function PlanAnswer({ plan, moment }) {
         : t('upgrades.yourList');
     if (queues.length === 0) return <AnswerCard label={label} answer={t('upgrades.nothingLeft')} />;
 
-    const left = plan.finishSeconds - moment;
-    const answer =
-        left > 0 ? t('upgrades.finishIn', { time: format.duration(left) }) : t('upgrades.finished');
+    const answer = names.finish(plan.finishSeconds - moment);
     const date = format.dateTime(timeIn(plan, plan.finishSeconds));
     if (queues.length === 1) {
         const lines = [...reasonsFor(plan, queues[0], words), date];

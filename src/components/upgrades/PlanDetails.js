@@ -1,4 +1,6 @@
 // All of the answer that stands below the inputs, the most useful first.
+import { memo, useDeferredValue, useMemo } from 'react';
+
 import { activeLanes } from '../../../core/upgrades/timeline.js';
 import { useWords } from '../../hooks/useWords';
 import AppText from '../ui/AppText';
@@ -8,7 +10,7 @@ import NextJobs from './NextJobs';
 import Savings from './Savings';
 import Timeline from './Timeline';
 
-export default function PlanDetails({ inputs, plan, moment }) {
+const Panels = memo(function Panels({ inputs, plan, moment }) {
     const { t } = useWords();
     const lanes = activeLanes(plan, moment);
     return (
@@ -27,4 +29,10 @@ export default function PlanDetails({ inputs, plan, moment }) {
             </AppText>
         </>
     );
+});
+
+/** The panels plan twice more and draw a lot, so they follow a change and never delay the answer. */
+export default function PlanDetails({ inputs, plan, moment }) {
+    const shown = useMemo(() => ({ inputs, plan, moment }), [inputs, plan, moment]);
+    return <Panels {...useDeferredValue(shown)} />;
 }

@@ -1,5 +1,4 @@
-// Each figure here is another whole plan, so they follow a change of the inputs and never delay it.
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { possibleSavings } from '../../../core/upgrades/inputs.js';
 import { useTables } from '../../hooks/useTables';
@@ -10,8 +9,10 @@ import Panel from '../ui/Panel';
 export default function Savings({ inputs, plan }) {
     const { t, terms, format } = useWords();
     const tables = useTables();
-    const asked = useDeferredValue(useMemo(() => [inputs, plan, tables], [inputs, plan, tables]));
-    const { builder, goldPass, percent } = useMemo(() => possibleSavings(...asked), [asked]);
+    const { builder, goldPass, percent } = useMemo(
+        () => possibleSavings(inputs, plan, tables),
+        [inputs, plan, tables],
+    );
 
     const saving = (key, seconds) =>
         seconds > 0 ? t(key, { time: format.duration(seconds) }) : t('upgrades.savings.none');

@@ -42,11 +42,18 @@ function makeNames({ t, terms, format }, tables) {
         job,
         group,
         cost,
+        finish: (secondsLeft) =>
+            secondsLeft > 0
+                ? t('upgrades.finishIn', { time: format.duration(secondsLeft) })
+                : t('upgrades.finished'),
         base: (base) => terms.word(base === 'home' ? 'homeVillage' : 'builderBase'),
         hall: (base, level) => terms.level(base === 'home' ? 'main' : 'second', level),
         /** What a job takes: its time, and its price if it has one. */
         price: ({ start, end, cost: amount, resource }) =>
-            [format.duration(end - start), amount > 0 && cost(amount, resource)]
+            [
+                t('upgrades.takes', { time: format.duration(end - start) }),
+                amount > 0 && cost(amount, resource),
+            ]
                 .filter(Boolean)
                 .join(' · '),
     };

@@ -70,8 +70,8 @@ export default function UpgradeTimeScreen() {
                     value={options.base}
                     onChange={(base) => changeOptions({ base })}
                 />
-                <WayInput inputs={inputs} plan={plan} change={change} />
-                <OptionsRow inputs={inputs} plan={plan} onChange={changeOptions} />
+                <WayInput key={options.base} inputs={inputs} plan={plan} change={change} />
+                <OptionsRow inputs={inputs} plan={plan} moment={moment} onChange={changeOptions} />
             </Panel>
             {plan && <PlanDetails inputs={inputs} plan={plan} moment={moment} />}
             <SavePlanPanel

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+
+import { checkPlan } from '../plans/planRules.js';
+import { forAll } from '../testing/property.js';
+import { DEFAULT_INPUTS, planInputs, possibleSavings } from './inputs.js';
+import { ENTRY_LIMIT, addEntries, readTypedEntries } from './listWork.js';
+import { planList } from './plans.js';
+import { laneBars, nextOnLane } from './timeline.js';
+
+const HOUR = 3600;
+const typed = (...hours) => hours.map((count) => ({ seconds: count * HOUR }));
+const picked = (id, from, to, copies = 1) => ({ id, from, to, copies });
+const hoursFor = (entries, options) =>
+    planList(entries, { builders: 1, ...options }).finishSeconds / HOUR;
+
+const KING = 28000000;
+const HERO_HALL = 1000071;
+
+test('10, 8 and 6 hours on two builders take 14, at 12 each on average', () => {
+    const { builders } = planList(typed(10, 8, 6), { builders: 2 });
+    assert.equal(builders.finishSeconds, 14 * HOUR);
+    assert.equal(builders.averageSeconds, 12 * HOUR);
+});
+
+test('independent items go longest first to the least-loaded builder', () => {
+    const lengths = fc.array(fc.integer({ min: 1, max: 60 }), { minLength: 1, maxLength: 40 });
+    forAll([lengths, fc.integer({ min: 1, max: 6 })], (hours, builders) => {
+        const loads = Array(builders).fill(0);
+        for (const length of hours.toSorted((a, b) => b - a))
+            loads[loads.indexOf(Math.min(...loads))] += length * HOUR;
+
+        const { lanes } = planList(typed(...hours), { builders }).builders;
+        assert.deepEqual(
+            lanes.map(({ jobs }) => jobs.at(-1)?.end ?? 0),
+            loads,
+        );
+    });
+});
+
+test('several typed times are split, unless they could be one', () => {
+    for (const text of ['10h; 8h; 1,5 h', '10h, 8h, 1,5h', '10h,8h,1.5h', '10\n\n8\r\n1,5;'])
+        assert.deepEqual(readTypedEntries(text), typed(10, 8, 1.5), text);
+    assert.throws(() => readTypedEntries('1d, 12h'), { code: 'durationListAmbiguous' });
+    assert.throws(() => readTypedEntries('0h'), { code: 'durationMissing' });
+});
+
+test('a full list still fits in a saved plan, and takes no more', () => {
+    const home = Array(ENTRY_LIMIT).fill(picked(107000001, 100, 115, 350));
+    const inputs = { ...DEFAULT_INPUTS, lists: { home, builder: [] } };
+    assert.doesNotThrow(() => checkPlan({ inputs, result: { seconds: 1 } }, 0));
+    assert.throws(() => addEntries(home, typed(1)), { code: 'upgradeListFull' });
+});
+
+test('a hero picked twice takes one level at a time, and is named as the limit', () => {
+    const { builders } = planList([picked(KING, 3, 5), picked(KING, 1, 4)], { builders: 6 });
+    assert.deepEqual(builders.limit, { kind: 'chain', id: KING, seconds: 24 * HOUR });
+    assert.equal(builders.finishSeconds, (2 + 4 + 8 + 10) * HOUR);
+});
+
+test('a gate holds only when it is on the list, and is then named', () => {
+    assert.equal(hoursFor([picked(KING, 10, 11)], { builders: 2 }), 22);
+    const { builders } = planList([picked(KING, 10, 11), picked(HERO_HALL, 1, 2)], { builders: 2 });
+    assert.equal(builders.finishSeconds, (48 + 22) * HOUR);
+    assert.deepEqual(builders.limit, { kind: 'gate', id: HERO_HALL, level: 2, seconds: 70 * HOUR });
+});
+
+test('walls cost but take no time', () => {
+    const { cost, finishSeconds } = planList([picked(1000010, 3, 5, 10)], { builders: 1 });
+    assert.equal(finishSeconds, 0);
+    assert.deepEqual(cost, {
+        byResource: { gold: 300_000 },
+        walls: { resource: 'gold', cost: 300_000, altResource: 'elixir', altCost: 200_000 },
+    });
+});
+
+test('discounts multiply, and the research one leaves builders alone', () => {
+    assert.equal(hoursFor(typed(10), { builderDiscount: 20, eventDiscount: 50 }), 4);
+    assert.equal(hoursFor(typed(10), { researchDiscount: 20 }), 10);
+});
+
+test('a potion saves 9 hours on every builder, and takes an hour to do it', () => {
+    assert.equal(hoursFor(typed(30, 30), { builders: 2, potions: 2 }), 12);
+    assert.equal(hoursFor(typed(20), { potions: 3 }), 2);
+    assert.equal(hoursFor(typed(20), { potions: 3, base: 'builder' }), 20);
+});
+
+test('the apprentice saves his level in hours on one job, once in 23 hours', () => {
+    assert.equal(hoursFor(typed(30), { apprentice: 8 }), 22);
+    assert.equal(hoursFor(typed(50), { apprentice: 8 }), 34);
+    assert.equal(hoursFor(typed(20, 20), { builders: 2, apprentice: 8 }), 20);
+    assert.equal(hoursFor(typed(4.5), { apprentice: 8 }), 0.5);
+});
+
+test("nothing starts during the player's night, though a job may run through it", () => {
+    const night = { sleep: { from: 23, to: 7 }, startAt: Date.UTC(2027, 0, 1, 18) };
+    assert.equal(hoursFor(typed(6, 2), night), 13 + 2);
+    assert.equal(hoursFor(typed(6, 2), { ...night, utcOffsetMinutes: -120 }), 8);
+});
+
+test('a misspelt or impossible option is refused by name', () => {
+    for (const [field, value] of [
+        ['builders', 0],
+        ['goldpass', 20],
+        ['sleep', { from: 25, to: 7 }],
+    ]) {
+        const refusal = { code: 'upgradeOptionInvalid', details: { field } };
+        assert.throws(() => hoursFor(typed(1), { [field]: value }), refusal);
+    }
+});
+
+test('it says what one more builder and Gold Pass would save', () => {
+    const inputs = { ...DEFAULT_INPUTS, lists: { home: typed(10, 8, 6) }, crews: { home: 2 } };
+    assert.deepEqual(possibleSavings(inputs, planInputs(inputs)), {
+        percent: 20,
+        builder: 4 * HOUR,
+        goldPass: 2.8 * HOUR,
+    });
+});
+
+test('the next job moves on as time passes', () => {
+    const [lane] = planList(typed(10, 8), { builders: 1 }).builders.lanes;
+    const [first, second] = lane.jobs;
+    assert.deepEqual(nextOnLane(lane, 600), { next: first });
+    assert.deepEqual(nextOnLane(lane, 5 * HOUR), { current: first, next: second });
+    assert.deepEqual(nextOnLane(lane, 15 * HOUR), { current: second, next: undefined });
+});
+
+test('a thousand jobs draw as a few bars that cover the lane', () => {
+    const [lane] = planList(typed(...Array(1000).fill(1)), { builders: 1 }).builders.lanes;
+    const bars = laneBars(lane, 0, 1000 * HOUR, 1 / 50);
+    assert.ok(bars.length <= 50);
+    assert.ok(Math.abs(bars.reduce((sum, { width }) => sum + width, 0) - 1) < 1e-9);
+});

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { bundledTables } from '../core/tables/index.js';
+import { exportOf, maxedLists } from '../core/testing/villages.js';
+import { sharedBrowser, startSite } from './support/browser.js';
+import { fill, pick, see, seeNo, tap } from './support/page.js';
+
+const openApp = await sharedBrowser();
+const PATH = '/app/tools/upgrades';
+const NOON = Date.UTC(2027, 2, 1, 12);
+const HOUR_MS = 3_600_000;
+const KING = 28000000;
+
+/** A Town Hall 10 with only the Barbarian King left; each of his last levels takes 60 hours. */
+const kingAt = (part, time = NOON) =>
+    exportOf(
+        maxedLists(10, (row) => (row.data === KING ? { ...row, ...part } : row)),
+        time,
+    );
+
+async function openAtNoon(t, site) {
+    const page = await openApp(t, site, { path: 'about:blank' });
+    await page.clock.setFixedTime(NOON);
+    await page.goto(PATH);
+    return page;
+}
+
+async function save(page, name) {
+    await fill(page, 'Plan name', name);
+    await tap(page, 'Save Plan');
+    await see(page, 'Plan saved.');
+}
+
+async function reopen(page, name, listedResult) {
+    await page.goto('/app/tools');
+    await page.getByText('Saved plans').filter({ visible: true }).click();
+    await see(page, listedResult);
+    await tap(page, new RegExp(`^${name}`));
+}
+
+test('a saved plan is listed, reopened and edited, and says when a newer row changes it', async (t) => {
+    const site = await startSite(t);
+    const page = await openAtNoon(t, site);
+    await tap(page, 'Pick a building or unit');
+    await fill(page, 'Search', 'king');
+    await tap(page, /^Barbarian King/);
+    await fill(page, 'To level', '3');
+    await tap(page, 'Add Barbarian King');
+    await see(page, 'Barbarian King alone needs 6 h');
+    await save(page, 'Heroes first');
+
+    await reopen(page, 'Heroes first', /^6 h/);
+    await see(page, 'Finish in 6 h');
+    await fill(page, 'Builders', '1');
+    await fill(page, 'Upgrade time', '1,5 h');
+    await tap(page, 'Add');
+    await save(page, 'Heroes first');
+    await reopen(page, 'Heroes first', /^7 h 30 min/);
+    await see(page, 'Finish in 7 h 30 min');
+    await seeNo(page, 'Newer game figures');
+
+    const king = bundledTables.upgradeDurations[KING];
+    const levels = king.levels.map((row) => (row[0] === 3 ? row.with(1, 3600) : row));
+    const value = { ...king, levels };
+    assert.equal(
+        (await site.curator.put(`/tables/upgradeDurations/${KING}`, { value })).status,
+        200,
+    );
+    await reopen(page, 'Heroes first', /^7 h 30 min/);
+    await see(page, 'Newer game figures have changed the result of “Heroes first”');
+    await see(page, 'When saved, it was 7 h 30 min.');
+    await see(page, 'Finish in 4 h 30 min');
+});
+
+test('a saved plan keeps its start, and a fresh export updates it with its options kept', async (t) => {
+    const page = await openAtNoon(t, await startSite(t));
+    await tap(page, 'Game export', 'tab');
+    await fill(page, 'Village export', kingAt({ lvl: 38 }));
+    await see(page, /^Finish in 5 d$/);
+    await tap(page, /^Options/);
+    await pick(page, '20%');
+    await tap(page, 'Done');
+    await see(page, /^Finish in 4 d$/);
+    await save(page, 'Main');
+
+    const tomorrow = NOON + 24 * HOUR_MS;
+    await page.clock.setFixedTime(tomorrow);
+    await reopen(page, 'Main', /^4 d/);
+    await see(page, /^Finish in 3 d$/);
+    await see(page, 'This plan started on 1 Mar 2027');
+    await seeNo(page, 'Newer game figures');
+
+    await fill(page, 'Update with a fresh export', kingAt({ lvl: 39 }, tomorrow));
+    await see(page, /^Finish in 2 d$/);
+});
+
+test('an old export is counted down and planned offline, and a bad paste loses nothing', async (t) => {
+    const page = await openAtNoon(t, await startSite(t));
+    await tap(page, 'Game export', 'tab');
+    await page.context().setOffline(true);
+    await fill(page, 'Village export', kingAt({ lvl: 38, timer: 5 * 3600 }, NOON - 2 * HOUR_MS));
+    await see(page, 'Finish in 2 d 15 h');
+    await see(page, 'After: Barbarian King to level 39');
+
+    await fill(page, 'Update with a fresh export', 'https://link.clashofclans.com');
+    await see(page, 'That is not a village export.');
+    await see(page, 'Finish in 2 d 15 h');
+});
