@@ -8,10 +8,10 @@ import { levelJobs, linkGates, makeChains, makeJob, wallCost } from './jobs.js';
 
 // So many entries of either kind still fit in a saved plan.
 export const ENTRY_LIMIT = 500;
-export const TYPED_TEXT_LIMIT = 10_000;
+const TYPED_TEXT_LIMIT = 10_000;
 
 // A comma between digits is a decimal point.
-const LIST_COMMA = /,(?!\d)|(?<=[^\d\s,]\s*),/;
+const LIST_COMMA = /,(?!\d)|,(?<=[^\d\s,]\s*,)/;
 
 function readLine(line) {
     const times = line.split(LIST_COMMA).filter((time) => time.trim() !== '');
