@@ -7,7 +7,7 @@ import AppText from '../ui/AppText';
 import Row from '../ui/Row';
 
 export default function WarScore({ sides }) {
-    const { t } = useWords();
+    const { t, format } = useWords();
     const styles = useStyles();
     return (
         <Row style={styles.sides}>
@@ -15,7 +15,7 @@ export default function WarScore({ sides }) {
                 <View key={tag} accessible style={styles.side}>
                     <AppText size="title">{t('war.stars', { stars })}</AppText>
                     <AppText size="caption" tone="soft">
-                        {t('war.destruction', { destruction })}
+                        {t('war.destruction', { destruction: format.number(destruction) })}
                     </AppText>
                     <AppText size="small" bold center>
                         {name}
