@@ -15,6 +15,8 @@ const worker = new Piscina({
     maxThreads: 1,
     idleTimeout: 1000,
     niceIncrement: 10,
+    // The default lets short-lived garbage grow the whole server by tens of megabytes.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
 });
 
 /** Where a second connection finds this database. One in memory, as in the demo, has no place. */

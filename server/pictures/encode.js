@@ -32,8 +32,8 @@ function refuseAsUnreadable() {
     throw new RuleError('pictureUnreadable');
 }
 
-/** The picture's pixels alone, upright and at the large size. No metadata gets past this. */
-async function decode(sharp, bytes) {
+/** Upright, and without metadata, which sharp writes only when asked. */
+async function makeLarge(sharp, bytes) {
     if (bytes.length === 0) refuseAsUnreadable();
     const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
     const { format, width, height } = await image.metadata().catch(refuseAsUnreadable);
@@ -42,23 +42,19 @@ async function decode(sharp, bytes) {
         throw new RuleError('pictureTooManyPixels', { limit: PICTURE_LIMIT_MEGAPIXELS });
     }
 
-    const { data, info } = await image
+    return image
         .autoOrient()
         .resize(LARGE_SIDE, LARGE_SIDE, { fit: 'inside', withoutEnlargement: true })
         .flatten()
-        .raw()
-        .toBuffer({ resolveWithObject: true })
+        .webp({ quality: 75, effort: 2 })
+        .toBuffer()
         .catch(refuseAsUnreadable);
-    return sharp(data, {
-        raw: { width: info.width, height: info.height, channels: info.channels },
-    });
 }
 
-async function makeThumb(image) {
+async function makeThumb(sharp, large) {
     let thumb;
     for (const { width, quality } of THUMB_STEPS) {
-        thumb = await image
-            .clone()
+        thumb = await sharp(large)
             .resize(width, (width * 9) / 16, { withoutEnlargement: true })
             .webp({ quality })
             .toBuffer();
@@ -71,8 +67,9 @@ async function makeThumb(image) {
 export async function encodePicture(bytes) {
     if (queue.size >= WAITING_LIMIT) throw new HttpProblem(429, 'serverBusy');
     return queue.add(async () => {
-        const image = await decode(await loadSharp(), bytes);
-        const large = await image.clone().webp({ quality: 75, effort: 2 }).toBuffer();
-        return { id: hash('sha256', large).slice(0, 32), large, thumb: await makeThumb(image) };
+        const sharp = await loadSharp();
+        const large = await makeLarge(sharp, bytes);
+        const thumb = await makeThumb(sharp, large);
+        return { id: hash('sha256', large).slice(0, 32), large, thumb };
     });
 }

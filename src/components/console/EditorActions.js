@@ -18,24 +18,16 @@ const ACTIONS = {
     ],
 };
 
-/**
- * Pass it as ScreenFrame's `footer`, with the `editor` from useItemEditor. An error about one of
- * `fields` is spelt out under that field by the form, so here it is only pointed to.
- */
-export default function EditorActions({ editor, fields = [], disabled }) {
+/** Pass it as ScreenFrame's `footer`, with the `editor` from useItemEditor. */
+export default function EditorActions({ editor, disabled }) {
     const { t } = useWords();
     const { item, error, savingAs, save, loadNewer } = editor;
-    const isShownAbove = fields.includes(error?.details?.field);
     const reload = { title: t('console.loadNewer'), onPress: loadNewer };
 
     return (
         <>
             {error && (
-                <Notice
-                    error={error}
-                    text={isShownAbove ? t('console.fixField') : undefined}
-                    action={error.code === 'staleEdit' ? reload : undefined}
-                />
+                <Notice error={error} action={error.code === 'staleEdit' ? reload : undefined} />
             )}
             <Row even={120}>
                 {ACTIONS[item?.state ?? 'draft'].map(({ state, titleKey, kind }) => (
