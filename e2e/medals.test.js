@@ -21,7 +21,7 @@ async function openOnClan(t) {
 
     const site = await startSite(t, { env: game.env });
     const page = await openApp(t, site, { path });
-    await tap(page, 'From a clan tag', 'tab');
+    await tap(page, 'By clan tag', 'tab');
     await fill(page, 'Clan tag', ' 2ppo ');
     await tap(page, 'Look up');
     await see(page, 'Round 2 of 3');
@@ -66,7 +66,7 @@ test('what was filled in can be edited, and the edit outlasts a newer reading', 
     await fill(page, 'Stars', '2');
     await tap(page, 'Done');
     await see(page, '6 stars short');
-    await tap(page, 'From a clan tag', 'tab');
+    await tap(page, 'By clan tag', 'tab');
 
     play(4);
     site.skip(HOUR_MS);

@@ -40,7 +40,7 @@ export function editByHand(part, { ownTag }) {
 
 /** The change for looking a clan up. A roster that the player has edited is kept. */
 export const lookUpClan = (clanTag, worksheet) => ({
-    ...(clanTag !== worksheet.clanTag && { seasonId: null, playedLeague: null, ownTag: null }),
+    ...(clanTag !== worksheet.clanTag && { playedLeague: null }),
     clanTag,
     followsGame: !worksheet.hasOwnRoster,
 });

@@ -54,6 +54,11 @@ test("a leader's bonuses outlast a newer reading, but not the season", () => {
     }
 });
 
+test("a mistyped tag does not cost the leader's bonuses", () => {
+    const chosen = { ...filled(live), clanTag: '#2PP', bonusIds: ['#A'] };
+    assert.deepEqual(filled(live, { ...chosen, ...lookUpClan('#2PY', chosen) }).bonusIds, ['#A']);
+});
+
 test('a league that is unranked, too new or read too late is left to the player', () => {
     const view = (changes, worksheet = BLANK_WORKSHEET) => {
         const { league, doubt } = viewReading(

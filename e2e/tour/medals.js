@@ -12,7 +12,7 @@ import { fill, pick, see, tap } from '../support/page.js';
 const path = '/app/tools/medals';
 
 async function lookUp(page, tag) {
-    await tap(page, 'From a clan tag', 'tab');
+    await tap(page, 'By clan tag', 'tab');
     await fill(page, 'Clan tag', tag);
     await tap(page, 'Look up');
 }
@@ -37,7 +37,7 @@ async function byHand({ t, open, stop }) {
     await stop(page, 'member');
     await tap(page, 'Done');
 
-    await tap(page, 'From a clan tag', 'tab');
+    await tap(page, 'By clan tag', 'tab');
     await stop(page, 'tag-empty');
     await lookUp(page, '#2PP');
     await see(page, 'no key');

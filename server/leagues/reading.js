@@ -27,12 +27,11 @@ async function readLeagueIfPublic(game, clanTag) {
     }
 }
 
-/** The game tells only a clan's present league, so the one seen during the season is kept. */
-function leaguePlayed(summary, clan, kept) {
-    if (kept?.id === summary.id && kept.leagueId && (summary.isComplete || !clan.leagueId)) {
-        return { leagueId: kept.leagueId, isLeagueReadLate: kept.isLeagueReadLate };
-    }
-    return { leagueId: clan.leagueId, isLeagueReadLate: summary.isComplete };
+/** The game tells only a clan's present league, so the one first seen in a season is kept. */
+function leaguePlayed({ season, state }, clan, kept) {
+    return kept?.id === season && kept.leagueId
+        ? { leagueId: kept.leagueId, isLeagueReadLate: kept.isLeagueReadLate }
+        : { leagueId: clan.leagueId, isLeagueReadLate: state === 'ended' };
 }
 
 function isWorthKeeping(season, kept) {
@@ -61,7 +60,7 @@ export async function readClanLeague({ db, game, now }, clanTag) {
     const summary = league && summariseSeason(league, clanTag);
     const season = summary && {
         ...summary,
-        ...leaguePlayed(summary, clan, kept),
+        ...leaguePlayed(league, clan, kept),
         readAt: now().toISOString(),
     };
     if (season && isWorthKeeping(season, kept)) await keepSeason(db, clanTag, season);

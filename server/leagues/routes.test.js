@@ -93,6 +93,8 @@ test('a promotion does not reprice its season, and 2026-06-16 is another season 
     };
     await next({ battleRound: 2 });
     mock.addClan({ ...clan, warLeague: { id: 48000013 } });
+    // The clan can show its promotion while its last war is still cached as running.
+    assert.deepEqual(await next({ battleRound: 3 }), ['2026-06', 48000012, false, false]);
     assert.deepEqual(await next({ battleRound: 4 }), ['2026-06', 48000012, true, false]);
     assert.deepEqual(await next({ battleRound: 4, season: '2026-06-16' }), [
         '2026-06-16',

@@ -23,7 +23,8 @@ export default function ClanPayout({ inputs, sums: { row, warSize, payout }, onE
                 label={heading}
                 answer={t('medals.clan.bonuses', { count: available })}
                 lines={[
-                    t('medals.clan.bonusSum', { guaranteed, won: inputs.warsWon, size: bonusSize }),
+                    t('medals.clan.bonusSum', { guaranteed, won: inputs.warsWon }),
+                    t('medals.clan.bonusWorth', { size: bonusSize }),
                     members.length > 0 && t('medals.clan.total', { count: medals }),
                 ]}
             />

@@ -16,7 +16,6 @@ export default function ClanReading({ inputs, query, reading, lookUp, choose, on
     const { t } = useWords();
     const tables = useTables();
     const { error, isFetching } = query;
-    const form = <ClanTagForm clanTag={inputs.clanTag} busy={isFetching} onLookUp={lookUp} />;
 
     function renderNothingRead() {
         if (isFetching) return <Spinner />;
@@ -35,7 +34,6 @@ export default function ClanReading({ inputs, query, reading, lookUp, choose, on
     function renderReading() {
         const view = viewReading(reading, inputs, tables);
         const { season, league } = view;
-        const shown = { season, league, isLive: season === reading.season };
         const fillIn = {
             title: t('medals.tag.fillIn'),
             onPress: () => choose({}, { force: true }),
@@ -50,17 +48,36 @@ export default function ClanReading({ inputs, query, reading, lookUp, choose, on
                     />
                 )}
                 {!inputs.followsGame && <Notice text={t('medals.tag.editsKept')} action={fillIn} />}
-                {season && <OutlookCard {...shown} ownTag={inputs.ownTag} />}
+                {season && (
+                    <OutlookCard
+                        season={season}
+                        league={league}
+                        isLive={season === reading.season}
+                        ownTag={inputs.ownTag}
+                    />
+                )}
                 <ClanSummary reading={reading} view={view} inputs={inputs} onChoose={choose} />
-                {season?.position && <StandingsPanel {...shown} clanTag={reading.clan.tag} />}
-                <ActionButton icon="gift" title={t('medals.tag.handOut')} onPress={onHandOut} />
+                <ActionButton
+                    kind={season ? 'primary' : 'secondary'}
+                    icon="gift"
+                    title={t('medals.tag.handOut')}
+                    onPress={onHandOut}
+                />
+                {season?.position && (
+                    <StandingsPanel season={season} league={league} clanTag={reading.clan.tag} />
+                )}
             </>
         );
     }
 
     return (
         <>
-            {form}
+            <ClanTagForm
+                clanTag={inputs.clanTag}
+                hasReading={Boolean(reading)}
+                busy={isFetching}
+                onLookUp={lookUp}
+            />
             {reading ? renderReading() : renderNothingRead()}
         </>
     );

@@ -27,7 +27,8 @@ export default function ClanSummary({ reading, view, inputs, onChoose }) {
             detail: t('medals.starCount', { count: stars }),
         })),
     ];
-    const switchSeason = (id) => onChoose({ seasonId: id, playedLeague: null, bonusIds: null });
+    const switchSeason = (id) =>
+        onChoose({ seasonId: id, playedLeague: null }, { force: !inputs.hasOwnRoster });
 
     return (
         <Panel title={clan.name}>
@@ -73,7 +74,7 @@ export default function ClanSummary({ reading, view, inputs, onChoose }) {
             )}
             {lastSeason && (
                 <ActionButton
-                    kind="secondary"
+                    kind={season ? 'plain' : 'primary'}
                     title={t(season ? 'medals.tag.usePresent' : 'medals.tag.useLastSeason')}
                     onPress={() => switchSeason(season ? null : lastSeason.id)}
                 />

@@ -5,10 +5,11 @@ import { attempt } from '../../../core/RuleError.js';
 import { TAG_TEXT_LIMIT, readTag } from '../../../core/tags.js';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
+import IconAction from '../ui/IconAction';
 import Panel from '../ui/Panel';
 import TextField from '../ui/TextField';
 
-export default function ClanTagForm({ clanTag, busy, onLookUp }) {
+export default function ClanTagForm({ clanTag, hasReading, busy, onLookUp }) {
     const { t } = useWords();
     const [text, setText] = useState(clanTag ?? '');
     const [error, setError] = useState();
@@ -26,6 +27,18 @@ export default function ClanTagForm({ clanTag, busy, onLookUp }) {
         setText(next);
     }
 
+    const isShown = hasReading && text === clanTag;
+    const refresh = (
+        <IconAction
+            icon="refresh"
+            tone="violet"
+            label={t('medals.tag.refresh')}
+            aria-busy={busy}
+            disabled={busy}
+            onPress={submit}
+        />
+    );
+
     return (
         <Panel>
             <TextField
@@ -38,16 +51,18 @@ export default function ClanTagForm({ clanTag, busy, onLookUp }) {
                 maxLength={TAG_TEXT_LIMIT}
                 value={text}
                 error={error}
+                trailing={isShown && refresh}
                 onChangeText={type}
                 onSubmitEditing={submit}
             />
-            <ActionButton
-                kind={text === clanTag ? 'secondary' : 'primary'}
-                icon={text === clanTag ? 'refresh' : 'search'}
-                title={t(text === clanTag ? 'medals.tag.refresh' : 'medals.tag.lookUp')}
-                busy={busy && text === clanTag}
-                onPress={submit}
-            />
+            {!isShown && (
+                <ActionButton
+                    icon="search"
+                    title={t('medals.tag.lookUp')}
+                    busy={busy && text === clanTag}
+                    onPress={submit}
+                />
+            )}
         </Panel>
     );
 }

@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { GAP, TOUCH_SIZE } from '../../theme';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
+import Glyph from '../ui/Glyph';
 import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
@@ -45,7 +46,10 @@ export default memo(function MemberRow({ id, name, bonus, onOpen, onToggleBonus,
                         </Row>
                     )}
                 </View>
-                <AppText bold>{format.number(medals)}</AppText>
+                <Row role="img" aria-label={t('plans.medals', { count: medals })} gap={GAP.tiny}>
+                    <AppText bold>{format.number(medals)}</AppText>
+                    <Glyph name="medal" size={14} tone="amber" />
+                </Row>
             </Tappable>
             <IconAction
                 role="checkbox"

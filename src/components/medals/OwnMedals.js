@@ -28,7 +28,7 @@ export default function OwnMedals({ inputs, sums: { row, own }, onEdit }) {
                 answer={t('plans.medals', { count: own.medals })}
                 lines={[
                     t('medals.mine.share', { ...own, count: stars }),
-                    bonus && t('medals.mine.withBonus', { ...own, bonus: own.bonusMedals }),
+                    t('medals.mine.withBonus', { ...own, bonus: own.bonusMedals }),
                 ]}
             />
             <Panel>

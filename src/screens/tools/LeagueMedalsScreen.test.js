@@ -31,7 +31,7 @@ const season = {
 };
 
 async function lookUp(tag) {
-    await press('From a clan tag', 'tab');
+    await press('By clan tag', 'tab');
     await type('Clan tag', tag);
     await press('Look up');
 }
@@ -97,7 +97,7 @@ test("a look-up never replaces the player's own roster unasked", async () => {
     await press('Hand out bonuses');
     expect(screen.getByText('Typed')).toBeOnTheScreen();
 
-    await press('From a clan tag', 'tab');
+    await press('By clan tag', 'tab');
     await press("Replace with the game's data");
     await press('Hand out bonuses');
     await waitFor(() => expect(screen.queryByText('Typed')).toBeNull());
