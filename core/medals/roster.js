@@ -1,7 +1,7 @@
 import { RuleError } from '../RuleError.js';
 import { foldForSearch, readPasted } from '../text.js';
 import { readFreeLines } from './rosterLines.js';
-import { findHeader, readTableLines } from './rosterTable.js';
+import { readTable } from './rosterTable.js';
 import { MOST_STARS } from './rules.js';
 
 // The game allows 50 members and names of 15 characters.
@@ -24,12 +24,8 @@ const filledLines = (text) =>
         .map((line, index) => ({ line: index + 1, text: line }))
         .filter((line) => !EMPTY_ROW.test(line.text));
 
-function readEntries(lines) {
-    const header = findHeader(lines);
-    const body = lines.slice(header ? header.index + 1 : 0);
-    if (header?.columns) return readTableLines(body, header);
-    return readFreeLines(body.map(({ line, text }) => ({ line, text: text.trim() })));
-}
+const readEntries = (lines) =>
+    readTable(lines) ?? readFreeLines(lines.map(({ line, text }) => ({ line, text: text.trim() })));
 
 function checkEntry({ line, name, stars }) {
     if (name === '' || name.length > MEMBER_NAME_LIMIT) {

@@ -33,6 +33,11 @@ const SAME_ROSTER = {
     'columns the other way round': 'Stars\tName\n12\tAda Lee\n7\tBo',
     'an empty first heading': '\tName\tStars\n1\tAda Lee\t12\n2\tBo\t7',
     Markdown: '| Name | Stars |\n|---|--:|\n| Ada Lee | 12 |\n| Bo | 7 |',
+    'columns lined up with spaces':
+        ' Name     Stars  Attacks\n Ada Lee     12        5\n Bo           7        3',
+    'a header that sorting moved down': 'Ada Lee,12\nName,Stars\nBo,7',
+    'a header unlike its rows': 'Name, Stars\nAda Lee 12\nBo 7',
+    'another word for stars': 'Name,Score\nAda Lee,12\nBo,7',
     German: 'Spieler;Angriffe;Sterne\nAda Lee;5;12\nBo;3;7',
     Russian: 'Игрок\tЗвёзды\nAda Lee\t12\nBo\t7',
 };
@@ -79,7 +84,7 @@ test('drawn stars are counted, and names alone start at 8', () => {
         ['Ada', 3],
         ['Bo', 2],
     ]);
-    for (const text of ['Ada\nBo99', 'Ada, Bo99']) {
+    for (const text of ['Ada\nBo99', 'Name\nAda\nBo99', 'Ada, Bo99']) {
         assert.deepEqual(pairs(text), [
             ['Ada', 8],
             ['Bo99', 8],
@@ -90,7 +95,9 @@ test('drawn stars are counted, and names alone start at 8', () => {
 test('what is wrong or unclear is named with its line', () => {
     const faults = [
         ['\n\nAda 12\nBo', 'rosterStarsMissing', 4],
-        ['Name,Stars\nAda', 'rosterStarsMissing', 2],
+        ['Name,Stars\nAda\nBo,7', 'rosterStarsMissing', 2],
+        ['Ada 12\nPlayer Stars\nBo 7', 'rosterStarsMissing', 2],
+        ['12\n7', 'rosterNameInvalid', 1],
         ['Ada 12\nBo 22', 'rosterStarsInvalid', 2],
         ['Ada 2.5', 'rosterStarsInvalid', 1],
         ['Ada 12\nBo -3', 'rosterStarsInvalid', 2],

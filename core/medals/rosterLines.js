@@ -1,11 +1,10 @@
 // A roster written freely, a member at a time: "Ada 12", "1. Ada - 12 stars", "Ada (12), Bo (7)".
 import { RuleError } from '../RuleError.js';
 import { foldForSearch } from '../text.js';
+import { NAME_WORDS, STAR_WORDS } from './rosterWords.js';
 import { FULL_STARS, MOST_STARS } from './rules.js';
 
 const STAR_SIGN = '[⭐★☆🌟]\\uFE0F?';
-export const STAR_WORDS =
-    'stars?|sterne?|estrellas?|estrelas?|[eé]toiles?|stell[ae]|зв[её]зд[аы]?|y[ıi]ld[ıi]z(?:lar)?';
 const MARK = `(?:${STAR_SIGN}|\\*|${STAR_WORDS})`;
 const GAP = '[\\s,;:|=(\\[–—-]';
 // A dash that touches only the number is a minus sign, which no count of stars has.
@@ -22,6 +21,9 @@ const STARS_FIRST = new RegExp(`^(\\d+)\\s*(?:${MARK}${GAP}*|${GAP}+)(.+)$`, 'iu
 const NAME_END = new RegExp(`(?:[\\s,;:|=(–—]|\\s-|\\s${STAR_SIGN})+$`, 'u');
 const LIST_MARK = /^(?:[-*•|]\s+|#?\d+[.)]\s*(?=\D))/;
 const TITLE = /:$|\b(cwl|league|liga|ligue|lega|roster|season|results?)\b|лиг|лвк/;
+const HEADER = new RegExp(
+    `^(?:(?:#|rank|no\\.?)[ ,;:|]*)?(?:${NAME_WORDS})(?: name)?(?:$|[,;:|]\\D*$| (?:total )?(?:${STAR_WORDS}|score|⭐)\\D*$)`,
+);
 const LONGEST_LINE = 200;
 
 const cleanName = (text) =>
@@ -64,6 +66,20 @@ function isTitle({ text }) {
     return !hasStars && TITLE.test(foldForSearch(text));
 }
 
+/** Where the members start: after a header that no member stands above, else after any title. */
+function firstMemberAt(lines) {
+    const header = lines.findIndex(({ text }) => HEADER.test(foldForSearch(text)));
+    const hasStars = (line) => readEntry(line.text) && !isTitle(line);
+    const isHeader =
+        header === 0 ||
+        (header > 0 &&
+            !lines.slice(0, header).some(hasStars) &&
+            lines.slice(header).some(hasStars));
+    if (isHeader) return header + 1;
+    const first = lines.findIndex((line) => !isTitle(line));
+    return first < 0 ? lines.length : first;
+}
+
 /** Two numbers on a line are two columns, unless the first is part of a name, as in "Mini 2 8". */
 function refuseSecondNumbers(entries) {
     const stems = entries.map(({ name }) => /^(.*\S)\s+\d+$/.exec(name)?.[1]);
@@ -77,8 +93,7 @@ function refuseSecondNumbers(entries) {
 
 /** `lines` are `{line, text}`. Gives `{line, name, stars}`; names alone get full stars. */
 export function readFreeLines(lines) {
-    const start = lines.findIndex((line) => !isTitle(line));
-    const items = withoutNumbering(start < 0 ? [] : lines.slice(start)).flatMap(splitLine);
+    const items = withoutNumbering(lines.slice(firstMemberAt(lines))).flatMap(splitLine);
     const entries = items.map(({ line, text }) => ({ line, text, ...readEntry(text) }));
     const starless = entries.filter(({ stars }) => stars === undefined);
 
@@ -93,7 +108,13 @@ export function readFreeLines(lines) {
         });
     }
     if (starless.length === entries.length) {
-        return items.map(({ line, text }) => ({ line, name: text, stars: String(FULL_STARS) }));
+        // A number of stars by itself has lost its name.
+        const nameOf = (text) => (/^\d\d?$/.test(text) ? '' : text);
+        return items.map(({ line, text }) => ({
+            line,
+            name: nameOf(text),
+            stars: `${FULL_STARS}`,
+        }));
     }
     const [{ line, text }] = starless;
     throw new RuleError('rosterStarsMissing', { line, text: text.slice(0, LONGEST_LINE) });
