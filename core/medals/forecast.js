@@ -61,11 +61,9 @@ export function medalRange(season, league, member, tables = bundledTables) {
     const { stars = FULL_STARS, mostStars = stars } = member ?? {};
     const at = (position, earned) =>
         forecastMedals({ league, position, stars: earned }, tables).medals;
-    // A curator's row need not pay less at every step down.
-    const places = POSITIONS.slice(season.bestPosition - 1, season.worstPosition);
     return {
         now: season.position && at(season.position, stars),
-        floor: Math.min(...places.map((place) => at(place, stars))),
-        ceiling: Math.max(...places.map((place) => at(place, mostStars))),
+        floor: at(season.worstPosition, stars),
+        ceiling: at(season.bestPosition, mostStars),
     };
 }
