@@ -66,7 +66,7 @@ test('a stale edit overwrites nothing, and is kept on top of the newer version',
     assert.equal((await allLayouts(site))[0].title, 'Ring road');
 
     await tap(page, 'Save');
-    await control(page, 'button', 'Retire Ring fort').waitFor();
+    await control(page, 'button', 'Retire: Ring fort').waitFor();
     assert.equal((await allLayouts(site))[0].credit, 'Ann');
 });
 
@@ -94,10 +94,10 @@ test('the list searches, filters, retires and publishes again', async (t) => {
     await fill(page, 'Search', 'RING');
     await seeNo(page, 'Box base');
 
-    await tap(page, 'Retire Ring road');
+    await tap(page, 'Retire: Ring road');
     await see(page, 'Publish again');
     await pick(page, 'Retired');
-    await tap(page, 'Publish Ring road');
+    await tap(page, 'Publish again: Ring road');
     await see(page, 'Nothing matches');
     assert.equal((await site.guest.get('/layouts')).body.items.length, 2);
 });

@@ -14,21 +14,15 @@ import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import ItemSummary from './ItemSummary';
 
-const PUBLISH = { state: 'published', kind: 'secondary', labelKey: 'console.publishNamed' };
 const NEXT_STEP = {
-    draft: { ...PUBLISH, titleKey: 'common.publish' },
-    retired: { ...PUBLISH, titleKey: 'console.publishAgain' },
-    published: {
-        state: 'retired',
-        kind: 'plain',
-        titleKey: 'common.retire',
-        labelKey: 'console.retireNamed',
-    },
+    draft: { state: 'published', kind: 'secondary', titleKey: 'common.publish' },
+    published: { state: 'retired', kind: 'plain', titleKey: 'common.retire' },
+    retired: { state: 'published', kind: 'secondary', titleKey: 'console.publishAgain' },
 };
 
 export default function ShelfCard({ itemType, item }) {
     const { t } = useWords();
-    const { state, kind, titleKey, labelKey } = NEXT_STEP[item.state];
+    const { state, kind, titleKey } = NEXT_STEP[item.state];
     const { mutate, isPending } = useShelfChange(itemType, {
         mutationFn: () => libraryCalls.change(itemType, item.id, { state, version: item.version }),
         onSuccess: (saved) => showToast(t(`console.saved.${saved.state}`), 'green'),
@@ -47,7 +41,7 @@ export default function ShelfCard({ itemType, item }) {
                     compact
                     kind={kind}
                     title={t(titleKey)}
-                    label={t(labelKey, { name: SHELF[itemType].titleOf(item) })}
+                    label={`${t(titleKey)}: ${SHELF[itemType].titleOf(item)}`}
                     busy={isPending}
                     onPress={mutate}
                 />

@@ -74,7 +74,7 @@ test('the list of armies gives the level and difficulty', async () => {
     };
     openAsCurator('shelf/army', { 'GET /console/armies': listOf([army]) });
 
-    await screen.findByRole('button', { name: 'Publish Dragon rush' });
+    await screen.findByRole('button', { name: 'Publish: Dragon rush' });
     expect(screen.getByText('Town Hall 9 · Easy')).toBeOnTheScreen();
 });
 
