@@ -9,10 +9,12 @@ import { pathToFileURL } from 'node:url';
 import { scratchFolder, spawnServer } from '../server/testing/cli.js';
 import { ROOT } from './shell.js';
 
-const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'pipe'] });
+const npm = (cwd, ...args) =>
+    execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'pipe'] });
 
 const SOURCES = {
-    'a tarball': (folder) => join(folder, npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim()),
+    'a tarball': (folder) =>
+        join(folder, npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim()),
     'a git URL': () => `git+${pathToFileURL(ROOT)}`,
 };
 
@@ -23,10 +25,15 @@ for (const [name, sourceFor] of Object.entries(SOURCES)) {
         npm(folder, 'install', sourceFor(folder));
         assert.equal(existsSync(join(folder, 'node_modules/expo')), false);
 
-        const installed = () => readdirSync(join(folder, 'node_modules/clash-companion'), { recursive: true });
+        const installed = () =>
+            readdirSync(join(folder, 'node_modules/clash-companion'), { recursive: true });
         const before = installed();
         const HOME = await scratchFolder(t);
-        const server = await spawnServer(t, { HOME }, { cli: join(folder, 'node_modules/.bin/clash-companion') });
+        const server = await spawnServer(
+            t,
+            { HOME },
+            { cli: join(folder, 'node_modules/.bin/clash-companion') },
+        );
 
         const [, script] = /src="([^"]+\.js)"/.exec(await (await fetch(server.address)).text());
         assert.equal((await fetch(server.address + script)).status, 200);

@@ -4,8 +4,8 @@ import { HOUR_SECONDS } from '../time.js';
 export const POTION_LIMIT = 10;
 
 // For one hour, builders work at ten times their speed.
-const SPEED = 10;
-const WORK_PER_POTION = SPEED * HOUR_SECONDS;
+export const POTION_SPEED = 10;
+const WORK_PER_POTION = POTION_SPEED * HOUR_SECONDS;
 const SAVED_PER_POTION = WORK_PER_POTION - HOUR_SECONDS;
 
 /**
@@ -23,7 +23,7 @@ export function applyPotions({ remainingSeconds, potions }) {
         seconds: Math.max(0, remainingSeconds - potions * SAVED_PER_POTION),
         inGame: outlastsJob
             ? {
-                  seconds: Math.ceil(remainingSeconds / SPEED),
+                  seconds: Math.ceil(remainingSeconds / POTION_SPEED),
                   potions: Math.ceil(remainingSeconds / WORK_PER_POTION),
               }
             : null,

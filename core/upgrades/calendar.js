@@ -1,8 +1,7 @@
 // When jobs may start and how fast they run. Times are seconds from the plan's origin.
+import { POTION_SPEED } from '../potions/builderPotions.js';
 import { DAY_SECONDS, HOUR_SECONDS } from '../time.js';
 import { helperSaving } from './options.js';
-
-const POTION_SPEED = 10;
 
 const modulo = (value, period) => ((value % period) + period) % period;
 

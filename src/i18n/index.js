@@ -5,17 +5,21 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { matchShellToLanguage } from '../lib/shell';
-import english from './locales/en';
+import * as english from './locales/en';
 
 // English is the fallback, so it is always here. The rest load when chosen.
 const LOADERS = {};
+
+export const APP_LANGUAGES = ['en', ...Object.keys(LOADERS)];
+
+const bundleOf = ({ texts, errors, terms }) => ({ ...texts, errors, terms });
 
 const dateLocales = { en: english.dates };
 
 i18next.use(initReactI18next).init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: { en: { translation: english.texts } },
+    resources: { en: { translation: bundleOf(english) } },
     // React never reads text as markup.
     interpolation: { escapeValue: false },
     initAsync: false,
@@ -25,15 +29,15 @@ i18next.use(initReactI18next).init({
 const deviceLanguage = () =>
     getLocales()
         .map(({ languageCode }) => languageCode)
-        .find((code) => code === 'en' || code in LOADERS) ?? 'en';
+        .find((code) => APP_LANGUAGES.includes(code)) ?? 'en';
 
 /** Switches to a language, or with 'system' to the first of the device's that we have. */
 export async function applyLanguage(choice) {
     const language = choice === 'system' ? deviceLanguage() : choice;
     if (!dateLocales[language]) {
-        const { dates, texts } = (await LOADERS[language]()).default;
-        i18next.addResourceBundle(language, 'translation', texts);
-        dateLocales[language] = dates;
+        const locale = await LOADERS[language]();
+        i18next.addResourceBundle(language, 'translation', bundleOf(locale));
+        dateLocales[language] = locale.dates;
     }
     await i18next.changeLanguage(language);
     matchShellToLanguage(language);

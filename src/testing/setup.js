@@ -17,6 +17,9 @@ jest.mock('expo-clipboard', () => ({
     getStringAsync: jest.fn(async () => ''),
     setStringAsync: jest.fn(async () => true),
 }));
+jest.mock('expo-localization', () => ({
+    getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'GB' }]),
+}));
 jest.mock('expo-linking', () => ({
     createURL: (path) => `clashcompanion://${path}`,
     openURL: jest.fn(async () => true),

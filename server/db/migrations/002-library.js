@@ -22,9 +22,7 @@ export async function up(db) {
             .addColumn('credit', 'text')
             .addColumn('pictureId', 'text', (column) => column.references('pictures.id'))
             .addColumn('pictureSource', 'text');
-    await createShelfTable(db, 'layouts', addLayoutColumns, [
-        ['village', 'level', 'category'],
-    ]);
+    await createShelfTable(db, 'layouts', addLayoutColumns, [['village', 'level', 'category']]);
     // With the text in the index, a search reads only the rows that match.
     for (const order of [['publishedAt'], ['copyCount', 'publishedAt']]) {
         await addIndex(db, 'layouts', ['village', 'level', 'state', ...order, 'id', 'searchText']);

@@ -1,13 +1,13 @@
 // The ways to armies outside the library, as a strip that continues the header.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { SCREEN } from '../../constants/screens';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import { GAP, READING_WIDTH, TOUCH_SIZE } from '../../theme';
+import { GAP, TOUCH_SIZE } from '../../theme';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
+import HeaderStrip from '../ui/HeaderStrip';
 import Tappable from '../ui/Tappable';
 
 const TOOLS = [
@@ -22,28 +22,24 @@ export default function ArmyToolStrip() {
     const theme = useTheme();
     const navigation = useNavigation();
     return (
-        <View style={styles.bar}>
-            <View style={styles.tools}>
-                {TOOLS.map(([screen, icon]) => (
-                    <Tappable
-                        key={screen}
-                        style={styles.tool}
-                        onPress={() => navigation.navigate(screen)}
-                    >
-                        <Glyph name={icon} size={18} color={theme.onBarSoft} />
-                        <AppText size="caption" tone="onFill" bold center>
-                            {t(`armies.tools.${screen}`)}
-                        </AppText>
-                    </Tappable>
-                ))}
-            </View>
-        </View>
+        <HeaderStrip>
+            {TOOLS.map(([screen, icon]) => (
+                <Tappable
+                    key={screen}
+                    style={styles.tool}
+                    onPress={() => navigation.navigate(screen)}
+                >
+                    <Glyph name={icon} size={18} color={theme.onBarSoft} />
+                    <AppText size="caption" tone="onFill" bold center>
+                        {t(`armies.tools.${screen}`)}
+                    </AppText>
+                </Tappable>
+            ))}
+        </HeaderStrip>
     );
 }
 
-const useStyles = themedStyles((theme) => ({
-    bar: { backgroundColor: theme.bar },
-    tools: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+const useStyles = themedStyles(() => ({
     tool: {
         flex: 1,
         minHeight: TOUCH_SIZE,

@@ -2,9 +2,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, TOUCH_SIZE } from '../../theme';
-import AppText from './AppText';
 import Glyph from './Glyph';
 import Row from './Row';
+import RowLabel from './RowLabel';
 import Tappable from './Tappable';
 
 export default function ListRow({
@@ -22,14 +22,7 @@ export default function ListRow({
         <Row>
             <Body style={styles.body} {...(onPress && { onPress: () => onPress() })} {...props}>
                 {leading ?? (icon && <Glyph name={icon} size={22} tone={tone} />)}
-                <View style={styles.words}>
-                    <AppText>{title}</AppText>
-                    {Boolean(detail) && (
-                        <AppText size="small" tone="soft">
-                            {detail}
-                        </AppText>
-                    )}
-                </View>
+                <RowLabel label={title} hint={detail} hintSize="small" />
                 {onPress && trailing === undefined && <Glyph name="chevron-forward" size={18} />}
             </Body>
             {trailing}
@@ -45,5 +38,4 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: GAP.small + GAP.tiny,
     },
-    words: { flex: 1 },
 });

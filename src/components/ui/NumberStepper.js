@@ -5,9 +5,9 @@ import { TextInput, View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, GAP, TOUCH_SIZE, TYPE_SIZE } from '../../theme';
-import AppText from './AppText';
 import IconAction from './IconAction';
 import Row from './Row';
+import RowLabel from './RowLabel';
 
 /** `bare` leaves out the label and hint, for a row that draws its own. */
 export default function NumberStepper({
@@ -63,21 +63,13 @@ export default function NumberStepper({
 
     return (
         <Row>
-            <View style={styles.words}>
-                <AppText>{label}</AppText>
-                {Boolean(hint) && (
-                    <AppText size="caption" tone="soft">
-                        {hint}
-                    </AppText>
-                )}
-            </View>
+            <RowLabel label={label} hint={hint} />
             {control}
         </Row>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
-    words: { flex: 1 },
     control: {
         flexDirection: 'row',
         alignSelf: 'center',

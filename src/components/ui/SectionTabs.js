@@ -1,46 +1,41 @@
-// A screen's few sections, as a strip that continues the header. Pass it as ScreenFrame's `header`.
-import { View } from 'react-native';
-
+// A screen's few sections, as tabs under its header.
 import { themedStyles } from '../../hooks/useTheme';
-import { GAP, READING_WIDTH, THEME, TOUCH_SIZE } from '../../theme';
+import { GAP, THEME, TOUCH_SIZE } from '../../theme';
 import AppText from './AppText';
+import HeaderStrip from './HeaderStrip';
 import Tappable from './Tappable';
 
 export default function SectionTabs({ label, options, value, onChange }) {
     const styles = useStyles();
     return (
-        <View style={styles.bar}>
-            <View role="tablist" aria-label={label} style={styles.tabs}>
-                {options.map((option) => {
-                    const isPicked = option.value === value;
-                    return (
-                        <Tappable
-                            key={option.value}
-                            role="tab"
-                            aria-selected={isPicked}
-                            style={[styles.tab, isPicked && styles.picked]}
-                            onPress={() => onChange(option.value)}
+        <HeaderStrip role="tablist" aria-label={label}>
+            {options.map((option) => {
+                const isPicked = option.value === value;
+                return (
+                    <Tappable
+                        key={option.value}
+                        role="tab"
+                        aria-selected={isPicked}
+                        style={[styles.tab, isPicked && styles.picked]}
+                        onPress={() => onChange(option.value)}
+                    >
+                        <AppText
+                            size="small"
+                            bold
+                            center
+                            tone="onFill"
+                            style={!isPicked && styles.idle}
                         >
-                            <AppText
-                                size="small"
-                                bold
-                                center
-                                tone="onFill"
-                                style={!isPicked && styles.idle}
-                            >
-                                {option.title}
-                            </AppText>
-                        </Tappable>
-                    );
-                })}
-            </View>
-        </View>
+                            {option.title}
+                        </AppText>
+                    </Tappable>
+                );
+            })}
+        </HeaderStrip>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
-    bar: { backgroundColor: theme.bar },
-    tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
     tab: {
         flex: 1,
         minHeight: TOUCH_SIZE,

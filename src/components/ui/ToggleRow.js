@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { themedStyles } from '../../hooks/useTheme';
 import { CORNER, GAP, TOUCH_SIZE } from '../../theme';
-import AppText from './AppText';
+import RowLabel from './RowLabel';
 import Tappable from './Tappable';
 
 export default function ToggleRow({ label, hint, value, disabled, onChange }) {
@@ -17,14 +17,7 @@ export default function ToggleRow({ label, hint, value, disabled, onChange }) {
             style={styles.row}
             onPress={() => onChange(!value)}
         >
-            <View style={styles.words}>
-                <AppText>{label}</AppText>
-                {Boolean(hint) && (
-                    <AppText size="caption" tone="soft">
-                        {hint}
-                    </AppText>
-                )}
-            </View>
+            <RowLabel label={label} hint={hint} />
             <View style={[styles.track, value && styles.on]}>
                 <View style={styles.thumb} />
             </View>
@@ -34,7 +27,6 @@ export default function ToggleRow({ label, hint, value, disabled, onChange }) {
 
 const useStyles = themedStyles((theme) => ({
     row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: GAP.medium },
-    words: { flex: 1 },
     track: { width: 50, padding: 3, borderRadius: CORNER.round, backgroundColor: theme.fieldLine },
     on: { alignItems: 'flex-end', backgroundColor: theme.primary },
     thumb: { width: 24, height: 24, borderRadius: CORNER.round, backgroundColor: theme.onFill },

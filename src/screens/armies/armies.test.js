@@ -5,7 +5,7 @@ import * as Linking from 'expo-linking';
 import { MY_ARMIES_LIMIT } from '../../../core/armies/vocabulary.js';
 import { bundledTables } from '../../../core/tables/index.js';
 import { i18next } from '../../i18n';
-import germanTerms from '../../i18n/terms/de.json';
+import germanTerms from '../../i18n/locales/de/terms.json';
 import { keepMyArmy, useMyArmies } from '../../store/myArmies';
 import { chooseLevel } from '../../store/preferences';
 import { useTableEdits } from '../../store/tableEdits';

@@ -1,28 +1,9 @@
 import { enGB } from 'date-fns/locale/en-GB';
+import { enUS } from 'date-fns/locale/en-US';
+import { getLocales } from 'expo-localization';
 
-import { PROBLEMS } from '../../../../core/problems/index.js';
-import terms from '../../terms/en.json';
-import armies from './armies.json';
-import curation from './curation.json';
-import general from './general.json';
-import medals from './medals.json';
-import stats from './stats.json';
-import tables from './tables.json';
-import tools from './tools.json';
-import upgrades from './upgrades.json';
+export const dates = getLocales()[0].regionCode === 'US' ? enUS : enGB;
 
-export default {
-    dates: enGB,
-    texts: {
-        ...general,
-        ...curation,
-        ...armies,
-        ...upgrades,
-        ...medals,
-        ...stats,
-        ...tools,
-        ...tables,
-        errors: PROBLEMS,
-        terms,
-    },
-};
+export { default as errors } from '../../../../core/problems.json';
+export { default as terms } from './terms.json';
+export { default as texts } from './texts.json';
