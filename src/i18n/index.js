@@ -8,7 +8,11 @@ import { matchShellToLanguage } from '../lib/shell';
 import * as english from './locales/en';
 
 // English is the fallback, so it is always here. The rest load when chosen.
-const LOADERS = {};
+const LOADERS = {
+    es: () => import('./locales/es'),
+    fr: () => import('./locales/fr'),
+    tr: () => import('./locales/tr'),
+};
 
 export const APP_LANGUAGES = ['en', ...Object.keys(LOADERS)];
 
