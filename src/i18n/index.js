@@ -10,7 +10,11 @@ import * as english from './locales/en';
 // English is the fallback, so it is always here. The rest load when chosen.
 const LOADERS = {
     es: () => import('./locales/es'),
+    pt: () => import('./locales/pt'),
+    de: () => import('./locales/de'),
     fr: () => import('./locales/fr'),
+    it: () => import('./locales/it'),
+    ru: () => import('./locales/ru'),
     tr: () => import('./locales/tr'),
 };
 

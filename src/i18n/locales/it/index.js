@@ -1,0 +1,5 @@
+export { it as dates } from 'date-fns/locale/it';
+
+export { default as errors } from './errors.json';
+export { default as terms } from './terms.json';
+export { default as texts } from './texts.json';
