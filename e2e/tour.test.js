@@ -13,6 +13,9 @@ const SHOTS = process.env.SHOTS;
 
 // Tall, so that the whole of a long screen is checked. The last view is the one the tour goes on in.
 const VIEWS = [
+    { name: 'german', width: 320, height: 1400, colorScheme: 'light', language: 'de' },
+    { name: 'russian', width: 320, height: 1400, colorScheme: 'dark', language: 'ru' },
+    { name: 'tablet', width: 1024, height: 1366, colorScheme: 'light', language: 'en' },
     { name: 'small', width: 320, height: 1400, colorScheme: 'dark', language: 'en', scan: true },
     { name: 'phone', width: 390, height: 1400, colorScheme: 'light', language: 'en', scan: true },
 ];
