@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { LANGUAGE_NAMES, THEMES } from '../../../core/accounts/preferences.js';
+import { LANGUAGE_CHOICES, LANGUAGE_NAMES, THEMES } from '../../../core/accounts/preferences.js';
 import { choosePreference, refreshProfile } from '../../actions/account';
 import AccountPanel from '../../components/settings/AccountPanel';
 import DeleteAccountButton from '../../components/settings/DeleteAccountButton';
@@ -16,7 +16,6 @@ import ScreenFrame from '../../components/ui/ScreenFrame';
 import SelectField from '../../components/ui/SelectField';
 import { SCREEN } from '../../constants/screens';
 import { useWords } from '../../hooks/useWords';
-import { APP_LANGUAGES } from '../../i18n';
 import { openAddress } from '../../lib/links';
 import { usePreferences } from '../../store/preferences';
 import { useProfile } from '../../store/session';
@@ -55,7 +54,7 @@ export default function SettingsScreen({ navigation }) {
                 />
                 <SelectField
                     label={t('settings.language')}
-                    options={['system', ...APP_LANGUAGES].map((value) => ({
+                    options={LANGUAGE_CHOICES.map((value) => ({
                         value,
                         title: LANGUAGE_NAMES[value] ?? t('settings.deviceLanguage'),
                     }))}
