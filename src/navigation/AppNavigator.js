@@ -3,6 +3,7 @@ import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AdSlot from '../components/ads/AdSlot';
@@ -15,7 +16,7 @@ import Glyph from '../components/ui/Glyph';
 import { SCREEN } from '../constants/screens';
 import { useTheme } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';
-import { GAP, TYPE_SIZE } from '../theme';
+import { GAP, READING_WIDTH, TYPE_SIZE } from '../theme';
 import { makeLinking } from './linking';
 import { STACK_SCREENS, TAB_SCREENS } from './screenTable';
 
@@ -24,6 +25,8 @@ const Stack = createNativeStackNavigator();
 
 // Any lower, and the labels clip on web.
 const TAB_BAR_HEIGHT = 58;
+// Narrower tabs take smaller labels, which Russian and German need.
+const ROOMY_TAB_WIDTH = 72;
 
 const inBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 const inCuratorBoundary = (props) => <CuratorsOnly>{inBoundary(props)}</CuratorsOnly>;
@@ -44,6 +47,7 @@ function useHeaderOptions() {
         headerTintColor: theme.onFill,
         headerTitleAlign: 'center',
         headerTitleStyle: { fontFamily: 'System', fontWeight: 'bold' },
+        headerRightContainerStyle: { paddingRight: GAP.tiny },
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
     });
@@ -52,15 +56,24 @@ function useHeaderOptions() {
 function HomeTabs() {
     const theme = useTheme();
     const headerOptions = useHeaderOptions();
-    const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+    const { width } = useWindowDimensions();
+    const { left, right, bottom } = useSafeAreaInsets();
+    const height = TAB_BAR_HEIGHT + bottom;
+    const tabWidth = width / TAB_SCREENS.length;
     const tabOptions = (icon) => ({
-        headerRightContainerStyle: { paddingRight: GAP.tiny },
-        tabBarStyle: { height, backgroundColor: theme.tabBar },
+        tabBarStyle: {
+            height,
+            backgroundColor: theme.tabBar,
+            paddingHorizontal: Math.max(left, right, (width - READING_WIDTH) / 2),
+        },
         tabBarLabelStyle: {
             fontFamily: 'System',
-            fontSize: TYPE_SIZE.caption - 1,
-            marginHorizontal: -GAP.tiny,
+            fontSize: TYPE_SIZE.caption - (tabWidth < ROOMY_TAB_WIDTH ? 2 : 1),
+            // A label may use the padding of its tab.
+            maxWidth: tabWidth,
+            marginHorizontal: -GAP.small,
         },
+        tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: theme.inkSoft,
         tabBarHideOnKeyboard: true,
         tabBarIcon: ({ color, focused }) => (

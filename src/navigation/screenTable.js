@@ -1,6 +1,6 @@
 // Every screen with its address. Only the library's are in the first download on web.
-import { lazy } from 'react';
-
+import { loadedOnDemand } from '../components/app/loadedOnDemand';
+import Spinner from '../components/ui/Spinner';
 import { SCREEN } from '../constants/screens';
 import LayoutDetailScreen from '../screens/layouts/LayoutDetailScreen';
 import LayoutsScreen from '../screens/layouts/LayoutsScreen';
@@ -8,7 +8,8 @@ import SettingsScreen from '../screens/settings/SettingsScreen';
 import ToolsScreen from '../screens/tools/ToolsScreen';
 
 const screen = (name, path, component, more) => ({ name, path, component, ...more });
-const onDemand = (name, path, load, more) => screen(name, path, lazy(load), more);
+const onDemand = (name, path, load, more) =>
+    screen(name, path, loadedOnDemand(load, <Spinner />), more);
 const forCurators = (name, path, load) =>
     onDemand(name, `console${path}`, load, { isForCurators: true });
 

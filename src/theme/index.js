@@ -36,6 +36,7 @@ export const THEME = {
         ground: '#ecf0f1',
         card: '#ffffff',
         sunken: '#e1e7ea',
+        field: '#ffffff',
         bar: '#2c3e50',
         tabBar: '#ffffff',
         ink: '#2c3e50',
@@ -51,6 +52,7 @@ export const THEME = {
         ground: '#2c3e50',
         card: '#34495e',
         sunken: '#26364a',
+        field: '#26364a',
         bar: '#22303f',
         tabBar: '#22303f',
         ink: '#f4f7f8',
@@ -69,5 +71,7 @@ export const TYPE_SIZE = { display: 32, title: 24, heading: 20, body: 16, small:
 export const TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const READING_WIDTH = 680;
+export const GRID_WIDTH = 1280;
 
+export const READING_COLUMN = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
 export const CARD_LIFT = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' };

@@ -1,15 +1,16 @@
 // Layout Detail's large picture, which opens to zoom.
-import { Suspense, lazy, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, GAP } from '../../theme';
+import { loadedOnDemand } from '../app/loadedOnDemand';
 import Glyph from '../ui/Glyph';
 import Tappable from '../ui/Tappable';
 import LayoutPicture from './LayoutPicture';
 
-const PictureZoom = lazy(() => import('./PictureZoom'));
+const PictureZoom = loadedOnDemand(() => import('./PictureZoom'));
 
 export default function DetailPicture({ layout }) {
     const { t } = useWords();
@@ -27,9 +28,7 @@ export default function DetailPicture({ layout }) {
                     <Glyph name="expand" color={theme.onFill} />
                 </View>
             </Tappable>
-            <Suspense>
-                {isZooming && <PictureZoom layout={layout} onClose={() => setZooming(false)} />}
-            </Suspense>
+            {isZooming && <PictureZoom layout={layout} onClose={() => setZooming(false)} />}
         </View>
     );
 }

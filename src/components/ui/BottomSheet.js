@@ -1,10 +1,11 @@
-// A panel that rises over the screen, for one short task.
+// A panel over the screen, for one short task: at the foot of a phone, in the middle of a tablet.
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '../../hooks/useIsWide';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import { CORNER, GAP, READING_WIDTH } from '../../theme';
+import { CORNER, GAP, READING_COLUMN } from '../../theme';
 import AppText from './AppText';
 import IconAction from './IconAction';
 import Row from './Row';
@@ -13,6 +14,7 @@ import Row from './Row';
 export default function BottomSheet({ title, tall, onClose, children }) {
     const { t } = useWords();
     const styles = useStyles();
+    const isWide = useIsWide();
     const paddingBottom = GAP.medium + useSafeAreaInsets().bottom;
 
     return (
@@ -21,16 +23,26 @@ export default function BottomSheet({ title, tall, onClose, children }) {
             statusBarTranslucent
             animationType="fade"
             aria-label={title}
+            supportedOrientations={['portrait', 'landscape']}
             onRequestClose={onClose}
         >
-            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.scrim, isWide && styles.middle]}
+            >
                 <Pressable
                     aria-hidden
                     tabIndex={-1}
                     style={StyleSheet.absoluteFill}
                     onPress={onClose}
                 />
-                <View style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
+                <View
+                    style={[
+                        styles.sheet,
+                        tall && styles.tall,
+                        isWide ? styles.dialog : { paddingBottom },
+                    ]}
+                >
                     <Row>
                         <AppText size="heading" role="heading" aria-level={2} style={styles.title}>
                             {title}
@@ -47,10 +59,8 @@ export default function BottomSheet({ title, tall, onClose, children }) {
 const useStyles = themedStyles((theme) => ({
     scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
     sheet: {
-        width: '100%',
-        maxWidth: READING_WIDTH,
+        ...READING_COLUMN,
         maxHeight: '88%',
-        alignSelf: 'center',
         gap: GAP.small + GAP.tiny,
         padding: GAP.medium,
         paddingTop: GAP.small,
@@ -58,6 +68,8 @@ const useStyles = themedStyles((theme) => ({
         borderTopRightRadius: CORNER.large,
         backgroundColor: theme.card,
     },
+    middle: { justifyContent: 'center' },
+    dialog: { maxWidth: 480, maxHeight: '70%', borderRadius: CORNER.large },
     tall: { height: '88%' },
     title: { flex: 1 },
 }));

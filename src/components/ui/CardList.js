@@ -3,20 +3,24 @@ import { useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '../../hooks/useIsWide';
 import { useTheme } from '../../hooks/useTheme';
-import { GAP, READING_WIDTH } from '../../theme';
+import { GAP, GRID_WIDTH, READING_COLUMN } from '../../theme';
 
 const GUTTER = GAP.small + GAP.tiny;
-const MOST_COLUMNS = 5;
+// Tablets get bigger cards as well as more of them.
+const LEAST_ON_TABLET = 210;
 
 /** A card is at least `minCardWidth` wide, more with large text. Without it there is one column. */
 function useColumns(minCardWidth) {
     const { width, fontScale } = useWindowDimensions();
     const { left, right } = useSafeAreaInsets();
-    const room = width - left - right - 2 * GAP.medium + GUTTER;
-    // Tablets get bigger cards as well as more of them.
-    const least = minCardWidth * Math.max(1, fontScale) * (width > READING_WIDTH ? 1.3 : 1);
-    const columns = Math.min(MOST_COLUMNS, Math.max(1, Math.floor(room / (least + GUTTER))));
+    const room = Math.min(GRID_WIDTH, width - left - right) - 2 * GAP.medium + GUTTER;
+    const least = Math.max(
+        minCardWidth * Math.max(1, fontScale),
+        useIsWide() ? LEAST_ON_TABLET : 0,
+    );
+    const columns = Math.max(1, Math.floor(room / (least + GUTTER)));
     return minCardWidth ? { columns, cardWidth: room / columns - GUTTER } : { columns: 1 };
 }
 
@@ -58,7 +62,7 @@ export default function CardList({
                 </View>
             )}
             columnWrapperStyle={columns > 1 ? styles.row : undefined}
-            contentContainerStyle={[styles.content, !minCardWidth && styles.narrow]}
+            contentContainerStyle={[styles.content, minCardWidth && styles.grid]}
             ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
             ListEmptyComponent={empty}
             ListFooterComponent={footer}
@@ -73,8 +77,8 @@ export default function CardList({
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, paddingHorizontal: GAP.medium, paddingTop: GUTTER },
-    narrow: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+    content: { ...READING_COLUMN, flexGrow: 1, paddingHorizontal: GAP.medium, paddingTop: GUTTER },
+    grid: { maxWidth: GRID_WIDTH },
     header: { gap: GAP.small, marginBottom: GUTTER },
     row: { gap: GUTTER },
     cell: { marginBottom: GUTTER },

@@ -1,11 +1,14 @@
 // A filter's choices in one row that scrolls sideways, keeping the picked one in view.
+// On a wide screen they wrap instead, since a mouse cannot swipe.
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsWide } from '../../hooks/useIsWide';
 import { GAP } from '../../theme';
 import ChoiceTile from './ChoiceTile';
 
 export default function ChipRow({ label, options, value, onChange }) {
+    const isWide = useIsWide();
     const scroller = useRef(null);
     const hasScrolled = useRef(false);
     const [width, setWidth] = useState(0);
@@ -27,6 +30,25 @@ export default function ChipRow({ label, options, value, onChange }) {
         if (own > 0) setCentres((known) => ({ ...known, [option.value]: x + own / 2 }));
     };
 
+    const chips = (
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={[styles.chips, isWide ? styles.wrapped : styles.inset]}
+        >
+            {options.map((option) => (
+                <ChoiceTile
+                    key={String(option.value)}
+                    option={option}
+                    isPicked={option.value === value}
+                    onLayout={measure(option)}
+                    onPress={() => onChange(option.value)}
+                />
+            ))}
+        </View>
+    );
+    if (isWide) return chips;
+
     return (
         <ScrollView
             ref={scroller}
@@ -36,17 +58,7 @@ export default function ChipRow({ label, options, value, onChange }) {
             style={styles.scroller}
             onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
         >
-            <View role="radiogroup" aria-label={label} style={styles.chips}>
-                {options.map((option) => (
-                    <ChoiceTile
-                        key={String(option.value)}
-                        option={option}
-                        isPicked={option.value === value}
-                        onLayout={measure(option)}
-                        onPress={() => onChange(option.value)}
-                    />
-                ))}
-            </View>
+            {chips}
         </ScrollView>
     );
 }
@@ -54,5 +66,7 @@ export default function ChipRow({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
     // It runs to the screen's edges, past the padding of the column that it stands in.
     scroller: { flexGrow: 0, marginHorizontal: -GAP.medium },
-    chips: { flexDirection: 'row', gap: GAP.small, paddingHorizontal: GAP.medium },
+    chips: { flexDirection: 'row', gap: GAP.small },
+    inset: { paddingHorizontal: GAP.medium },
+    wrapped: { flexWrap: 'wrap' },
 });

@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 
 import { themedStyles } from '../../hooks/useTheme';
-import { READING_WIDTH } from '../../theme';
+import { READING_COLUMN } from '../../theme';
 
 export default function HeaderStrip(props) {
     const styles = useStyles();
@@ -15,5 +15,5 @@ export default function HeaderStrip(props) {
 
 const useStyles = themedStyles((theme) => ({
     bar: { backgroundColor: theme.bar },
-    controls: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+    controls: { ...READING_COLUMN, flexDirection: 'row' },
 }));

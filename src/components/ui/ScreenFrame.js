@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../hooks/useTheme';
-import { GAP, READING_WIDTH } from '../../theme';
+import { GAP, READING_COLUMN } from '../../theme';
 
 /**
  * By default the children scroll in one padded column. A screen that brings its own list passes
@@ -53,15 +53,13 @@ export default function ScreenFrame({ scroll = true, scrollRef, header, footer, 
     );
 }
 
-const centred = { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' };
-
 const useStyles = themedStyles((theme) => ({
     frame: { flex: 1, backgroundColor: theme.ground },
     fill: { flex: 1 },
-    column: { ...centred, flexGrow: 1, gap: GAP.medium, padding: GAP.medium },
+    column: { ...READING_COLUMN, flexGrow: 1, gap: GAP.medium, padding: GAP.medium },
     footerBar: { borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
     footer: {
-        ...centred,
+        ...READING_COLUMN,
         gap: GAP.small,
         paddingHorizontal: GAP.medium,
         paddingVertical: GAP.small,

@@ -37,7 +37,9 @@ export default function SectionTabs({ label, options, value, onChange }) {
 
 const useStyles = themedStyles((theme) => ({
     tab: {
-        flex: 1,
+        // Sized from its title, so that a long one borrows room from the short ones.
+        flexGrow: 1,
+        flexShrink: 1,
         minHeight: TOUCH_SIZE,
         justifyContent: 'center',
         paddingHorizontal: GAP.tiny,

@@ -52,7 +52,7 @@ const useStyles = themedStyles((theme) => ({
         borderWidth: 1,
         borderColor: theme.fieldLine,
         borderRadius: CORNER.small,
-        backgroundColor: theme.isDark ? theme.sunken : theme.card,
+        backgroundColor: theme.field,
     },
     value: { flex: 1 },
 }));
