@@ -47,7 +47,7 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
                 renderItem={renderOption}
                 initialNumToRender={25}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ gap: GAP.tiny }}
+                contentContainerStyle={{ gap: GAP.small }}
                 ListEmptyComponent={<Placeholder icon="search" title={t('common.noMatches')} />}
             />
         </BottomSheet>

@@ -17,6 +17,7 @@ export default function TextField({
     trailing,
     exact,
     style,
+    onFocus,
     onBlur,
     ...props
 }) {
@@ -33,7 +34,10 @@ export default function TextField({
                     aria-invalid={Boolean(error)}
                     placeholderTextColor={theme.inkSoft}
                     style={[styles.input, props.multiline && styles.tall]}
-                    onFocus={() => setFocused(true)}
+                    onFocus={() => {
+                        setFocused(true);
+                        onFocus?.();
+                    }}
                     onBlur={() => {
                         setFocused(false);
                         onBlur?.();
