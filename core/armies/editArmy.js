@@ -36,6 +36,10 @@ export function withHeroChanged(army, id, change) {
     return { ...army, heroes };
 }
 
+/** Low halls have no room for spells or sieges, though a link may still bring some. */
+export const isInUse = (group, contents, capacity) =>
+    capacity[group] > 0 || contents[group].length > 0;
+
 export const unlockedUnits = (family, hall, tables) =>
     unitsOf(family, tables).filter((unit) => unit.hall <= hall);
 

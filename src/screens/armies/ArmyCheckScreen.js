@@ -34,12 +34,15 @@ export default function ArmyCheckScreen({ navigation }) {
         return (
             <Row>
                 <ActionButton
+                    compact
                     kind="secondary"
                     title={t('armies.openBuilder')}
                     style={styles.action}
                     onPress={() => navigation.navigate(SCREEN.armyBuilder, { link: gameLink })}
                 />
                 <CopyButton
+                    compact
+                    icon={null}
                     itemType="army"
                     item={{ name: t('armies.unnamed'), gameLink }}
                     style={styles.copy}

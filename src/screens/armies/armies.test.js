@@ -1,13 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 
 import { MY_ARMIES_LIMIT } from '../../../core/armies/vocabulary.js';
 import { bundledTables } from '../../../core/tables/index.js';
-import { i18next } from '../../i18n';
-import germanTerms from '../../i18n/locales/de/terms.json';
 import { keepMyArmy, useMyArmies } from '../../store/myArmies';
-import { chooseLevel } from '../../store/preferences';
+import { chooseLevel, usePreferences } from '../../store/preferences';
 import { useTableEdits } from '../../store/tableEdits';
 import { listOf, openApp } from '../../testing/openApp';
 
@@ -42,17 +40,13 @@ test("the tab opens at the player's hall, and Copy opens the game from the card"
 
 test("a search finds a unit by its name in the app's language, on any page", async () => {
     const pages = ({ query }) => (query.cursor ? listOf([bacon]) : { items: [flyers], next: 'b' });
+    usePreferences.setState({ language: 'de' });
     openApp('armies', { 'GET /armies': pages });
     await screen.findByText('Flyers');
-    const search = screen.getByLabelText('Name or unit');
-
-    i18next.addResourceBundle('de', 'translation', { terms: germanTerms }, true);
-    await act(() => i18next.changeLanguage('de'));
-    fireEvent.changeText(search, 'schweinereiter');
+    await type('Name oder Einheit', 'schweinereiter');
 
     await waitFor(() => expect(screen.queryByText('Flyers')).toBeNull());
     await screen.findByText('56× Schweinereiter');
-    await act(() => i18next.changeLanguage('en'));
 });
 
 test('the detail shows the notes and the mode, and copies as text', async () => {

@@ -5,19 +5,19 @@ import { View } from 'react-native';
 import { PARTS } from '../../../../core/armies/armyText.js';
 import { checkArmy } from '../../../../core/armies/checkArmy.js';
 import { listContents } from '../../../../core/armies/contents.js';
+import { isInUse } from '../../../../core/armies/editArmy.js';
 import { OWN_METERS } from '../../../constants/armies';
 import { useCapacity } from '../../../hooks/useArmy';
 import { useTables } from '../../../hooks/useTables';
 import { themedStyles } from '../../../hooks/useTheme';
-import { GAP, READING_WIDTH } from '../../../theme';
+import { GAP, READING_COLUMN } from '../../../theme';
 import Notice from '../../ui/Notice';
 import ScreenFrame from '../../ui/ScreenFrame';
 import MeterRow from '../MeterRow';
 import ArmyOverview from './ArmyOverview';
-import CastleEditor from './CastleEditor';
-import GroupEditor from './GroupEditor';
 import HeroesEditor from './HeroesEditor';
 import PageChips, { OVERVIEW } from './PageChips';
+import PartEditor from './PartEditor';
 
 /** `onChange` takes `{army}` or `{level}`. `children` head the overview; `footer` holds the actions. */
 export default function ArmyWorkbench({
@@ -44,14 +44,13 @@ export default function ArmyWorkbench({
         scroller.current?.scrollTo({ y: 0, animated: false });
     }, []);
 
-    const isInUse = (group) => capacity[group] > 0 || contents[group].length > 0;
     const header = (
         <View style={styles.bar}>
             <View style={styles.controls}>
                 <PageChips
                     page={page}
-                    spells={isInUse('spells')}
-                    sieges={isInUse('sieges')}
+                    spells={isInUse('spells', contents, capacity)}
+                    sieges={isInUse('sieges', contents, capacity)}
                     onChange={turnTo}
                 />
                 <MeterRow
@@ -75,23 +74,13 @@ export default function ArmyWorkbench({
                 <HeroesEditor army={army} heroes={contents.heroes} hall={hall} onChange={setArmy} />
             );
         }
-        if (page === 'castle') {
-            return (
-                <CastleEditor
-                    army={army}
-                    contents={contents}
-                    capacity={capacity}
-                    onChange={setArmy}
-                />
-            );
-        }
         if (page !== OVERVIEW) {
             return (
-                <GroupEditor
+                <PartEditor
                     key={page}
-                    group={page}
+                    part={page}
                     army={army}
-                    stacks={contents[page]}
+                    contents={contents}
                     capacity={capacity}
                     onChange={setArmy}
                 />
@@ -121,9 +110,7 @@ export default function ArmyWorkbench({
 const useStyles = themedStyles((theme) => ({
     bar: { borderBottomWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
     controls: {
-        width: '100%',
-        maxWidth: READING_WIDTH,
-        alignSelf: 'center',
+        ...READING_COLUMN,
         gap: GAP.small,
         paddingHorizontal: GAP.medium,
         paddingVertical: GAP.small,

@@ -1,17 +1,18 @@
-// The castle's troops, spells and sieges, one list at a time, since each is long.
+// Troops, spells, sieges or the castle. The castle's three lists come one at a time, as each is long.
 import { useState } from 'react';
 
 import { PARTS } from '../../../../core/armies/armyText.js';
+import { isInUse } from '../../../../core/armies/editArmy.js';
 import { PART_MEASURED } from '../../../constants/armies';
 import { useArmyWords } from '../../../hooks/useArmy';
 import ChoiceTiles from '../../ui/ChoiceTiles';
 import GroupEditor from './GroupEditor';
 
-export default function CastleEditor({ army, contents, capacity, onChange }) {
+export default function PartEditor({ part, contents, ...editing }) {
     const { titles } = useArmyWords();
-    const [group, setGroup] = useState(PARTS.castle[0]);
-    const options = PARTS.castle
-        .filter((each) => each === group || capacity[each] > 0 || contents[each].length > 0)
+    const [group, setGroup] = useState(PARTS[part][0]);
+    const options = PARTS[part]
+        .filter((each) => each === group || isInUse(each, contents, editing.capacity))
         .map((value) => ({ value, title: titles[PART_MEASURED[value]] }));
 
     return (
@@ -19,20 +20,13 @@ export default function CastleEditor({ army, contents, capacity, onChange }) {
             {options.length > 1 && (
                 <ChoiceTiles
                     bare
-                    label={titles.castle}
+                    label={titles[part]}
                     options={options}
                     value={group}
                     onChange={setGroup}
                 />
             )}
-            <GroupEditor
-                key={group}
-                group={group}
-                army={army}
-                stacks={contents[group]}
-                capacity={capacity}
-                onChange={onChange}
-            />
+            <GroupEditor key={group} group={group} stacks={contents[group]} {...editing} />
         </>
     );
 }
