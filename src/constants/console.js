@@ -2,6 +2,8 @@ import { SCREEN } from './screens';
 
 export const EDITOR_OF = { layout: SCREEN.layoutEditor, army: SCREEN.armyEditor };
 
+export const CONSOLE_CARD_WIDTH = 320;
+
 export const STATE_TONE = { draft: 'amber', published: 'green', retired: 'slate' };
 
 export const OUTCOME_LOOK = {

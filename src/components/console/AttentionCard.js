@@ -1,5 +1,6 @@
 // A layout that needs a curator: why, and what can be done about it.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { curationCalls } from '../../api/curation';
 import { REASON_LOOK } from '../../constants/console';
@@ -44,7 +45,7 @@ export default function AttentionCard({ layout, reason, isSelected, onToggle, on
     );
 
     return (
-        <Panel role="group" aria-label={layout.title}>
+        <Panel role="group" aria-label={layout.title} style={styles.card}>
             <ItemSummary itemType="layout" item={layout} trailing={checkbox} />
             <Row wrap>
                 <Badge text={why[reason]} {...REASON_LOOK[reason]} />
@@ -72,3 +73,5 @@ export default function AttentionCard({ layout, reason, isSelected, onToggle, on
         </Panel>
     );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

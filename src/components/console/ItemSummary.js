@@ -31,4 +31,4 @@ export default function ItemSummary({ itemType, item, trailing }) {
     );
 }
 
-const styles = StyleSheet.create({ thumb: { width: 76, borderRadius: CORNER.tiny } });
+const styles = StyleSheet.create({ thumb: { width: 64, borderRadius: CORNER.tiny } });

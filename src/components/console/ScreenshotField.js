@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PICTURE_LIMIT_MB } from '../../../core/curation/limits.js';
 import { useWords } from '../../hooks/useWords';
@@ -20,38 +20,44 @@ export default function ScreenshotField({ address, busy, error, onPick, onRemove
 
     return (
         <Labelled label={label} hint={!isOurs && hint} error={error}>
-            {isOurs && (
-                <LayoutPicture
-                    large
-                    layout={{ imageUrl: address, title: label }}
-                    style={styles.picture}
-                />
-            )}
-            <Row even={120}>
-                <ActionButton
-                    compact
-                    kind="secondary"
-                    icon={address ? undefined : 'image-outline'}
-                    title={t(
-                        isOurs ? 'layoutEditor.changeScreenshot' : 'layoutEditor.pickScreenshot',
-                    )}
-                    busy={busy}
-                    onPress={onPick}
-                />
-                {address && (
-                    <ActionButton
-                        compact
-                        kind="plain"
-                        title={t('common.remove')}
-                        disabled={busy}
-                        onPress={onRemove}
+            <Row gap={GAP.medium}>
+                {isOurs && (
+                    <LayoutPicture
+                        large
+                        layout={{ imageUrl: address, title: label }}
+                        style={styles.picture}
                     />
                 )}
+                <View style={styles.actions}>
+                    <ActionButton
+                        compact
+                        kind="secondary"
+                        icon={address ? undefined : 'image-outline'}
+                        title={t(
+                            isOurs
+                                ? 'layoutEditor.changeScreenshot'
+                                : 'layoutEditor.pickScreenshot',
+                        )}
+                        busy={busy}
+                        onPress={onPick}
+                    />
+                    {address && (
+                        <ActionButton
+                            compact
+                            kind="plain"
+                            title={t('common.remove')}
+                            disabled={busy}
+                            onPress={onRemove}
+                        />
+                    )}
+                </View>
             </Row>
         </Labelled>
     );
 }
 
 const styles = StyleSheet.create({
-    picture: { marginBottom: GAP.tiny, borderRadius: CORNER.small },
+    // Small, so that the category stays in view below it.
+    picture: { width: '45%', borderRadius: CORNER.small },
+    actions: { flex: 1, gap: GAP.tiny },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { libraryCalls } from '../../api/library';
@@ -7,8 +8,8 @@ import { useShelfChange } from '../../hooks/useConsole';
 import { useWords } from '../../hooks/useWords';
 import { showFailure, showToast } from '../../store/toasts';
 import { GAP } from '../../theme';
+import CopyCount from '../library/CopyCount';
 import ActionButton from '../ui/ActionButton';
-import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
@@ -20,7 +21,7 @@ const NEXT_STEP = {
     retired: { state: 'published', kind: 'secondary', titleKey: 'console.publishAgain' },
 };
 
-export default function ShelfCard({ itemType, item }) {
+export default memo(function ShelfCard({ itemType, item }) {
     const { t } = useWords();
     const { state, kind, titleKey } = NEXT_STEP[item.state];
     const { mutate, isPending } = useShelfChange(itemType, {
@@ -32,11 +33,9 @@ export default function ShelfCard({ itemType, item }) {
     return (
         <Panel style={styles.card}>
             <ItemSummary itemType={itemType} item={item} />
-            <Row wrap>
+            <Row wrap style={styles.foot}>
                 <Badge text={t(`library.states.${item.state}`)} tone={STATE_TONE[item.state]} />
-                <AppText size="caption" tone="soft" style={styles.copies}>
-                    {t('library.copies', { count: item.copyCount })}
-                </AppText>
+                <CopyCount item={item} style={styles.copies} />
                 <ActionButton
                     compact
                     kind={kind}
@@ -48,9 +47,15 @@ export default function ShelfCard({ itemType, item }) {
             </Row>
         </Panel>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    card: { gap: GAP.small, paddingBottom: GAP.small + GAP.tiny },
+    card: {
+        flexGrow: 1,
+        justifyContent: 'space-between',
+        gap: GAP.small,
+        paddingBottom: GAP.small + GAP.tiny,
+    },
+    foot: { justifyContent: 'flex-end' },
     copies: { flexGrow: 1 },
 });

@@ -10,26 +10,25 @@ import AppText from '../../components/ui/AppText';
 import ChipRow from '../../components/ui/ChipRow';
 import PagedList from '../../components/ui/PagedList';
 import ScreenFrame from '../../components/ui/ScreenFrame';
+import { CONSOLE_CARD_WIDTH } from '../../constants/console';
 import { useAttentionCounts, useAttentionList } from '../../hooks/useConsole';
 import { useWords } from '../../hooks/useWords';
 
 export default function AttentionScreen() {
     const { t } = useWords();
     const [reason, setReason] = useState(ATTENTION_REASONS[0]);
-    const [ticked, setTicked] = useState([]);
+    const [ticked, setTicked] = useState(() => new Set());
     const [replacingId, setReplacingId] = useState(null);
     const list = useAttentionList(reason);
     const counts = useAttentionCounts();
 
     // A layout that has left the list must not be retired unseen.
     const shownIds = list.items.map(({ id }) => id);
-    const selected = shownIds.filter((id) => ticked.includes(id));
+    const selected = shownIds.filter((id) => ticked.has(id));
     const replacing = list.items.find(({ id }) => id === replacingId);
-    const select = (ids) => setTicked(ids.slice(0, SELECTION_LIMIT));
+    const select = (ids) => setTicked(new Set(ids.slice(0, SELECTION_LIMIT)));
     const toggle = (id) =>
-        select(
-            selected.includes(id) ? selected.filter((other) => other !== id) : [...selected, id],
-        );
+        select(ticked.has(id) ? selected.filter((other) => other !== id) : [...selected, id]);
 
     const reasons = ATTENTION_REASONS.map((value) => ({
         value,
@@ -53,10 +52,11 @@ export default function AttentionScreen() {
             </AppText>
         </>
     );
+    const isAllSelected = selected.length >= Math.min(shownIds.length, SELECTION_LIMIT);
     const selectionBar = selected.length > 0 && (
         <SelectionBar
             ids={selected}
-            onSelectAll={selected.length < shownIds.length ? () => select(shownIds) : undefined}
+            onSelectAll={isAllSelected ? undefined : () => select(shownIds)}
             onClear={() => select([])}
         />
     );
@@ -64,7 +64,7 @@ export default function AttentionScreen() {
         <AttentionCard
             layout={layout}
             reason={reason}
-            isSelected={selected.includes(layout.id)}
+            isSelected={ticked.has(layout.id)}
             onToggle={() => toggle(layout.id)}
             onReplace={() => setReplacingId(layout.id)}
         />
@@ -80,6 +80,7 @@ export default function AttentionScreen() {
                     title: t('attention.empty'),
                     line: t('attention.emptyLine'),
                 }}
+                minCardWidth={CONSOLE_CARD_WIDTH}
                 renderCard={renderCard}
                 onRefresh={counts.refetch}
             />

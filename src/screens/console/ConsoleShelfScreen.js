@@ -8,7 +8,7 @@ import HeaderAction from '../../components/ui/HeaderAction';
 import PagedList from '../../components/ui/PagedList';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import SearchField from '../../components/ui/SearchField';
-import { EDITOR_OF } from '../../constants/console';
+import { CONSOLE_CARD_WIDTH, EDITOR_OF } from '../../constants/console';
 import { useConsoleShelf } from '../../hooks/useConsole';
 import { useSettledValue } from '../../hooks/useSettledValue';
 import { useWords } from '../../hooks/useWords';
@@ -70,6 +70,7 @@ export default function ConsoleShelfScreen({ navigation, route }) {
                 list={list}
                 header={filters}
                 empty={q || state ? noMatches : nothingYet}
+                minCardWidth={CONSOLE_CARD_WIDTH}
                 renderCard={(item) => <ShelfCard itemType={itemType} item={item} />}
             />
         </ScreenFrame>
