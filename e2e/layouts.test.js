@@ -80,7 +80,8 @@ test('the picture zooms by double tap and pinch, and pans', async (t) => {
     const box = () => page.getByTestId('zoomed-picture').boundingBox();
     const untilWidth = (width) =>
         eventually(async () => assert.equal(Math.round((await box()).width), width));
-    await untilWidth(390);
+    const baseFillsScreen = (390 * 4) / 3;
+    await untilWidth(baseFillsScreen);
 
     const touchScreen = await page.context().newCDPSession(page);
     async function stroke(pointsAt) {
@@ -95,13 +96,13 @@ test('the picture zooms by double tap and pinch, and pans', async (t) => {
     }
 
     await stroke((spread) => [165 - spread, 225 + spread]);
-    await eventually(async () => assert.ok((await box()).width > 600));
+    await eventually(async () => assert.ok((await box()).width > 800));
     const { x } = await box();
     await stroke((distance) => [100 + distance]);
     await eventually(async () => assert.ok((await box()).x > x + 40));
 
     await page.mouse.dblclick(195, 422);
-    await untilWidth(390);
+    await untilWidth(baseFillsScreen);
     await page.mouse.dblclick(195, 422);
     await untilWidth(3 * 390);
 });

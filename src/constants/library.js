@@ -16,5 +16,6 @@ export const CATEGORY_LOOK = {
     topLeague: { tone: 'violet', icon: 'diamond' },
 };
 
-// Layout screenshots are about this shape.
+// Screenshots are about this shape. The base is a diamond in the middle, with scenery to each side.
 export const PICTURE_RATIO = 16 / 9;
+export const BASE_RATIO = 4 / 3;

@@ -5,8 +5,8 @@ const MOST_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 3;
 
 /** Gestures that zoom and move a `picture` centred on a `stage`, both `{width, height}`. */
-export function useZoom(stage, picture) {
-    const scale = useSharedValue(1);
+export function useZoom(stage, picture, restingScale) {
+    const scale = useSharedValue(restingScale);
     const x = useSharedValue(0);
     const y = useSharedValue(0);
 
@@ -46,7 +46,14 @@ export function useZoom(stage, picture) {
     const doubleTap = Gesture.Tap()
         .numberOfTaps(2)
         .maxDistance(20)
-        .onEnd((tap) => zoomAround(scale.get() > 1 ? 1 : DOUBLE_TAP_ZOOM, tap.x, tap.y, true));
+        .onEnd((tap) =>
+            zoomAround(
+                scale.get() > restingScale ? restingScale : DOUBLE_TAP_ZOOM,
+                tap.x,
+                tap.y,
+                true,
+            ),
+        );
 
     return {
         gesture: Gesture.Simultaneous(pinch, pan, doubleTap),

@@ -47,6 +47,7 @@ function useHeaderOptions() {
         headerTintColor: theme.onFill,
         headerTitleAlign: 'center',
         headerTitleStyle: { fontFamily: 'System', fontWeight: 'bold' },
+        headerLeftContainerStyle: { paddingLeft: GAP.tiny },
         headerRightContainerStyle: { paddingRight: GAP.tiny },
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',

@@ -18,7 +18,9 @@ export default function DetailPicture({ layout }) {
     const styles = useStyles();
     const [isZooming, setZooming] = useState(false);
 
-    const picture = <LayoutPicture large layout={layout} style={styles.picture} />;
+    const picture = (
+        <LayoutPicture large whole={!layout.imageUrl} layout={layout} style={styles.picture} />
+    );
     if (!layout.imageUrl) return picture;
     return (
         <View>

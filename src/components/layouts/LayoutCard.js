@@ -48,8 +48,8 @@ export default memo(function LayoutCard({ layout, showsLevel }) {
                         {notes.map((note) => ` · ${note}`).join('')}
                     </AppText>
                 </View>
-                <Row wrap spread gap={GAP.tiny} style={styles.foot}>
-                    <CopyCount item={layout} />
+                <Row wrap spread gap={GAP.tiny} style={styles.corners}>
+                    <CopyCount item={layout} tone="onFill" style={styles.count} />
                     <NewMark item={layout} />
                 </Row>
             </Tappable>
@@ -77,7 +77,14 @@ const useStyles = themedStyles((theme) => ({
     },
     opener: { flexGrow: 1 },
     words: { flexGrow: 1, paddingHorizontal: 10, paddingTop: GAP.small },
-    foot: { minHeight: 24, paddingHorizontal: 10, paddingTop: GAP.tiny },
+    // The base is a diamond, which leaves the picture's corners free.
+    corners: { position: 'absolute', top: 6, left: 6, right: 6 },
+    count: {
+        paddingHorizontal: 6,
+        paddingVertical: 2,
+        borderRadius: CORNER.tiny,
+        backgroundColor: theme.scrim,
+    },
     actions: { padding: GAP.small, paddingRight: 2 },
     copy: { flex: 1, paddingHorizontal: GAP.tiny },
 }));

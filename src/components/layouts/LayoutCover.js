@@ -25,9 +25,9 @@ export default function LayoutCover({ layout, scale = 1 }) {
             style={[styles.cover, { backgroundColor: theme.tones[tone].fill, padding: 10 * scale }]}
         >
             <View style={styles.art}>
-                <View style={[styles.disc, disc(120, -26)]} />
-                <View style={[styles.disc, disc(68, 0)]}>
-                    <Glyph name={icon} size={32 * scale} color={theme.onFill} />
+                <View style={[styles.disc, disc(112, -26)]} />
+                <View style={[styles.disc, disc(60, 0)]}>
+                    <Glyph name={icon} size={30 * scale} color={theme.onFill} />
                 </View>
             </View>
             <AppText
@@ -55,8 +55,8 @@ const useStyles = themedStyles((theme) => ({
     cover: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
     art: {
         position: 'absolute',
-        top: '-18%',
-        bottom: '8%',
+        top: 0,
+        bottom: 0,
         right: GAP.tiny,
         justifyContent: 'center',
     },

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { serverAddress } from '../../api/callServer';
-import { PICTURE_RATIO } from '../../constants/library';
+import { BASE_RATIO, PICTURE_RATIO } from '../../constants/library';
 import { themedStyles } from '../../hooks/useTheme';
 import { pictureVault } from '../../lib/pictureVault';
 import LayoutCover from './LayoutCover';
 
-/** `large` shows the full picture uncropped, and offline settles for the thumbnail. */
-export default function LayoutPicture({ layout, large, coverScale = large ? 2 : 1, style }) {
+/** It is cropped to the base, unless `whole`. `large` settles for the thumbnail offline. */
+export default function LayoutPicture({ layout, large, whole, coverScale = large ? 2 : 1, style }) {
     const styles = useStyles();
     const paths = [large && layout.imageUrl, layout.thumbUrl].filter(Boolean);
     // What to show in place of each address that failed: a kept copy, or null.
@@ -24,13 +24,13 @@ export default function LayoutPicture({ layout, large, coverScale = large ? 2 : 
     }
 
     return (
-        <View style={[styles.frame, style]}>
+        <View style={[styles.frame, whole && styles.whole, style]}>
             {address ? (
                 <Image
                     source={{ uri: substitutes[address] ?? address }}
                     accessibilityLabel={layout.title}
                     cachePolicy="memory-disk"
-                    contentFit={large ? 'contain' : 'cover'}
+                    contentFit={whole ? 'contain' : 'cover'}
                     style={styles.picture}
                     onError={giveWay}
                 />
@@ -42,6 +42,7 @@ export default function LayoutPicture({ layout, large, coverScale = large ? 2 : 
 }
 
 const useStyles = themedStyles((theme) => ({
-    frame: { aspectRatio: PICTURE_RATIO, backgroundColor: theme.stage, overflow: 'hidden' },
+    frame: { aspectRatio: BASE_RATIO, backgroundColor: theme.stage, overflow: 'hidden' },
+    whole: { aspectRatio: PICTURE_RATIO },
     picture: { flex: 1 },
 }));

@@ -5,7 +5,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PICTURE_RATIO } from '../../constants/library';
+import { BASE_RATIO, PICTURE_RATIO } from '../../constants/library';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { useZoom } from '../../hooks/useZoom';
@@ -20,7 +20,10 @@ export default function PictureZoom({ layout, onClose }) {
     const insets = useSafeAreaInsets();
     const stage = useWindowDimensions();
     const width = Math.min(stage.width, stage.height * PICTURE_RATIO);
-    const { gesture, transform, zoomBy } = useZoom(stage, { width, height: width / PICTURE_RATIO });
+    const height = width / PICTURE_RATIO;
+    // It opens with the base as large as fits.
+    const restingScale = Math.min(PICTURE_RATIO / BASE_RATIO, stage.height / height);
+    const { gesture, transform, zoomBy } = useZoom(stage, { width, height }, restingScale);
 
     return (
         <Modal
@@ -37,7 +40,7 @@ export default function PictureZoom({ layout, onClose }) {
                             testID="zoomed-picture"
                             style={[styles.untouchable, { width }, transform]}
                         >
-                            <LayoutPicture large layout={layout} />
+                            <LayoutPicture large whole layout={layout} />
                         </Animated.View>
                     </Animated.View>
                 </GestureDetector>

@@ -4,7 +4,7 @@ import { useWords } from '../../hooks/useWords';
 import { findFavourite, useFavourites } from '../../store/favourites';
 import IconAction from '../ui/IconAction';
 
-export default function HeartButton({ itemType, item, style }) {
+export default function HeartButton({ itemType, item }) {
     const { t } = useWords();
     const isKept = useFavourites((stored) => findFavourite(item.id, stored) !== undefined);
     return (
@@ -14,7 +14,6 @@ export default function HeartButton({ itemType, item, style }) {
             label={t('favourites.toggle', { name: SHELF[itemType].titleOf(item) })}
             icon={isKept ? 'heart' : 'heart-outline'}
             tone={isKept ? 'red' : undefined}
-            style={style}
             onPress={() => toggleFavourite(itemType, item)}
         />
     );

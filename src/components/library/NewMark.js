@@ -6,9 +6,9 @@ import Badge from '../ui/Badge';
 
 const NEW_FOR_MS = 7 * DAY_MS;
 
-export default function NewMark({ item, style }) {
+export default function NewMark({ item }) {
     const { t } = useWords();
     const [now] = useState(Date.now);
-    if (now - Date.parse(item.publishedAt) >= NEW_FOR_MS) return null;
-    return <Badge tone="violet" text={t('library.new')} style={style} />;
+    const isNew = now - Date.parse(item.publishedAt) < NEW_FOR_MS;
+    return isNew && <Badge tone="violet" text={t('library.new')} />;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useWords } from '../../hooks/useWords';
 import { usePreferences } from '../../store/preferences';
@@ -6,17 +6,19 @@ import ActionButton from '../ui/ActionButton';
 import Row from '../ui/Row';
 import SearchField from '../ui/SearchField';
 
-/** The order is a preference that both shelves share. */
-export default function SearchAndSort({ label, value, onChangeText }) {
+const LEAST_WIDTH_FOR_LABEL = 375;
+
+/** It takes SearchField's props. The order is a preference that both shelves share. */
+export default function SearchAndSort(props) {
     const { t } = useWords();
     const sort = usePreferences((preferences) => preferences.sort);
+    const isNarrow = useWindowDimensions().width < LEAST_WIDTH_FOR_LABEL;
     const order = t(`library.sorts.${sort}`);
     return (
         <Row>
             <SearchField
-                label={label}
-                value={value}
-                onChangeText={onChangeText}
+                {...props}
+                placeholder={isNarrow ? t('common.search') : props.label}
                 style={styles.search}
             />
             <ActionButton

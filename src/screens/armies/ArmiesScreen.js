@@ -1,15 +1,12 @@
 // It shares its hall with Layouts, so both open where the player left either.
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { DIFFICULTIES } from '../../../core/armies/vocabulary.js';
 import ArmyCard, { ARMY_CARD_WIDTH } from '../../components/armies/ArmyCard';
 import ArmyToolStrip from '../../components/armies/ArmyToolStrip';
-import FavouritesLink from '../../components/library/FavouritesLink';
 import LevelChips from '../../components/library/LevelChips';
-import SearchAndSort from '../../components/library/SearchAndSort';
+import ShelfFrame from '../../components/library/ShelfFrame';
 import ChipRow from '../../components/ui/ChipRow';
-import PagedList from '../../components/ui/PagedList';
-import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
 import { useMyHall } from '../../hooks/useArmy';
 import { useArmySearch } from '../../hooks/useArmySearch';
@@ -30,14 +27,6 @@ export default function ArmiesScreen({ navigation }) {
 
     const list = useArmySearch(useShelfList('army', { level, difficulty, sort }), search);
     const { countOf, refetchCounts } = useShelfCounts('army');
-
-    const headerTitle = terms.level('main', level);
-    useLayoutEffect(() => {
-        navigation.setOptions({
-            headerTitle,
-            headerRight: () => <FavouritesLink itemType="army" />,
-        });
-    }, [navigation, headerTitle]);
 
     const difficulties = [null, ...DIFFICULTIES].map((value) => ({
         value,
@@ -76,20 +65,21 @@ export default function ArmiesScreen({ navigation }) {
                 value={difficulty}
                 onChange={setDifficulty}
             />
-            <SearchAndSort label={t('armies.search')} value={typed} onChangeText={setTyped} />
         </>
     );
 
     return (
-        <ScreenFrame scroll={false} header={<ArmyToolStrip />}>
-            <PagedList
-                list={list}
-                header={filters}
-                empty={empty}
-                minCardWidth={ARMY_CARD_WIDTH}
-                renderCard={renderCard}
-                onRefresh={refetchCounts}
-            />
-        </ScreenFrame>
+        <ShelfFrame
+            itemType="army"
+            title={terms.level('main', level)}
+            strip={<ArmyToolStrip />}
+            list={list}
+            filters={filters}
+            search={{ label: t('armies.search'), value: typed, onChangeText: setTyped }}
+            empty={empty}
+            minCardWidth={ARMY_CARD_WIDTH}
+            renderCard={renderCard}
+            onRefresh={refetchCounts}
+        />
     );
 }

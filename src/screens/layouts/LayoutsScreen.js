@@ -1,15 +1,12 @@
 // The core job: it opens on the last village and level, one tap from the game.
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { CATEGORIES, TRAITS, VILLAGES } from '../../../core/library/vocabulary.js';
 import { matchesSearch } from '../../../core/text.js';
 import LayoutCard, { LAYOUT_CARD_WIDTH } from '../../components/layouts/LayoutCard';
-import FavouritesLink from '../../components/library/FavouritesLink';
 import LevelChips from '../../components/library/LevelChips';
-import SearchAndSort from '../../components/library/SearchAndSort';
+import ShelfFrame from '../../components/library/ShelfFrame';
 import ChipRow from '../../components/ui/ChipRow';
-import PagedList from '../../components/ui/PagedList';
-import ScreenFrame from '../../components/ui/ScreenFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { CATEGORY_LOOK } from '../../constants/library';
 import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
@@ -27,7 +24,7 @@ function asServerSearch(typed, t) {
     return isForeignTrait ? named[0] : text;
 }
 
-export default function LayoutsScreen({ navigation }) {
+export default function LayoutsScreen() {
     const { t, terms } = useWords();
     const { village, levels, sort } = usePreferences();
     const level = levels[village];
@@ -37,14 +34,6 @@ export default function LayoutsScreen({ navigation }) {
 
     const list = useShelfList('layout', { village, level, category, sort, q });
     const { countOf, refetchCounts } = useShelfCounts('layout');
-
-    const headerTitle = terms.level(village, level);
-    useLayoutEffect(() => {
-        navigation.setOptions({
-            headerTitle,
-            headerRight: () => <FavouritesLink itemType="layout" />,
-        });
-    }, [navigation, headerTitle]);
 
     const categories = [null, ...CATEGORIES].map((value) => ({
         value,
@@ -89,22 +78,23 @@ export default function LayoutsScreen({ navigation }) {
                 value={category}
                 onChange={setCategory}
             />
-            <SearchAndSort label={t('layouts.search')} value={typed} onChangeText={setTyped} />
         </>
     );
 
     return (
-        <ScreenFrame scroll={false} header={villages}>
-            <PagedList
-                key={village}
-                testID="layout-grid"
-                list={list}
-                header={filters}
-                empty={empty}
-                minCardWidth={LAYOUT_CARD_WIDTH}
-                renderCard={renderCard}
-                onRefresh={refetchCounts}
-            />
-        </ScreenFrame>
+        <ShelfFrame
+            itemType="layout"
+            title={terms.level(village, level)}
+            strip={villages}
+            listKey={village}
+            testID="layout-grid"
+            list={list}
+            filters={filters}
+            search={{ label: t('layouts.search'), value: typed, onChangeText: setTyped }}
+            empty={empty}
+            minCardWidth={LAYOUT_CARD_WIDTH}
+            renderCard={renderCard}
+            onRefresh={refetchCounts}
+        />
     );
 }

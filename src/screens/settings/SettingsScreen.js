@@ -44,6 +44,7 @@ export default function SettingsScreen({ navigation }) {
             )}
             <Panel>
                 <ChoiceTiles
+                    columns={THEMES.length}
                     label={t('settings.theme')}
                     options={THEMES.map((value) => ({
                         value,
