@@ -13,6 +13,8 @@ const ADDRESS_LIMIT = 2000;
 const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
 // Joiners stay, because emoji and some scripts are spelt with them.
 const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
+// What a decoder leaves of bytes that it cannot read, and half of a character.
+const DAMAGED = /[\ufffd\p{Cs}]/u;
 const CODE_FENCE = /^```\w*/gm;
 // Such as 12, 12.0, TH12 or Town Hall 12.
 const STATED_LEVEL = /^[\p{L} .-]*(\d+)(?:[.,]0+)?$/u;
@@ -38,6 +40,10 @@ function checkLevel(cell, { level, hall }) {
 function readFields(record, tables) {
     if (record.isShifted) throw new RuleError('importRowShifted');
     const place = placeLayout({ gameLink: record.link }, tables);
+    // The link is rebuilt, so the text around it does not matter.
+    if (Object.values({ ...record, link: '' }).some((cell) => DAMAGED.test(cell))) {
+        throw new RuleError('importTextDamaged');
+    }
     checkLevel(record.level, place);
 
     const [title, credit, imageUrl] = [record.title, record.credit, record.picture].map(tidy);

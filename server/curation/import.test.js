@@ -100,15 +100,33 @@ test('a failure at the last row leaves none of the import', async (t) => {
     assert.equal((await send(curator, links[0])).body.added, 1);
 });
 
+test('UTF-16 reads as UTF-8 does, and of a code page only damaged rows are refused', async (t) => {
+    const { curator } = await startTestServer(t);
+    const text = `name,link,notes\nCafé,${RING},\nLoot,${LOOT},très bien`;
+    const linesOf = async (bytes) =>
+        (await send(curator, bytes, 'preview=true')).body.rows.map(({ row, title, reason }) => [
+            row,
+            reason?.code ?? title,
+        ]);
+
+    const utf16 = () => Buffer.from(`\ufeff${text}`, 'utf16le');
+    for (const bytes of [Buffer.from(text), utf16(), utf16().swap16()]) {
+        assert.deepEqual(await linesOf(bytes), [
+            [2, 'Café'],
+            [3, 'Loot'],
+        ]);
+    }
+    assert.deepEqual(await linesOf(Buffer.from(text, 'latin1')), [
+        [2, 'importTextDamaged'],
+        [3, 'Loot'],
+    ]);
+});
+
 test('what cannot be imported is refused with the cause', async (t) => {
     const { curator, guest, signUp } = await installed(t);
     const codeOf = async (sending) => (await sending).body.code;
 
     assert.equal(await codeOf(send(curator, 'just words')), 'importEmpty');
-    assert.equal(
-        await codeOf(send(curator, Buffer.from(`Café,${RING}`, 'latin1'))),
-        'importNotText',
-    );
     assert.equal(await codeOf(curator.post('/console/layouts/import', { a: 1 })), 'uploadMissing');
     assert.equal((await send(guest, CSV)).status, 403);
     assert.equal((await send(await signUp(), CSV)).status, 403);

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { sql } from 'kysely';
 
 import { RuleError, attempt } from '../../core/RuleError.js';
@@ -10,14 +11,6 @@ import { newRow } from '../library/editing.js';
 import { loadTables } from '../tables/queries.js';
 
 const LINKS_PER_LOOKUP = 2000;
-
-function decode(bytes) {
-    try {
-        return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    } catch {
-        throw new RuleError('importNotText');
-    }
-}
 
 /** Gives each readable row its `columns`, and marks those whose link an earlier row has. */
 function prepare(entries, tables) {
@@ -103,7 +96,7 @@ function mapCategories(entries) {
 /** Imports a file's layouts and reports on every row. With `preview` it only reports. */
 export async function importLayouts(db, bytes, { category, state, preview }, now) {
     const tables = await loadTables(db);
-    const entries = prepare(readImport(decode(bytes), { category }, tables), tables);
+    const entries = prepare(readImport(legacyHookDecode(bytes), { category }, tables), tables);
     const candidates = entries.filter(({ columns, repeatOf }) => columns && !repeatOf);
     // A millisecond apart, so that "newest" keeps the order of the file.
     const rows = candidates.map(({ columns }, index) =>
