@@ -15,6 +15,7 @@ const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
 const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
 // What a decoder leaves of bytes that it cannot read, and half of a character.
 const DAMAGED = /[\ufffd\p{Cs}]/u;
+const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
 const CODE_FENCE = /^```\w*/gm;
 // Such as 12, 12.0, TH12 or Town Hall 12.
 const STATED_LEVEL = /^[\p{L} .-]*(\d+)(?:[.,]0+)?$/u;
@@ -22,6 +23,7 @@ const STATED_LEVEL = /^[\p{L} .-]*(\d+)(?:[.,]0+)?$/u;
 /** A cell as one line of plain text. */
 function tidy(cell = '') {
     const text = cell
+        .replace(TERMINAL_COLOUR, '')
         .replace(INVISIBLE, '')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim()

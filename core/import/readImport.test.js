@@ -41,6 +41,8 @@ const SAME_AS_CLEAN = {
     'levels in words': CLEAN.replace(',12,', ',Town Hall 12,').replace(',9,', ',TH9,'),
     'a JSON list': JSON.stringify(ENTRIES),
     'a JSON wrapper': JSON.stringify({ version: 2, tags: ['x'], bases: ENTRIES }, null, 2),
+    'JSON with NaN and a last comma': JSON.stringify(ENTRIES).replace('null}]', 'NaN,},]'),
+    'terminal colours': CLEAN.replace('Ring road', '\x1b[1;32mRing road\x1b[0m'),
     'JSON from a chat': `\`\`\`json\n// our bases\n${JSON.stringify(ENTRIES)}\n\`\`\``,
 };
 for (const [name, text] of Object.entries(SAME_AS_CLEAN)) {
@@ -90,6 +92,10 @@ test("other people's categories and tags become ours", () => {
 
 test('a title becomes one line, and keeps its emoji whole', () => {
     assert.equal(readOne({ name: ' Ring\n\u200broad 👨‍💻\0' }).fields.title, 'Ring road 👨‍💻');
+});
+
+test('what looks like a slip of JSON stays as it is inside a title', () => {
+    assert.equal(readOne({ name: 'NaN \\" ,] Infinity' }).fields.title, 'NaN \\" ,] Infinity');
 });
 
 test('a bad row is refused by its number in the file, and the rest are read', () => {

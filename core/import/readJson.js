@@ -16,9 +16,15 @@ const asColumns = (entry) => (isObject(entry) ? entry : { link: entry });
 const cellsOf = (entry) => Object.values(asColumns(entry)).map(asCell);
 const holdsLink = (entry) => cellsOf(entry).some(mentionsLink);
 
+// Strings are matched too, so that nothing inside one is touched.
+const SLIP = /("[^"\\]*(?:\\.[^"\\]*)*"?)|(NaN|-?Infinity)|,(?=\s*[\]}])/g;
+
+/** Python writes NaN for an empty cell, and people leave a comma after the last entry. */
+const mended = (text) => text.replace(SLIP, (_, string, gap) => string ?? (gap ? 'null' : ''));
+
 function parse(text) {
     try {
-        return JSON.parse(text);
+        return JSON.parse(mended(text));
     } catch {
         throw new RuleError('importJsonBroken');
     }
