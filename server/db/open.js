@@ -1,21 +1,24 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
 
 import { migrations } from './migrations/index.js';
 
+const TOO_NEW =
+    'This database was written by a newer release of clash-companion and has been left as it is. ' +
+    'Install that release, or restore a backup from before it.';
+
 export const sqliteFileIn = (dataDir) => join(dataDir, 'companion.sqlite');
 
-async function sqliteDialect(dataDir) {
-    const { default: Sqlite } = await import('better-sqlite3');
-    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+const places = new WeakMap();
 
-    const database = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:');
-    database.pragma('journal_mode = WAL');
-    // An acknowledged write must outlive a power cut, not only a crash.
-    database.pragma('synchronous = FULL');
-    database.pragma('foreign_keys = ON');
-    return new SqliteDialect({ database });
+/** What another process gives `openDatabase` to reach `db`. One in memory has no place. */
+export const placeOf = (db) => places.get(db);
+
+async function sqliteDialect(dataDir) {
+    const { PatientSqliteDialect } = await import('./sqlite.js');
+    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return new PatientSqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:');
 }
 
 async function postgresDialect(connectionString) {
@@ -35,12 +38,13 @@ async function postgresDialect(connectionString) {
 export async function openDatabase({ databaseUrl, dataDir } = {}) {
     const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir));
     const db = new Kysely({ dialect });
+    if (databaseUrl || dataDir) places.set(db, { databaseUrl, dataDir });
 
     const provider = { getMigrations: async () => migrations };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
     if (error) {
         await db.destroy();
-        throw error;
+        throw /previously executed migration/.test(error.message) ? new Error(TOO_NEW) : error;
     }
     return db;
 }
