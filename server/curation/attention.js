@@ -3,26 +3,25 @@ import { DAY_MS, isoAfter } from '../../core/time.js';
 import { countRows } from '../db/helpers.js';
 import { fetchPage } from '../db/keyset.js';
 import { layoutShelf } from '../layouts/shelf.js';
-import { toCuratorItem } from '../library/queries.js';
+import { ORDERS, toCuratorItem } from '../library/queries.js';
 
 // Each of these shows that the link was alive at the time.
 const SIGNS_OF_LIFE = ['publishedAt', 'lastCopiedAt', 'checkedAt'];
-const MOST_COPIED = { copyCount: Number, publishedAt: String, id: String };
 
 const REASONS = {
     reported: {
-        order: { reportCount: Number, ...MOST_COPIED },
+        order: { reportCount: Number, ...ORDERS.copies },
         test: (eb) => eb('id', 'in', eb.selectFrom('linkReports').select('layoutId')),
     },
     idle: {
-        order: MOST_COPIED,
+        order: ORDERS.copies,
         test(eb, now) {
             const since = isoAfter(now, -IDLE_DAYS * DAY_MS);
             const isOld = (column) => eb(column, 'is', null).or(column, '<=', since);
             return eb.and(SIGNS_OF_LIFE.map(isOld));
         },
     },
-    noPicture: { order: MOST_COPIED, test: (eb) => eb('pictureId', 'is', null) },
+    noPicture: { order: ORDERS.copies, test: (eb) => eb('pictureId', 'is', null) },
 };
 
 const selectNeeding = (db, reason, now) =>

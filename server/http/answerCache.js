@@ -40,9 +40,6 @@ export function createAnswerCache() {
 
     return {
         clear: () => answers.clear(),
-        clearExcept(url) {
-            for (const other of [...answers.keys()]) if (other !== url) answers.delete(other);
-        },
         /** Route options for a handler whose answer depends on the address alone. */
         serve: (produce) => ({
             compress: false,

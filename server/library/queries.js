@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { searchWords } from '../../core/text.js';
 import { fetchPage } from '../db/keyset.js';
 
-const ORDERS = {
+export const ORDERS = {
     newest: { publishedAt: String, id: String },
     copies: { copyCount: Number, publishedAt: String, id: String },
     edited: { updatedAt: String, id: String },
@@ -33,19 +33,32 @@ export const toCuratorItem = (shelf, row) => ({
 const containing = (word) =>
     sql`${sql.ref('searchText')} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
-function selectMatching(db, shelf, search) {
-    let query = db.selectFrom(shelf.table);
-    for (const name of ['state', ...Object.keys(shelf.filters)]) {
-        if (search[name] !== undefined) query = query.where(name, '=', search[name]);
-    }
-    for (const word of searchWords(search.q ?? '')) query = query.where(containing(word));
-    return query;
-}
+const whereGiven = (query, names, values) =>
+    names
+        .filter((name) => values[name] !== undefined)
+        .reduce((narrowed, name) => narrowed.where(name, '=', values[name]), query);
 
-export async function listPublished(db, shelf, search) {
-    const query = selectMatching(db, shelf, { ...search, state: 'published' }).selectAll();
-    const { rows, next } = await fetchPage(query, ORDERS[search.sort], search);
-    return { items: rows.map((row) => toItem(shelf, row)), next };
+const selectMatching = (db, shelf, search) =>
+    searchWords(search.q ?? '').reduce(
+        (query, word) => query.where(containing(word)),
+        whereGiven(db.selectFrom(shelf.table), ['state', ...Object.keys(shelf.filters)], search),
+    );
+
+export const selectPublished = (db, shelf, search) =>
+    selectMatching(db, shelf, { ...search, state: 'published' });
+
+// By key alone: a condition on the state would let the database read a whole index in order.
+const selectByIds = (db, shelf, ids) => db.selectFrom(shelf.table).where('id', 'in', ids);
+
+const publishedItems = (shelf, rows) =>
+    rows.filter(({ state }) => state === 'published').map((row) => toItem(shelf, row));
+
+/** `ids` are those of all that match the search, if they are known. */
+export async function listPublished(db, shelf, search, ids) {
+    if (ids?.length === 0) return { items: [], next: null };
+    const query = ids ? selectByIds(db, shelf, ids) : selectPublished(db, shelf, search);
+    const { rows, next } = await fetchPage(query.selectAll(), ORDERS[search.sort], search);
+    return { items: publishedItems(shelf, rows), next };
 }
 
 export async function listForCurator(db, shelf, search) {
@@ -54,21 +67,24 @@ export async function listForCurator(db, shelf, search) {
     return { items: rows.map((row) => toCuratorItem(shelf, row)), next };
 }
 
-/** How many published items each combination of the shelf's filters holds. */
-export async function countPublished(db, shelf) {
+/** How many published items each combination of the shelf's filters holds, if it holds any. */
+export function selectTallies(db, shelf, search = {}) {
     const filters = Object.keys(shelf.filters);
-    const items = await selectMatching(db, shelf, { state: 'published' })
-        .select([...filters, (eb) => eb.fn.countAll().as('count')])
-        .groupBy(filters)
-        .execute();
-    return { items, next: null };
+    return whereGiven(db.selectFrom(`${shelf.table}Tallies`), filters, search)
+        .select([...filters, 'count'])
+        .where('count', '>', 0)
+        .orderBy(sql.join(filters.map(sql.ref)));
 }
+
+export const countPublished = async (db, shelf) => ({
+    items: await selectTallies(db, shelf).execute(),
+    next: null,
+});
 
 export const findRow = (db, shelf, id) =>
     db.selectFrom(shelf.table).selectAll().where('id', '=', id).executeTakeFirst();
 
 export async function findPublished(db, shelf, ids) {
     if (ids.length === 0) return [];
-    const rows = await db.selectFrom(shelf.table).selectAll().where('id', 'in', ids).execute();
-    return rows.filter(({ state }) => state === 'published').map((row) => toItem(shelf, row));
+    return publishedItems(shelf, await selectByIds(db, shelf, ids).selectAll().execute());
 }

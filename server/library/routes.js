@@ -10,6 +10,7 @@ import {
     toItem,
 } from './queries.js';
 import { shelfSchemas } from './schemas.js';
+import { createSearch } from './search.js';
 
 /**
  * The routes that layouts and armies share. A shelf declares:
@@ -22,10 +23,13 @@ export function addShelfRoutes(app, shelf) {
     const { db, now, answers } = app;
     const path = `/${shelf.table}`;
     const schemas = shelfSchemas(shelf);
+    const findFew = createSearch(db, shelf);
 
     app.get(path, {
         schema: schemas.list,
-        ...answers.serve(({ query }) => listPublished(db, shelf, query)),
+        ...answers.serve(async ({ query }) =>
+            listPublished(db, shelf, query, await findFew(query)),
+        ),
     });
 
     app.get(`${path}/counts`, {
@@ -43,8 +47,7 @@ export function addShelfRoutes(app, shelf) {
     app.post(`${path}/:id/copy`, { schema: schemas.copy }, async (request) => {
         const copy = { itemId: request.params.id, visitor: visitorOf(request), ...request.query };
         const outcome = await countCopy(db, shelf, copy, now());
-        // The counts are the dearest answer, and a copy never changes them.
-        if (outcome.counted) answers.clearExcept(`${path}/counts`);
+        if (outcome.counted) answers.clear();
         return outcome;
     });
 

@@ -4,6 +4,7 @@ import * as curation from './003-curation.js';
 import * as armies from './004-armies.js';
 import * as leagues from './005-leagues.js';
 import * as stats from './006-stats.js';
+import * as tallies from './007-tallies.js';
 
 /** In the order they run. A released migration never changes: add another. */
 export const migrations = {
@@ -13,4 +14,5 @@ export const migrations = {
     '004-armies': armies,
     '005-leagues': leagues,
     '006-stats': stats,
+    '007-tallies': tallies,
 };
