@@ -1,30 +1,20 @@
 import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
 
 import { checkNewPassword, fitsPasswordLimit } from '../../core/accounts/credentials.js';
-import { HttpProblem } from '../http/HttpProblem.js';
-
-const WAITING_LIMIT = 200;
+import { runAside } from '../aside/runAside.js';
 
 // bcryptjs is pure JavaScript: on the event loop, a burst of sign-ins would stall all browsing.
-const workers = new Piscina({
-    filename: new URL('./passwordWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: availableParallelism() > 2 ? 2 : 1,
-    idleTimeout: 10_000,
-    niceIncrement: 10,
+const run = runAside(new URL('./hashing.js', import.meta.url), {
+    atOnce: availableParallelism() > 2 ? 2 : 1,
+    waitingLimit: 200,
+    idleMs: 30_000,
 });
-
-function runInWorker(name, task) {
-    if (workers.queueSize >= WAITING_LIMIT) throw new HttpProblem(429, 'serverBusy');
-    return workers.run(task, { name });
-}
 
 export async function hashPassword(password) {
     checkNewPassword(password);
-    return runInWorker('hash', { password });
+    return run('hash', password);
 }
 
 export async function passwordMatches(password, passwordHash) {
-    return fitsPasswordLimit(password) && runInWorker('compare', { password, passwordHash });
+    return fitsPasswordLimit(password) && run('compare', password, passwordHash);
 }

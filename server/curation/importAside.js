@@ -1,41 +1,18 @@
-// An import is a second or more of solid work, so it gets a thread and a connection of its own.
-import { dirname } from 'node:path';
-import { SqliteAdapter, sql } from 'kysely';
-import { Piscina } from 'piscina';
+// An import is a second or more of solid work, so it gets a process and a connection of its own.
+import { open } from 'node:fs/promises';
 
-import { RuleError } from '../../core/RuleError.js';
-import { HttpProblem } from '../http/HttpProblem.js';
-import { importLayouts } from './importLayouts.js';
+import { runAside } from '../aside/runAside.js';
+import { placeOf } from '../db/open.js';
+import { importFile } from './importFile.js';
 
-const WAITING_LIMIT = 4;
+const run = runAside(new URL('./importFile.js', import.meta.url), { waitingLimit: 4, idleMs: 0 });
 
-const worker = new Piscina({
-    filename: new URL('./importWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: 1000,
-    niceIncrement: 10,
-    // The default lets short-lived garbage grow the whole server by tens of megabytes.
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
-});
-
-/** Where a second connection finds this database. One in memory, as in the demo, has no place. */
-async function placeOf({ db, settings: { databaseUrl } }) {
-    if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return databaseUrl && { databaseUrl };
-    const { rows } = await sql`select file from pragma_database_list where name = 'main'`.execute(
-        db,
-    );
-    return rows[0].file && { dataDir: dirname(rows[0].file) };
-}
-
-/** Runs an import without holding up the server, and gives its report as JSON text. */
-export async function importAside(app, bytes, options) {
-    const now = app.now();
-    const place = await placeOf(app);
-    if (!place) return JSON.stringify(await importLayouts(app.db, bytes, options, now));
-
-    if (worker.queueSize >= WAITING_LIMIT) throw new HttpProblem(429, 'serverBusy');
-    const { json, refusal } = await worker.run({ place, bytes, options, now });
-    if (refusal) throw new RuleError(...refusal);
-    return json;
+/** Imports an uploaded file without holding up the server, and gives its report as a JSON stream. */
+export async function importAside(db, file, options, now) {
+    const task = { file, reportFile: `${file}.report`, options, now };
+    // No other process can reach a database in memory, such as the demo's.
+    const place = placeOf(db);
+    await (place ? run('importFileAt', place, task) : importFile(db, task));
+    // Once open, the report can be read to its end though its folder is deleted.
+    return (await open(task.reportFile)).createReadStream();
 }

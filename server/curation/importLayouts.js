@@ -48,22 +48,24 @@ async function findHolders(db, rows) {
  */
 const insertAtOnce = (db, rows) =>
     db.connection().execute(async (own) => {
+        // Imports in one process can share SQLite's connection, and so its temporary tables.
+        const incoming = `incoming_${rows[0].id}`;
         const names = Object.keys(rows[0]);
         const shape = own.selectFrom('layouts').select(names).limit(sql.lit(0));
-        await own.schema.createTable('incoming').temporary().as(shape).execute();
+        await own.schema.createTable(incoming).temporary().as(shape).execute();
         try {
             for (const batch of inBatches(rows)) {
-                await own.insertInto('incoming').values(batch).execute();
+                await own.insertInto(incoming).values(batch).execute();
             }
             // In link order, so that two imports on PostgreSQL cannot wait for each other's rows.
             await own
                 .insertInto('layouts')
                 .columns(names)
-                .expression(own.selectFrom('incoming').select(names).orderBy('linkId'))
+                .expression(own.selectFrom(incoming).select(names).orderBy('linkId'))
                 .onConflict((conflict) => conflict.column('linkId').doNothing())
                 .execute();
         } finally {
-            await own.schema.dropTable('incoming').execute();
+            await own.schema.dropTable(incoming).execute();
         }
     });
 

@@ -3,12 +3,12 @@ import { IMPORT_LIMIT_MB, SELECTION_LIMIT } from '../../core/curation/limits.js'
 import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
 import { idParams, listOf, object, oneOf, paging, text } from '../http/schemas.js';
+import { acceptUploads, withUpload } from '../http/uploads.js';
 import { visitorOf } from '../library/copies.js';
 import { visitorHeaders } from '../library/schemas.js';
 import { countNeedingAttention, listNeedingAttention, retireLayouts } from './attention.js';
 import { importAside } from './importAside.js';
 import { markChecked, reportLink } from './linkChecks.js';
-import { acceptUploads, readUpload } from './uploads.js';
 
 const selection = object({ ids: { ...listOf(text(64), SELECTION_LIMIT), minItems: 1 } }, ['ids']);
 
@@ -76,9 +76,10 @@ export async function curationRoutes(app) {
     });
 
     app.post('/console/layouts/import', { schema: schemas.import }, async (request, reply) => {
-        const bytes = await readUpload(request, IMPORT_LIMIT_MB);
-        const report = await importAside(app, bytes, { ...request.query });
+        const report = await withUpload(request, IMPORT_LIMIT_MB, (file) =>
+            importAside(db, file, { ...request.query }, now()),
+        );
         answers.clear();
-        return reply.type('application/json').send(report);
+        return reply.type('application/json; charset=utf-8').send(report);
     });
 }

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
-import PQueue from 'p-queue';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 
 import { RuleError } from '../../core/RuleError.js';
 import { PICTURE_LIMIT_MEGAPIXELS } from '../../core/curation/limits.js';
-import { HttpProblem } from '../http/HttpProblem.js';
 
 // sharp also draws SVG, which is a program more than a picture.
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
@@ -16,24 +16,17 @@ const THUMB_STEPS = [
     { width: 400, quality: 40 },
     { width: 240, quality: 30 },
 ];
-const WAITING_LIMIT = 50;
 
-// One picture at a time on one thread, so that a burst leaves the other cores to browsing.
-const queue = new PQueue({ concurrency: 1 });
-
-async function loadSharp() {
-    const { default: sharp } = await import('sharp');
-    sharp.concurrency(1);
-    sharp.cache(false);
-    return sharp;
-}
+// One thread, so that a burst leaves the other cores to browsing.
+sharp.concurrency(1);
+sharp.cache(false);
 
 function refuseAsUnreadable() {
     throw new RuleError('pictureUnreadable');
 }
 
 /** Upright, and without metadata, which sharp writes only when asked. */
-async function makeLarge(sharp, bytes) {
+async function makeLarge(bytes) {
     if (bytes.length === 0) refuseAsUnreadable();
     const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
     const { format, width, height } = await image.metadata().catch(refuseAsUnreadable);
@@ -51,7 +44,7 @@ async function makeLarge(sharp, bytes) {
         .catch(refuseAsUnreadable);
 }
 
-async function makeThumb(sharp, large) {
+async function makeThumb(large) {
     let thumb;
     for (const { width, quality } of THUMB_STEPS) {
         thumb = await sharp(large)
@@ -65,11 +58,8 @@ async function makeThumb(sharp, large) {
 
 /** A picture file as we store it: `{id, large, thumb}`, in WebP, with an id that names its content. */
 export async function encodePicture(bytes) {
-    if (queue.size >= WAITING_LIMIT) throw new HttpProblem(429, 'serverBusy');
-    return queue.add(async () => {
-        const sharp = await loadSharp();
-        const large = await makeLarge(sharp, bytes);
-        const thumb = await makeThumb(sharp, large);
-        return { id: hash('sha256', large).slice(0, 32), large, thumb };
-    });
+    const large = await makeLarge(bytes);
+    return { id: hash('sha256', large).slice(0, 32), large, thumb: await makeThumb(large) };
 }
+
+export const encodeFile = async (file) => encodePicture(await readFile(file));

@@ -1,11 +1,13 @@
 import { PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
 import { DAY_MS } from '../../core/time.js';
-import { acceptUploads, readUpload } from '../curation/uploads.js';
+import { runAside } from '../aside/runAside.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { object, oneOf, text } from '../http/schemas.js';
+import { acceptUploads, withUpload } from '../http/uploads.js';
 import { pictureAddress } from './addresses.js';
-import { encodePicture } from './encode.js';
 import { forgetUnusedPictures, readPicture, storePicture } from './queries.js';
+
+const run = runAside(new URL('./encode.js', import.meta.url), { waitingLimit: 50, idleMs: 30_000 });
 
 const schemas = {
     read: {
@@ -25,7 +27,9 @@ export async function pictureRoutes(app) {
     await acceptUploads(app);
 
     app.post('/pictures', { schema: schemas.upload }, async (request, reply) => {
-        const picture = await encodePicture(await readUpload(request, PICTURE_LIMIT_MB));
+        const picture = await withUpload(request, PICTURE_LIMIT_MB, (file) =>
+            run('encodeFile', file),
+        );
         await storePicture(app.db, picture, app.now());
         return reply.code(201).send({
             imageUrl: pictureAddress(picture.id, 'large'),
@@ -33,14 +37,20 @@ export async function pictureRoutes(app) {
         });
     });
 
-    app.get('/pictures/:id/:size.webp', { schema: schemas.read }, async ({ params }, reply) => {
-        const bytes = await readPicture(app.db, params.id, params.size);
-        if (!bytes) throw new HttpProblem(404, 'notFound');
-        return reply
-            .type('image/webp')
-            .header('cache-control', 'public, max-age=31536000, immutable')
-            .send(bytes);
-    });
+    // A page shows dozens of pictures, which must not use up the allowance for lists and sign-in.
+    const config = { rateLimit: { max: 10 * app.settings.rateLimit } };
+    app.get(
+        '/pictures/:id/:size.webp',
+        { schema: schemas.read, config },
+        async ({ params }, reply) => {
+            const bytes = await readPicture(app.db, params.id, params.size);
+            if (!bytes) throw new HttpProblem(404, 'notFound');
+            return reply
+                .type('image/webp')
+                .header('cache-control', 'public, max-age=31536000, immutable')
+                .send(bytes);
+        },
+    );
 
     app.jobs.push({
         name: 'pictures',

@@ -8,7 +8,7 @@ const SURE_FROM_LETTERS = 30;
 // In a close call, a player's text is likelier to be in one of the app's languages.
 const HEAD_START = 0.05;
 
-export default function detect(text) {
+export function detect(text) {
     const words = wordsOf(text);
     const detected = eld.detect(words.join(' '));
     const isSure = detected.isReliable() && words.join('').length >= SURE_FROM_LETTERS;
