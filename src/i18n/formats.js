@@ -9,12 +9,13 @@ const MINUTES_IN = { days: 24 * 60, hours: 60, minutes: 1 };
 export function makeFormats(t, language) {
     const locale = dateLocaleOf(language);
     const plain = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+    const dayMonth = new Intl.DateTimeFormat(locale.code, { day: 'numeric', month: 'short' });
     const written = (pattern) => (time) => format(new Date(time), pattern, { locale });
 
-    /** In its two largest units, such as "3 d 4 h". `largest: 'hours'` gives "76 h" instead. */
-    function duration(seconds, { largest = 'days' } = {}) {
+    /** In its two largest units, such as "3 d 4 h". */
+    function duration(seconds) {
         const total = Math.ceil(seconds / 60);
-        const inDays = largest === 'days' && total >= MINUTES_IN.days;
+        const inDays = total >= MINUTES_IN.days;
         const [major, minor] = inDays ? ['days', 'hours'] : ['hours', 'minutes'];
         const minors = Math.round(total / MINUTES_IN[minor]);
         const perMajor = MINUTES_IN[major] / MINUTES_IN[minor];
@@ -32,7 +33,7 @@ export function makeFormats(t, language) {
         duration,
         number: (value) => plain.format(value),
         date: written('PP'),
-        dayMonth: written('d MMM'),
+        dayMonth: (time) => dayMonth.format(new Date(time)),
         time: written('p'),
         dateTime: written('PPp'),
         /** "3 hours ago" or "in 2 days". */

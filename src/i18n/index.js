@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { LANGUAGE_NAMES } from '../../core/accounts/preferences.js';
 import { matchShellToLanguage } from '../lib/shell';
 import * as english from './locales/en';
 
@@ -17,8 +18,6 @@ const LOADERS = {
     ru: () => import('./locales/ru'),
     tr: () => import('./locales/tr'),
 };
-
-export const APP_LANGUAGES = ['en', ...Object.keys(LOADERS)];
 
 const bundleOf = ({ texts, errors, terms }) => ({ ...texts, errors, terms });
 
@@ -37,16 +36,21 @@ i18next.use(initReactI18next).init({
 const deviceLanguage = () =>
     getLocales()
         .map(({ languageCode }) => languageCode)
-        .find((code) => APP_LANGUAGES.includes(code)) ?? 'en';
+        .find((code) => code in LANGUAGE_NAMES) ?? 'en';
+
+let wanted;
 
 /** Switches to a language, or with 'system' to the first of the device's that we have. */
 export async function applyLanguage(choice) {
     const language = choice === 'system' ? deviceLanguage() : choice;
+    wanted = language;
     if (!dateLocales[language]) {
         const locale = await LOADERS[language]();
         i18next.addResourceBundle(language, 'translation', bundleOf(locale));
         dateLocales[language] = locale.dates;
     }
+    // A later choice may have arrived while this one was downloading.
+    if (language !== wanted) return;
     await i18next.changeLanguage(language);
     matchShellToLanguage(language);
 }

@@ -1,8 +1,9 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { LANGUAGE_NAMES } from '../../core/accounts/preferences.js';
 import PROBLEMS from '../../core/problems.json';
-import { APP_LANGUAGES, applyLanguage, i18next } from './index';
+import { applyLanguage, i18next } from './index';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
@@ -28,7 +29,7 @@ const sourceIn = (...folders) =>
         .map((path) => readFileSync(path, 'utf8'))
         .join('\n');
 
-test.each(APP_LANGUAGES)(
+test.each(Object.keys(LANGUAGE_NAMES))(
     '%s has every text, with the same placeholders and its own plurals',
     async (language) => {
         const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
