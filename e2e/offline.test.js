@@ -103,3 +103,35 @@ test('a corrupt cache stops nothing and drops no favourite', async (t) => {
     await see(page, 'Ring road');
     assert.ok(await page.getByRole('checkbox', { name: 'Favourite Ring road' }).isChecked());
 });
+
+test('with storage full, the cache makes way for a favourite', async (t) => {
+    const { page } = await afterOneVisit(t);
+    await page.evaluate(() => {
+        for (let size = 2 ** 23; size >= 1; size /= 2) {
+            try {
+                localStorage.setItem('other', (localStorage.other ?? '') + 'x'.repeat(size));
+            } catch {
+                // Too large for the room that is left: try half.
+            }
+        }
+    });
+    await tap(page, 'Favourite Ring road', 'checkbox');
+    await page.waitForFunction(() => localStorage['companion.favourites']?.includes('Ring road'));
+
+    await page.reload();
+    await see(page, 'Ring road');
+    assert.ok(await page.getByRole('checkbox', { name: 'Favourite Ring road' }).isChecked());
+});
+
+test("a tab of an older release leaves a newer release's favourites alone", async (t) => {
+    const { page } = await afterOneVisit(t);
+    const newer = JSON.stringify({ version: 99, state: { folders: ['War'] } });
+    const otherTab = await page.context().newPage();
+    await otherTab.goto('/health');
+    await otherTab.evaluate((text) => localStorage.setItem('companion.favourites', text), newer);
+    await untilStored(page, 'folders');
+
+    await tap(page, 'Favourite Ring road', 'checkbox');
+    await see(page, 'Update the app.');
+    assert.equal(await page.evaluate(() => localStorage['companion.favourites']), newer);
+});

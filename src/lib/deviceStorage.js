@@ -28,7 +28,7 @@ function keysOverBudget() {
     return oldest;
 }
 
-export const clearCache = async () => forget(await cacheKeys());
+const clearCache = async () => forget(await cacheKeys());
 
 /** Storage for what can be fetched again. A failure here costs only a request, so none is raised. */
 export const cacheStorage = {
@@ -57,6 +57,15 @@ export const cacheStorage = {
     },
 };
 
+const newestTexts = new Map();
+
+async function writeRecord(key, text) {
+    // A second try must not bring back what a later write has replaced in the meantime.
+    newestTexts.set(key, text);
+    const save = () => AsyncStorage.setItem(key, newestTexts.get(key));
+    await save().catch(() => clearCache().then(save));
+}
+
 /** Storage for what cannot be fetched again, as JSON. */
 export const recordStorage = {
     async read(key) {
@@ -65,15 +74,12 @@ export const recordStorage = {
             return JSON.parse(text);
         } catch {
             // Set aside, not overwritten: it may be the only copy of someone's plans.
-            await AsyncStorage.setItem(`${key}.unreadable`, text);
+            await writeRecord(`${key}.unreadable`, text);
             return null;
         }
     },
 
-    async write(key, value) {
-        const save = () => AsyncStorage.setItem(key, JSON.stringify(value));
-        await save().catch(() => clearCache().then(save));
-    },
+    write: (key, value) => writeRecord(key, JSON.stringify(value)),
 
     /** On web, another tab may write a record; without this, the next write here would undo it. */
     onOutsideChange(key, listener) {

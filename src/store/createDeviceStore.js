@@ -5,13 +5,30 @@ import { recordStorage } from '../lib/deviceStorage';
 import { showFailure } from './toasts';
 
 const loading = [];
-const stores = [];
 
-const storage = {
-    getItem: (key) => recordStorage.read(key),
-    setItem: (key, value) =>
-        recordStorage.write(key, value).catch(() => showFailure({ code: 'deviceFull' })),
-};
+/**
+ * One store's record. One that cannot be read, or that a newer release wrote, may be the only copy
+ * of someone's plans. It is never written over: the store works from memory, and says so.
+ */
+function recordOf(knownVersion) {
+    let obstacle = null;
+    return {
+        async getItem(key) {
+            try {
+                const record = await recordStorage.read(key);
+                obstacle = record?.version > knownVersion ? 'deviceNewer' : null;
+                return obstacle ? null : record;
+            } catch {
+                obstacle = 'deviceUnreadable';
+                return null;
+            }
+        },
+        async setItem(key, record) {
+            if (obstacle) return showFailure({ code: obstacle });
+            await recordStorage.write(key, record).catch(() => showFailure({ code: 'deviceFull' }));
+        },
+    };
+}
 
 const sameKind = (a, b) => typeof a === typeof b && Array.isArray(a) === Array.isArray(b);
 
@@ -20,35 +37,28 @@ function mergeSound(stored, defaults) {
     const isSound = ([name, value]) =>
         name in defaults &&
         (defaults[name] === null || (value !== null && sameKind(value, defaults[name])));
-    return { ...defaults, ...Object.fromEntries(Object.entries(stored ?? {}).filter(isSound)) };
+    return { ...defaults, ...Object.fromEntries(Object.entries(stored).filter(isSound)) };
 }
 
 /**
  * A zustand store of plain data that outlives the app. A release that changes the data's shape
  * raises `version` and passes `migrate(stored, fromVersion)`.
  */
-export function createDeviceStore(
-    name,
-    initial,
-    { version = 1, migrate = (stored) => stored } = {},
-) {
+export function createDeviceStore(name, initial, { version = 1, migrate } = {}) {
     const key = `companion.${name}`;
     const useStore = create(
         persist(() => initial, {
             name: key,
-            storage,
+            storage: recordOf(version),
             version,
             migrate,
-            merge: (stored) => mergeSound(stored, initial),
+            merge: (stored, current) => (stored ? mergeSound(stored, initial) : current),
             skipHydration: true,
         }),
     );
-    stores.push(useStore);
     loading.push(useStore.persist.rehydrate());
     recordStorage.onOutsideChange(key, useStore.persist.rehydrate);
     return useStore;
 }
-
-export const resetStores = () => stores.forEach((store) => store.setState(store.getInitialState()));
 
 export const whenStoresLoaded = () => Promise.all(loading);

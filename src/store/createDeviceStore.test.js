@@ -39,6 +39,33 @@ test('an older version is migrated', async () => {
     expect(store.getState().name).toBe('old');
 });
 
+test('a record of a newer release is never written over, and the player is told', async () => {
+    const newer = JSON.stringify({ version: 2, state: { plans: ['kept'], folders: ['new'] } });
+    const store = await openStore(newer);
+    await store.setState({ name: 'changed' });
+
+    expect(store.getState()).toEqual({ plans: [], name: 'changed' });
+    expect(await AsyncStorage.getItem(KEY)).toBe(newer);
+    expect(useToast.getState().toast.text).toMatch(/Update the app/);
+});
+
+test('a record that fails to load stops nothing, and is not written over', async () => {
+    const record = JSON.stringify({ version: 1, state: { plans: ['kept'] } });
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+    const store = await openStore(record);
+    await store.setState({ plans: ['other'] });
+
+    expect(await AsyncStorage.getItem(KEY)).toBe(record);
+    expect(useToast.getState().toast.text).toMatch(/could not be read/);
+});
+
+test('a second try on a full device does not undo a later write', async () => {
+    const store = await openStore();
+    AsyncStorage.setItem.mockRejectedValueOnce(FULL);
+    await Promise.all([store.setState({ name: 'first' }), store.setState({ name: 'last' })]);
+    expect(await AsyncStorage.getItem(KEY)).toContain('last');
+});
+
 test('on a full device the cache gives way to a record', async () => {
     const store = await openStore();
     await cacheStorage.setItem('seen-list', 'cards');

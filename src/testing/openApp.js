@@ -5,8 +5,8 @@ import { Linking } from 'react-native';
 
 import App from '../../App';
 import { queryClient } from '../api/queryClient';
-import { resetStores } from '../store/createDeviceStore';
 import { hideToast } from '../store/toasts';
+import { DEVICE_STORES } from './deviceStores';
 
 // A pending clean-up timer would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -19,7 +19,7 @@ beforeEach(async () => {
     jest.clearAllMocks();
     queryClient.clear();
     hideToast();
-    resetStores();
+    DEVICE_STORES.forEach((store) => store.setState(store.getInitialState()));
     await AsyncStorage.clear();
 });
 
