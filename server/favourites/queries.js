@@ -1,4 +1,5 @@
 import { FAVOURITES_LIMIT } from '../../core/library/vocabulary.js';
+import { isoAfter } from '../../core/time.js';
 import { withUserLock } from '../accounts/users.js';
 import { countRows, inBatches } from '../db/helpers.js';
 import { HttpProblem } from '../http/HttpProblem.js';
@@ -48,10 +49,16 @@ export const changeFavourites = (db, userId, { add = [], remove = [] }, now) =>
                 .where('itemId', 'in', ids)
                 .execute();
         }
-        for (const batch of inBatches(add)) {
+        // A millisecond apart, so that a guest's favourites keep their order in the account.
+        const rows = add.map((entry, index) => ({
+            ...entry,
+            userId,
+            createdAt: isoAfter(now, -index),
+        }));
+        for (const batch of inBatches(rows)) {
             await trx
                 .insertInto('favourites')
-                .values(batch.map((entry) => ({ ...entry, userId, createdAt: now.toISOString() })))
+                .values(batch)
                 .onConflict((conflict) => conflict.doNothing())
                 .execute();
         }

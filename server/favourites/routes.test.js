@@ -44,3 +44,13 @@ test('past the limit, nothing is added', async (t) => {
     assert.equal((await player.put('/favourites', { add: some(2) })).body.code, 'favouritesFull');
     assert.equal((await player.get('/favourites')).body.items.length, FAVOURITES_LIMIT - 1);
 });
+
+test("a guest's favourites keep their order when they join the account", async (t) => {
+    const player = await (await startTestServer(t)).signUp();
+    const ids = Array.from({ length: 20 }, () => randomUUID());
+    const { body } = await player.put('/favourites', { add: ids.map((id) => entryOf({ id })) });
+    assert.deepEqual(
+        body.items.map(({ itemId }) => itemId),
+        ids,
+    );
+});

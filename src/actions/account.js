@@ -1,6 +1,7 @@
 import { accountCalls } from '../api/account';
 import { usePreferences } from '../store/preferences';
 import { endLocalSession, useSession } from '../store/session';
+import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
 
 const inTurn = makeQueue();
@@ -34,7 +35,7 @@ export async function deleteAccount() {
     endLocalSession();
 }
 
-async function exchangeProfile() {
+async function exchangeProfile(own) {
     const { token, profile: known } = useSession.getState();
     if (!token) return;
 
@@ -43,10 +44,9 @@ async function exchangeProfile() {
             .map((name) => [name, usePreferences.getState()[name]])
             .filter(([name, value]) => value !== known[name]),
     );
-    const profile = await (Object.keys(changes).length > 0
-        ? accountCalls.change(changes)
-        : accountCalls.read());
-    if (useSession.getState().token !== token) return;
+    const profile = await own(
+        Object.keys(changes).length > 0 ? accountCalls.change(changes) : accountCalls.read(),
+    );
 
     // Changed on another device since this one last looked.
     for (const name of ['theme', 'language']) {
@@ -58,7 +58,7 @@ async function exchangeProfile() {
 }
 
 /** Fetches the profile, and sends up a theme or language that was chosen on this device. */
-export const syncProfile = () => inTurn(exchangeProfile);
+export const syncProfile = () => inTurn(forThisPlayer(exchangeProfile));
 
 /** The same where nobody waits for it. The next sync makes up for a server that is away. */
 export const refreshProfile = () => syncProfile().catch(() => {});

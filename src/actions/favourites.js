@@ -6,56 +6,79 @@ import { pictureVault } from '../lib/pictureVault';
 import { changeFavourites, findFavourite, useFavourites } from '../store/favourites';
 import { isSignedIn } from '../store/session';
 import { showFailure } from '../store/toasts';
+import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
 
 const inTurn = makeQueue();
 const inPictureTurn = makeQueue();
 
-const without = (itemId) => (entries) => entries.filter((entry) => entry.itemId !== itemId);
-const onTop = (entry) => (entries) => [entry, ...without(entry.itemId)(entries)];
+// Hearts that the server has yet to answer, by item: the entry that it last confirmed, if any, and
+// how many taps are on their way.
+const unanswered = new Map();
+
+const storedEntries = () => useFavourites.getState().entries;
+const deviceOnly = (entries) => entries.filter((entry) => !entry.isSynced);
+
+/** Puts an item's entry on top, or with no `entry` takes it away. */
+const showEntry = (itemId, entry) =>
+    changeFavourites((entries) => [
+        ...(entry ? [entry] : []),
+        ...entries.filter((other) => other.itemId !== itemId),
+    ]);
 
 /** Makes the vault hold the favourites' pictures and no others. Any it misses, the next sync gets. */
 const keepPictures = () =>
     inPictureTurn(async () => {
-        const wanted = useFavourites
-            .getState()
-            .entries.flatMap(({ item }) => [item?.thumbUrl, item?.imageUrl])
-            .filter(Boolean)
-            .map(serverAddress);
+        const paths = storedEntries().flatMap(({ item }) => [item?.thumbUrl, item?.imageUrl]);
+        const wanted = [...new Set(paths)].filter(Boolean).map(serverAddress);
         const kept = new Set(await pictureVault.names());
 
         const missing = wanted.filter((url) => !kept.delete(pictureVault.nameOf(url)));
         for (const unwanted of kept) await pictureVault.remove(unwanted);
-        for (const url of missing) await pictureVault.add(url);
+        // One that fails must not keep back the rest.
+        for (const url of missing) await pictureVault.add(url).catch(() => {});
     }).catch(() => {});
 
-/** Shows a change at once. An account's change needs the server, and is undone if that fails. */
-async function commit(apply, undo, change) {
-    changeFavourites(apply);
+/** An account's change needs the server. After the last tap, a heart shows what the server has. */
+async function sendHeart(itemId, before, after) {
+    const heart = unanswered.get(itemId) ?? { confirmed: before, taps: 0 };
+    unanswered.set(itemId, heart);
+    heart.taps += 1;
+
+    const change = after ? { add: [after] } : { remove: [before] };
+    let failure;
     try {
-        if (isSignedIn()) {
-            await inTurn(() => favouriteCalls.change(change));
-            // A sync that was already on its way may have drawn over the change.
-            changeFavourites(apply);
-        }
+        await inTurn(forThisPlayer(() => favouriteCalls.change(change)));
+        heart.confirmed = after;
     } catch (error) {
-        changeFavourites(undo);
-        showFailure(error);
+        failure = error;
     }
+
+    // A sign-out forgets the hearts on their way.
+    if (unanswered.get(itemId) !== heart) return;
+    if (failure) showFailure(failure);
+    heart.taps -= 1;
+    if (heart.taps > 0) return;
+    unanswered.delete(itemId);
+    if (failure) showEntry(itemId, heart.confirmed);
+}
+
+async function setFavourite(itemId, entry) {
+    const before = findFavourite(itemId);
+    showEntry(itemId, entry);
+    if (isSignedIn() && (before || entry)) await sendHeart(itemId, before, entry);
     await keepPictures();
 }
 
-export const removeFavourite = (entry) =>
-    commit(without(entry.itemId), onTop(entry), { remove: [entry] });
+export const removeFavourite = ({ itemId }) => setFavourite(itemId, undefined);
 
 export async function toggleFavourite(itemType, item) {
-    const existing = findFavourite(item.id);
-    if (existing) return removeFavourite(existing);
-    if (useFavourites.getState().entries.length >= FAVOURITES_LIMIT) {
+    if (findFavourite(item.id)) return setFavourite(item.id, undefined);
+    if (storedEntries().length >= FAVOURITES_LIMIT) {
         return showFailure(new RuleError('favouritesFull', { limit: FAVOURITES_LIMIT }));
     }
     const entry = { itemType, itemId: item.id, item, isGone: false, isSynced: isSignedIn() };
-    return commit(onTop(entry), without(item.id), { add: [entry] });
+    return setFavourite(item.id, entry);
 }
 
 /** A retired item keeps its last known title, so the player can tell which one went. */
@@ -67,29 +90,41 @@ const refreshed = ({ itemType, itemId, item }, isSynced) => ({
     isSynced,
 });
 
-async function syncWithAccount() {
-    const add = useFavourites.getState().entries.filter((entry) => !entry.isSynced);
-    const { items } = await (add.length > 0
-        ? favouriteCalls.change({ add })
-        : favouriteCalls.list());
-    if (isSignedIn()) changeFavourites(() => items.map((entry) => refreshed(entry, true)));
+function lackingIn(items, entries) {
+    const held = new Set(items.map(({ itemId }) => itemId));
+    return deviceOnly(entries).filter(({ itemId }) => !held.has(itemId));
 }
 
-async function refreshAsGuest() {
-    const { entries } = useFavourites.getState();
-    if (entries.length === 0) return;
-    const { items } = await favouriteCalls.lookUp(entries);
+/** Favourites that the account has no room for stay on the device. */
+async function syncWithAccount(own) {
+    let { items } = await own(favouriteCalls.list());
+    const add = lackingIn(items, storedEntries()).slice(0, FAVOURITES_LIMIT - items.length);
+    if (add.length > 0) ({ items } = await own(favouriteCalls.change({ add })));
+
+    // The answer knows nothing of taps made since it was asked for.
+    const isSettled = ({ itemId }) => !unanswered.has(itemId);
+    changeFavourites((entries) => [
+        ...entries.filter((entry) => !isSettled(entry)),
+        ...lackingIn(items, entries).filter(isSettled),
+        ...items.filter(isSettled).map((entry) => refreshed(entry, true)),
+    ]);
+}
+
+async function refreshAsGuest(own) {
+    if (storedEntries().length === 0) return;
+    const { items } = await own(favouriteCalls.lookUp(storedEntries()));
     const latest = new Map(items.map((entry) => [entry.itemId, refreshed(entry, false)]));
     changeFavourites((current) => current.map((entry) => latest.get(entry.itemId) ?? entry));
 }
 
 /** Joins a guest's favourites to the account, and learns of edits and retirements. */
 export async function syncFavourites() {
-    await inTurn(() => (isSignedIn() ? syncWithAccount() : refreshAsGuest()));
+    await inTurn(forThisPlayer(isSignedIn() ? syncWithAccount : refreshAsGuest));
     keepPictures();
 }
 
 export function forgetAccountFavourites() {
-    changeFavourites((entries) => entries.filter((entry) => !entry.isSynced));
+    unanswered.clear();
+    changeFavourites(deviceOnly);
     keepPictures();
 }

@@ -8,6 +8,7 @@ import { reminderCalls } from '../api/reminders';
 import { newId } from '../lib/ids';
 import { changeReminders, patchReminder, storedReminders, useReminders } from '../store/reminders';
 import { isSignedIn } from '../store/session';
+import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
 import { Notifier } from './notifier';
 
@@ -20,24 +21,28 @@ const wasSettledElsewhere = (error) => error.code === 'reminderSettled';
 export function addReminder(fields) {
     // Asked within the tap, as browsers require. The reminder is saved whatever the answer.
     if (useReminders.getState().permission === 'undetermined') Notifier.requestPermission();
-    return inTurn(async () => {
-        const reminder = { ...fields, id: newId() };
-        checkRoomForReminder(reminder, storedReminders());
-        const saved = isSignedIn() ? synced(await reminderCalls.save(reminder)) : reminder;
-        Notifier.schedule(saved);
-        return saved;
-    });
+    return inTurn(
+        forThisPlayer(async (own) => {
+            const reminder = { ...fields, id: newId() };
+            checkRoomForReminder(reminder, storedReminders());
+            const saved = isSignedIn() ? synced(await own(reminderCalls.save(reminder))) : reminder;
+            Notifier.schedule(saved);
+            return saved;
+        }),
+    );
 }
 
 export const cancelReminder = (reminder) =>
-    inTurn(async () => {
-        if (reminder.isInAccount) {
-            await reminderCalls.save({ ...reminder, state: 'cancelled' }).catch((error) => {
-                if (!wasSettledElsewhere(error)) throw error;
-            });
-        }
-        Notifier.cancel(reminder.id);
-    });
+    inTurn(
+        forThisPlayer(async () => {
+            if (reminder.isInAccount) {
+                await reminderCalls.save({ ...reminder, state: 'cancelled' }).catch((error) => {
+                    if (!wasSettledElsewhere(error)) throw error;
+                });
+            }
+            Notifier.cancel(reminder.id);
+        }),
+    );
 
 /** Moves a reminder on and tells the player, unless another device or tab has done so. */
 async function settle(reminder, state) {
@@ -80,16 +85,15 @@ export const fireDueReminders = () =>
     inTurn(() => reviewAll((reminder) => isDue(reminder, new Date())));
 
 /** Sends up what the account lacks. A reminder that it has no room for stays on the device. */
-async function exchangeWithAccount() {
+async function exchangeWithAccount(own) {
     const refused = [];
     for (const reminder of storedReminders().filter(({ isSynced }) => !isSynced)) {
-        await reminderCalls.save(reminder).catch((error) => {
+        await own(reminderCalls.save(reminder)).catch((error) => {
             if (error.isPassing) throw error;
             if (!reminder.isInAccount && !wasSettledElsewhere(error)) refused.push(reminder);
         });
     }
-    const { items } = await reminderCalls.list();
-    if (!isSignedIn()) return;
+    const { items } = await own(reminderCalls.list());
     changeReminders((known) => {
         const isUnseen = ({ id }) => known.some((kept) => kept.id === id && kept.isUnseen);
         return [
@@ -104,10 +108,12 @@ export async function syncReminders() {
     await Notifier.permissionStatus();
     // First, or the server would save as expired a reminder that the player has yet to see.
     await fireDueReminders();
-    await inTurn(async () => {
-        if (isSignedIn()) await exchangeWithAccount();
-        await reviewAll(isScheduled);
-    });
+    await inTurn(
+        forThisPlayer(async (own) => {
+            if (isSignedIn()) await exchangeWithAccount(own);
+            await reviewAll(isScheduled);
+        }),
+    );
 }
 
 export const dismissAlerts = () =>

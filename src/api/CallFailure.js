@@ -18,6 +18,11 @@ export class CallFailure extends Error {
 
     /** Nothing is wrong with the call itself: the same one may work later. */
     get isPassing() {
-        return this.isOffline || this.status === 429 || this.status >= 500;
+        return (
+            this.isOffline ||
+            this.status === 429 ||
+            this.status >= 500 ||
+            this.code === 'sessionEnded'
+        );
     }
 }

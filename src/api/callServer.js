@@ -1,5 +1,6 @@
 import { PATIENCE_MS, SERVER_URL } from '../config/server';
 import { endLocalSession, useSession } from '../store/session';
+import { showFailure } from '../store/toasts';
 import { CallFailure } from './CallFailure';
 
 export const serverAddress = (path) => `${SERVER_URL}${path}`;
@@ -27,6 +28,7 @@ function parseAnswer({ status, text }) {
         return text ? JSON.parse(text) : null;
     } catch {
         // A proxy's error page or a Wi-Fi login page: our server was never reached.
+        if (status === 413) throw new CallFailure(status, { code: 'tooLarge' });
         throw new CallFailure(status >= 500 ? status : 0);
     }
 }
@@ -47,6 +49,9 @@ export async function callServer(method, path, { query, body, patienceMs = PATIE
     if (reply.status < 400) return answer;
 
     // Only the server's own word ends a session, never its silence.
-    if (answer?.code === 'sessionEnded' && token === useSession.getState().token) endLocalSession();
+    if (answer?.code === 'sessionEnded' && token === useSession.getState().token) {
+        endLocalSession();
+        showFailure(answer);
+    }
     throw new CallFailure(reply.status, answer ?? {});
 }

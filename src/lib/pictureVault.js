@@ -14,8 +14,14 @@ export const pictureVault = {
             .list()
             .map(({ name }) => name);
     },
-    add: (url) =>
-        File.downloadFileAsync(url, new File(vault(), fileName(url)), { idempotent: true }),
+
+    /** Moved in only when whole: on Android, a download that breaks off leaves half a file. */
+    async add(url) {
+        const arriving = new File(Paths.cache, fileName(url));
+        await File.downloadFileAsync(url, arriving, { idempotent: true });
+        await arriving.move(vault());
+    },
+
     remove: async (name) => new File(vault(), name).delete(),
 
     async find(url) {
