@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
-import { scratchFolder, spawnServer } from '../server/testing/cli.js';
+import { printedHints, runLine, scratchFolder, spawnServer } from '../server/testing/cli.js';
 import { ROOT } from './shell.js';
 
 const npm = (cwd, ...args) =>
@@ -38,6 +38,12 @@ for (const [name, sourceFor] of Object.entries(SOURCES)) {
         const [, script] = /src="([^"]+\.js)"/.exec(await (await fetch(server.address)).text());
         assert.equal((await fetch(server.address + script)).status, 200);
         assert.equal((await server.call('GET', '/layouts')).body.items.length, 30);
+
+        const body = { email: 'ada@example.com', password: 'correct horse' };
+        await server.call('POST', '/auth/register', { body });
+        const { stdout } = await runLine(`${printedHints(server).curator} ${body.email}`, { HOME });
+        assert.match(stdout, /is now a curator/);
+
         assert.deepEqual(installed(), before);
         assert.ok(existsSync(join(HOME, '.clash-companion')));
     });

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { chmod, rename, rm } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { sqliteFileIn } from '../db/open.js';
@@ -15,17 +16,21 @@ export default async function backup(file) {
     const source = sqliteFileIn(dataDir);
     if (!existsSync(source)) throw new Error(`There is no database in ${dataDir}. Check DATA_DIR.`);
     if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+    if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
 
     // Under another name until it is whole, so an interrupted backup cannot pass for a good one.
     const partial = `${file}.partial`;
-    await rm(partial, { force: true });
+    // It holds the accounts, so only its owner may read it.
+    await writeFile(partial, '', { mode: 0o600 });
     const database = new Sqlite(source);
     try {
         database.prepare('vacuum into ?').run(partial);
     } finally {
         database.close();
     }
-    await chmod(partial, 0o600);
     await rename(partial, file);
-    console.log(`Saved ${file}. To restore it, see docs/operators.md.`);
+    console.log(
+        `Saved ${file}. To restore it, stop the server and make this file ` +
+            `${sqliteFileIn('<folder>')}, where <folder> is a new, empty DATA_DIR.`,
+    );
 }

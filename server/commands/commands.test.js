@@ -1,28 +1,37 @@
 import assert from 'node:assert/strict';
-import { copyFile } from 'node:fs/promises';
+import { copyFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { sqliteFileIn } from '../db/open.js';
-import { freshInstall, runCli, scratchFolder, spawnServer } from '../testing/cli.js';
+import {
+    freshInstall,
+    printedHints,
+    runCli,
+    runLine,
+    scratchFolder,
+    spawnServer,
+} from '../testing/cli.js';
 
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
 
-test('a first start tells how to become curator, and following it works', async (t) => {
-    const env = await freshInstall(t);
+test('a first start tells how to become curator, and its commands work as printed', async (t) => {
+    const { DATABASE_URL, DATA_DIR } = await freshInstall(t);
+    const env = { DATABASE_URL, DATA_DIR: join(DATA_DIR, "Ada's data") };
     const server = await spawnServer(t, env);
-    assert.match(
-        server.output(),
-        /clash-companion curator <your email>[^]*clash-companion pictures/,
-    );
+    const hints = printedHints(server);
+    const inAnotherTerminal = (line) => runLine(line, { DATABASE_URL, HOME: DATA_DIR });
 
-    assert.match(
-        (await runCli(['curator', ADA.email], env)).stderr,
-        /Register it in the app first/,
-    );
+    const becomeCurator = () => inAnotherTerminal(`${hints.curator} ' Ada@Example.com'`);
+    assert.match((await becomeCurator()).stderr, /Register it in the app first/);
     const { token } = (await server.call('POST', '/auth/register', { body: ADA })).body;
-    assert.equal((await runCli(['curator', ' Ada@Example.com'], env)).code, 0);
+    assert.equal((await becomeCurator()).code, 0);
     assert.equal((await server.call('GET', '/account', { token })).body.role, 'curator');
+    // Without --help it would download from the publishers.
+    assert.match(
+        (await inAnotherTerminal(`${hints.pictures} --help`)).stdout,
+        /Usage: .* pictures/,
+    );
 
     await server.stop();
     assert.doesNotMatch((await spawnServer(t, env)).output(), /no curator/);
@@ -49,6 +58,8 @@ test('a backup of a running SQLite server restores, and overwrites no file', asy
     const file = join(await scratchFolder(t), "today's backup.sqlite");
     assert.equal((await runCli(['backup', file], env)).code, 0);
     assert.match((await runCli(['backup', file], env)).stderr, /already exists/);
+    assert.match((await runCli(['backup', join(`${file}s`, 'x')], env)).stderr, /no folder/);
+    assert.equal((await stat(file)).mode & 0o777, 0o600);
 
     const DATA_DIR = await scratchFolder(t);
     await copyFile(file, sqliteFileIn(DATA_DIR));

@@ -25,15 +25,25 @@ export const freshInstall = async (t) => ({
     ...(POSTGRES_URL && { DATABASE_URL: await newPostgresDatabase() }),
 });
 
-export const runCli = (args, env) =>
+const runProgram = (program, args, options) =>
     new Promise((resolve) => {
-        execFile(
-            process.execPath,
-            [CLI, ...args],
-            { env: environment(env), maxBuffer: 2 ** 26 },
-            (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+        execFile(program, args, { maxBuffer: 2 ** 26, ...options }, (error, stdout, stderr) =>
+            resolve({ code: error?.code ?? 0, stdout, stderr }),
         );
     });
+
+export const runCli = (args, env) =>
+    runProgram(process.execPath, [CLI, ...args], { env: environment(env) });
+
+/** Runs a line as if pasted into a shell that stands in another folder. */
+export const runLine = (line, env) =>
+    runProgram('sh', ['-c', line], { env: environment(env), cwd: tmpdir() });
+
+/** The commands that a server suggested as it started. */
+export const printedHints = ({ output }) => ({
+    curator: /Run: (.+ curator) <your email>/.exec(output())[1],
+    pictures: /^ +(.+ pictures)$/m.exec(output())[1],
+});
 
 /** Starts `serve` or `demo` on a free port, and resolves once it has printed its address. */
 export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {}) {
