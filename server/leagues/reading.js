@@ -18,9 +18,9 @@ const readClan = ({ tag, name, warLeague, memberList = [] }) => ({
 });
 
 /** A private log hides the wars, but the clan's league and members are still worth having. */
-async function readLeagueIfPublic(game, clanTag) {
+async function readLeagueIfPublic(game, clanTag, options) {
     try {
-        return { league: await readLeague(game, clanTag), isWarLogPrivate: false };
+        return { league: await readLeague(game, clanTag, options), isWarLogPrivate: false };
     } catch (error) {
         if (error.code !== 'warLogPrivate') throw error;
         return { league: null, isWarLogPrivate: true };
@@ -49,10 +49,10 @@ function withMedals(season, tables) {
 }
 
 /** A clan with its running `season`, or outside a league its `lastSeason` if one was ever read. */
-export async function readClanLeague({ db, game, now }, clanTag) {
+export async function readClanLeague({ db, game, now }, clanTag, options) {
     const [gameClan, { league, isWarLogPrivate }, kept, tables] = await Promise.all([
-        game.clan(clanTag),
-        readLeagueIfPublic(game, clanTag),
+        game.clan(clanTag, options),
+        readLeagueIfPublic(game, clanTag, options),
         findSeason(db, clanTag),
         loadTables(db),
     ]);

@@ -67,6 +67,18 @@ test('outside a league it gives the league and members', async (t) => {
     assert.deepEqual(rest, { isWarLogPrivate: false, season: null, lastSeason: null });
 });
 
+test("a followed clan's season is kept though nobody looked it up", async (t) => {
+    const { curator, read, play, leaveLeague, runJob, skip } = await setUp(t);
+    play({ battleRound: 4 });
+    await curator.post('/follows', { tag: clan.tag, kind: 'clan' });
+    await runJob('snapshots');
+
+    leaveLeague();
+    skip(DAY_MS);
+    const { season, lastSeason } = await read();
+    assert.deepEqual([season, lastSeason.id, lastSeason.isComplete], [null, '2026-06', true]);
+});
+
 test('the last season read is offered, dated and marked incomplete, for 90 days', async (t) => {
     const { read, play, leaveLeague, skip, runJob } = await setUp(t);
     play({ battleRound: 2 });

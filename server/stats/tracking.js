@@ -1,5 +1,6 @@
 // Takes the snapshots of followed tags: the first on following, then one every 24 hours.
 import { DAY_MS, isoAfter } from '../../core/time.js';
+import { readClanLeague } from '../leagues/reading.js';
 import { isMissing, settled } from './outcomes.js';
 import { readProfile, withClanGames } from './profiles.js';
 import { claimSnapshot, findDueSubjects, postponeSnapshot, saveSnapshot } from './snapshots.js';
@@ -38,6 +39,8 @@ async function takeSnapshot(app, subject, signal) {
             db,
             profile.members ? await withGamesTotals(app, profile, signal) : profile,
         );
+        // Reading a season keeps it, and the game may forget it before anyone has looked it up.
+        if (profile.league?.unknown === null) await readClanLeague(app, subject.tag, BACKGROUND);
     } catch (error) {
         if (isMissing(error)) await postponeSnapshot(db, subject, isoAfter(now(), DAY_MS));
         else if (!signal.aborted)
