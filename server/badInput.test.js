@@ -46,7 +46,9 @@ test('every route has a summary, a schema for its parameters, and a limit on eve
         assert.ok(schema.summary, url);
         assert.equal(url.includes(':'), Boolean(schema.params), url);
         assert.deepEqual(
-            PARTS.flatMap((part) => [...unlimited(schema[part] ?? {}, `${method} ${url} ${part}`)]),
+            [...PARTS, 'headers'].flatMap((part) => [
+                ...unlimited(schema[part] ?? {}, `${method} ${url} ${part}`),
+            ]),
             [],
         );
     }

@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import starterArmies from './armies/starters.json' with { type: 'json' };
+import { migrations } from './db/migrations/index.js';
+import { openDatabase } from './db/open.js';
+import starterLayouts from './layouts/starters.json' with { type: 'json' };
 import { freshInstall, spawnServer } from './testing/cli.js';
-import { POSTGRES_URL } from './testing/database.js';
+import { POSTGRES_URL, readEveryTable } from './testing/database.js';
+import { inventMembers, startMockGame } from './testing/mockGame.js';
 
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
 const WRITES_BEFORE_KILL = 40;
@@ -47,19 +52,47 @@ test('kill -9 in the middle of writes loses none that was acknowledged', async (
 });
 
 if (POSTGRES_URL) {
-    test('two servers start together on one database, seed once and count a copy once', async (t) => {
-        const env = await freshInstall(t);
+    test('two servers start together on one database and keep its rules between them', async (t) => {
+        const game = await startMockGame(t);
+        const players = inventMembers({ tag: '#2PP', name: 'Many' }, 30);
+        players.forEach(game.addPlayer);
+        const env = { ...(await freshInstall(t)), ...game.env };
         const servers = await Promise.all([spawnServer(t, env), spawnServer(t, env)]);
-        const { items } = (await servers[1].call('GET', '/layouts/counts')).body;
-        assert.equal(
-            items.reduce((sum, { count }) => sum + count, 0),
-            248,
-        );
+        const byTurns = (index) => servers[index % 2].call;
 
-        const { id } = await firstLayout(servers[0]);
-        const copies = [...servers, ...servers].map(({ call }) =>
-            call('POST', `/layouts/${id}/copy`, { installId: 'one phone' }),
-        );
-        assert.equal((await Promise.all(copies)).filter(({ body }) => body.counted).length, 1);
+        await t.test('they migrate and seed once', async () => {
+            const db = await openDatabase({ databaseUrl: env.DATABASE_URL });
+            const rows = await readEveryTable(db).finally(() => db.destroy());
+            assert.equal(rows.kysely_migration.length, Object.keys(migrations).length);
+            assert.equal(rows.layouts.length, starterLayouts.length);
+            assert.equal(rows.armies.length, starterArmies.length);
+        });
+
+        await t.test('a copy counts once', async () => {
+            const { id } = await firstLayout(servers[0]);
+            const copies = [0, 1, 2, 3].map((index) =>
+                byTurns(index)('POST', `/layouts/${id}/copy`, { installId: 'one phone' }),
+            );
+            assert.equal((await Promise.all(copies)).filter(({ body }) => body.counted).length, 1);
+        });
+
+        await t.test('the follow limit holds, and each tag gets one snapshot', async () => {
+            const { token } = (await servers[0].call('POST', '/auth/register', { body: ADA })).body;
+            const answers = await Promise.all(
+                players.map(({ tag }, index) =>
+                    byTurns(index)('POST', '/follows', { token, body: { tag, kind: 'player' } }),
+                ),
+            );
+            const follows = answers.filter(({ status }) => status === 201);
+            assert.equal(follows.length, 20);
+
+            // Stopping waits for a snapshot that a timer has taken on.
+            await Promise.all(servers.map(({ stop }) => stop()));
+            const { call } = await spawnServer(t, env);
+            for (const { body } of follows) {
+                const { items } = (await call('GET', `/snapshots?tag=${body.tag.slice(1)}`)).body;
+                assert.equal(items.length, 1);
+            }
+        });
     });
 }

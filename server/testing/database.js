@@ -13,3 +13,10 @@ export async function newPostgresDatabase(clusterUrl = POSTGRES_URL) {
     await admin.end();
     return new URL(name, clusterUrl).href;
 }
+
+/** The rows of every table that the database has, by table name. */
+export async function readEveryTable(db) {
+    const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+    const rowsOf = async ({ name }) => [name, await db.selectFrom(name).selectAll().execute()];
+    return Object.fromEntries(await Promise.all(tables.map(rowsOf)));
+}

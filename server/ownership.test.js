@@ -1,0 +1,89 @@
+// What is one player's, found by reading the whole database, so that a new table is not forgotten.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { readEveryTable } from './testing/database.js';
+import { listRoutes } from './testing/routeList.js';
+import { sampleRequest } from './testing/sampleRequest.js';
+import { CLAN_TAG, startStatsWorld } from './testing/statsWorld.js';
+
+// Any other table must get a row in `useEverything`, and lose it with the account.
+const NOBODYS_TABLES = [
+    'armies',
+    'kysely_migration',
+    'kysely_migration_lock',
+    'layouts',
+    'leagueSeasons',
+    'pictures',
+    'seeds',
+    'snapshots',
+    'tableRows',
+    'trackedTags',
+];
+const PRIVATE = 'Private name';
+
+/** Has the user do all that leaves a row, and gives the ids that those rows go by. */
+async function useEverything({ user, addLayout, setWar, players }) {
+    const layout = await addLayout();
+    setWar(5);
+    const answers = [
+        await user.put('/plans', { id: randomUUID(), tool: 'potion', name: PRIVATE, inputs: {} }),
+        await user.post('/reminders', { type: 'war', clanTag: CLAN_TAG }),
+        await user.post('/follows', { tag: players[0].tag, kind: 'player' }),
+        await user.put('/favourites', { add: [{ itemType: 'layout', itemId: layout.id }] }),
+        await user.post(`/layouts/${layout.id}/copy`),
+        await user.post(`/layouts/${layout.id}/report`),
+    ];
+    await user.patch('/account', { displayName: PRIVATE });
+    return [layout.id, ...answers.flatMap(({ body }) => body.id ?? [])];
+}
+
+// A test user's email holds its id too.
+const mentions = (value, user) => new RegExp(`${user.id}|${PRIVATE}`).test(JSON.stringify(value));
+
+/** The rows that mention the user in any column, by table. */
+async function rowsOf(db, user) {
+    const tables = Object.entries(await readEveryTable(db));
+    return Object.fromEntries(
+        tables.map(([name, rows]) => [name, rows.filter((row) => mentions(row, user))]),
+    );
+}
+
+const emptyAmong = (tables) => Object.keys(tables).filter((name) => tables[name].length === 0);
+
+test("Delete account leaves nothing of the user's in any table, and all of another's", async (t) => {
+    const world = await startStatsWorld(t);
+    const { db, user } = world;
+    await useEverything(world);
+    assert.deepEqual(emptyAmong(await rowsOf(db, user)).sort(), NOBODYS_TABLES);
+
+    assert.equal((await user.delete('/account')).status, 204);
+    assert.deepEqual(Object.values(await rowsOf(db, user)).flat(), []);
+
+    const [leaving, staying] = [await world.signUp(), await world.signUp()];
+    await useEverything({ ...world, user: staying });
+    const before = await rowsOf(db, staying);
+    await leaving.delete('/account');
+    assert.deepEqual(await rowsOf(db, staying), before);
+});
+
+test("knowing a player's ids, another can read or change nothing of theirs by any route", async (t) => {
+    const world = await startStatsWorld(t);
+    const { db, user, signUp } = world;
+    const ids = await useEverything(world);
+    const before = await rowsOf(db, user);
+
+    for (const route of await listRoutes()) {
+        for (const id of ids) {
+            const { method, url, body } = sampleRequest(route, {
+                params: { id },
+                querystring: { userId: user.id },
+                body: { id, userId: user.id, remove: [{ itemType: 'layout', itemId: id }] },
+            });
+            const answer = await (await signUp())[method](url, body);
+            assert.ok(!mentions(answer.body, user), `${route.method} ${route.url}`);
+        }
+    }
+    assert.deepEqual(await rowsOf(db, user), before);
+});
