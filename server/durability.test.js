@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
@@ -9,6 +10,7 @@ import starterLayouts from './layouts/starters.json' with { type: 'json' };
 import { freshInstall, spawnServer } from './testing/cli.js';
 import { POSTGRES_URL, readEveryTable } from './testing/database.js';
 import { inventMembers, startMockGame } from './testing/mockGame.js';
+import { installSavedDatabase } from './testing/savedDatabase.js';
 
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
 const WRITES_BEFORE_KILL = 40;
@@ -49,6 +51,24 @@ test('kill -9 in the middle of writes loses none that was acknowledged', async (
         [],
     );
     assert.ok((await firstLayout(restarted)).copyCount >= copies);
+});
+
+// Starts the server's last migration, and dies before it is recorded as done.
+const KILLED_UPGRADE = `
+    import { migrations } from './db/migrations/index.js';
+    import { openDatabase } from './db/open.js';
+    import { readSettings } from './settings.js';
+    const [name, { up }] = Object.entries(migrations).at(-1);
+    migrations[name] = { up: (db) => up(db).then(() => process.kill(process.pid, 'SIGKILL')) };
+    await openDatabase(readSettings());`;
+
+test('kill -9 in the middle of an upgrade leaves a database that the next start opens', async (t) => {
+    const env = await installSavedDatabase(t);
+    const options = { cwd: new URL('.', import.meta.url), env, input: KILLED_UPGRADE };
+    assert.equal(spawnSync(process.execPath, ['--input-type=module'], options).signal, 'SIGKILL');
+
+    const { call } = await spawnServer(t, env);
+    assert.equal((await call('POST', '/auth/login', { body: ADA })).status, 200);
 });
 
 if (POSTGRES_URL) {

@@ -11,9 +11,11 @@ import { CLAN_TAG, startStatsWorld } from './testing/statsWorld.js';
 // Any other table must get a row in `useEverything`, and lose it with the account.
 const NOBODYS_TABLES = [
     'armies',
+    'armiesTallies',
     'kysely_migration',
     'kysely_migration_lock',
     'layouts',
+    'layoutsTallies',
     'leagueSeasons',
     'pictures',
     'seeds',
