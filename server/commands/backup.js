@@ -5,12 +5,13 @@ import Sqlite from 'better-sqlite3';
 
 import { sqliteFileIn } from '../db/open.js';
 import { readSettings } from '../settings.js';
+import { shellWord } from './terminal.js';
 
 export default async function backup(file) {
     const { databaseUrl, dataDir } = readSettings();
     if (databaseUrl) {
         throw new Error(
-            `PostgreSQL has its own tools. Run: pg_dump --format=custom --file=${file} "$DATABASE_URL"`,
+            `PostgreSQL has its own tools. Run: pg_dump --format=custom --file=${shellWord(file)} "$DATABASE_URL"`,
         );
     }
     const source = sqliteFileIn(dataDir);

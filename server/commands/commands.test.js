@@ -12,6 +12,8 @@ import {
     scratchFolder,
     spawnServer,
 } from '../testing/cli.js';
+import { POSTGRES_URL } from '../testing/database.js';
+import { findPostgres } from '../testing/programs.js';
 
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
 
@@ -75,6 +77,23 @@ test('a backup of PostgreSQL is pointed to its own tools, without the password',
     assert.match(stderr, /pg_dump/);
     assert.doesNotMatch(stderr, /secret/);
 });
+
+if (POSTGRES_URL) {
+    test('the pg_dump line that it prints makes a backup that restores', async (t) => {
+        const env = { ...(await freshInstall(t)), PATH: `${findPostgres()}:${process.env.PATH}` };
+        const server = await spawnServer(t, env);
+        const { token } = (await server.call('POST', '/auth/register', { body: ADA })).body;
+        const file = join(env.DATA_DIR, "today's backup.dump");
+        const [, line] = /Run: (.+)/.exec((await runCli(['backup', file], env)).stderr);
+        assert.equal((await runLine(line, env)).code, 0);
+
+        const restored = await freshInstall(t);
+        const restore = `pg_restore --no-owner --dbname=${restored.DATABASE_URL} "${file}"`;
+        assert.equal((await runLine(restore, env)).code, 0);
+        const { call } = await spawnServer(t, restored);
+        assert.equal((await call('GET', '/account', { token })).body.email, ADA.email);
+    });
+}
 
 test('a bad setting or a busy port stops the server with its cause', async (t) => {
     const env = await freshInstall(t);

@@ -3,8 +3,7 @@ import { countRows } from '../db/helpers.js';
 import { selectUnfetched } from '../pictures/queries.js';
 import { readSettings } from '../settings.js';
 import { listen, prepareServer } from '../start.js';
-
-const shellWord = (text) => (/^[\w./-]+$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`);
+import { shellWord } from './terminal.js';
 
 /**
  * This program on this data, in a form that works from any folder. It may not be on the PATH, and

@@ -2,3 +2,7 @@
 export const printLine = (text) => console.log(text.replace(/\p{Cc}/gu, ' '));
 
 export const figure = (count) => count.toLocaleString('en');
+
+/** A text as one word of a command that someone will paste into a shell. */
+export const shellWord = (text) =>
+    /^[\w./-]+$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`;
