@@ -18,6 +18,13 @@ function webAddress(env, name, fallback) {
     return text?.replace(/\/+$/, '');
 }
 
+function postgresAddress(text = '') {
+    if (text.trim() && !/^postgres(ql)?:\/\//.test(text.trim())) {
+        throw new Error('DATABASE_URL must start with postgres://. For SQLite, leave it unset.');
+    }
+    return text.trim() || undefined;
+}
+
 /** `true` trusts the one proxy in front; a number, that many; anything else lists addresses. */
 function trustedProxies(text = '') {
     const value = text.trim().toLowerCase();
@@ -31,9 +38,10 @@ export function readSettings(env = process.env) {
         port: wholeNumber(env, 'PORT', 3000, 65535),
         host: env.HOST?.trim() || '127.0.0.1',
         dataDir: resolve(env.DATA_DIR || join(homedir(), '.clash-companion')),
-        databaseUrl: env.DATABASE_URL?.trim() || undefined,
+        databaseUrl: postgresAddress(env.DATABASE_URL),
         gameApiUrl: webAddress(env, 'GAME_API_URL', 'https://api.clashofclans.com/v1'),
-        gameApiKey: env.GAME_API_KEY?.trim() || undefined,
+        // A key is long enough to be pasted with line breaks.
+        gameApiKey: env.GAME_API_KEY?.replace(/\s/g, '') || undefined,
         translateUrl: webAddress(env, 'TRANSLATE_URL'),
         translateKey: env.TRANSLATE_KEY?.trim() || undefined,
         trustProxy: trustedProxies(env.TRUST_PROXY),
