@@ -1,7 +1,7 @@
 // Installs and builds whatever is missing or stale. It runs before any install, so it imports
 // nothing but Node's own modules.
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT, run } from './shell.js';
@@ -10,7 +10,9 @@ const WEB_SOURCES = [
     'App.js',
     'index.js',
     'app.json',
+    'babel.config.cjs',
     'package-lock.json',
+    'scripts/build-web.js',
     'public',
     'src',
     'core',
@@ -32,6 +34,8 @@ function refresh(stampPath, sources, work) {
     const stamp = join(ROOT, stampPath);
     const current = fingerprint(sources);
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
+    // Work that breaks off must not leave the old stamp on a half-made result.
+    rmSync(stamp, { force: true });
     work();
     writeFileSync(stamp, current);
 }
