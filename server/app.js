@@ -38,6 +38,8 @@ async function api(app) {
 export function buildApp({ db, settings, now = () => new Date(), logger = false }) {
     const app = Fastify({
         logger,
+        // Only faults are logged, so a logger and an id for each request would be wasted work.
+        childLoggerFactory: (parent) => parent,
         bodyLimit: BODY_LIMIT,
         requestTimeout: 120_000,
         trustProxy: settings.trustProxy,

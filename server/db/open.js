@@ -28,6 +28,8 @@ async function postgresDialect(connectionString) {
 
     const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
     pool.on('error', (error) => console.error(`PostgreSQL dropped a connection: ${error.message}`));
+    // A connection that drops while in use fails its query; unheard, its event would end the process.
+    pool.on('connect', (client) => client.on('error', () => {}));
     return new PostgresDialect({ pool });
 }
 

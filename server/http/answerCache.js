@@ -26,25 +26,31 @@ function sendPrepared(request, reply, answer) {
 
 /** Public answers by address, ready to send. Call `clear` after any write that they could show. */
 export function createAnswerCache() {
-    const answers = new LRUCache({ max: ANSWERS_KEPT, ttl: FRESH_MS });
+    const entries = new LRUCache({ max: ANSWERS_KEPT, ttl: FRESH_MS });
 
-    // The promise is what is kept, so a read that began before a write is cleared with the rest.
-    function answerFor(request, produce) {
-        let answer = answers.get(request.url);
-        if (!answer) {
-            answer = produce(request).then(prepare);
-            answers.set(request.url, answer);
+    // An entry is kept from the start, so a read that began before a write is cleared with the rest.
+    function entryFor(request, produce) {
+        let entry = entries.get(request.url);
+        if (!entry) {
+            entry = { coming: produce(request).then((value) => (entry.ready = prepare(value))) };
+            entries.set(request.url, entry);
         }
-        return answer;
+        return entry;
     }
 
     return {
-        clear: () => answers.clear(),
+        clear: () => entries.clear(),
         /** Route options for a handler whose answer depends on the address alone. */
         serve: (produce) => ({
             compress: false,
+            // An address that has an answer has passed validation, so it can skip the rest.
+            preParsing(request, reply, _payload, done) {
+                const ready = entries.get(request.url)?.ready;
+                if (ready) sendPrepared(request, reply, ready);
+                else done();
+            },
             handler(request, reply) {
-                answerFor(request, produce).then(
+                entryFor(request, produce).coming.then(
                     (answer) => void sendPrepared(request, reply, answer),
                     (error) => void reply.send(error),
                 );
