@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sharedBrowser, startSite } from './support/browser.js';
-import { clipboardText, eventually, fill, pick, see, seeNo, tap } from './support/page.js';
+import { clipboardText, control, eventually, fill, pick, see, seeNo, tap } from './support/page.js';
 import { addPicture } from './support/pictures.js';
 
 const openApp = await sharedBrowser();
@@ -17,6 +17,19 @@ test('search narrows the grid by title or trait', async (t) => {
     await fill(page, 'Title or trait', 'ANTI air');
     await seeNo(page, 'Ring road');
     await see(page, 'Sky guard');
+});
+
+test('the smallest phone shows Copy without scrolling, and search on request', async (t) => {
+    const site = await startSite(t, { starters: true });
+    const page = await openApp(t, site, { viewport: { width: 320, height: 568 } });
+    const { y, height } = await control(page, 'button', /^Copy /).boundingBox();
+    assert.ok(y + height <= (await control(page, 'link', /^Ad/).boundingBox()).y);
+
+    await tap(page, 'Search');
+    await fill(page, 'Title or trait', 'heron');
+    await seeNo(page, 'Dusky Lynx');
+    await tap(page, 'Search');
+    await see(page, 'Dusky Lynx');
 });
 
 test('the app reopens on the last village and level', async (t) => {

@@ -7,6 +7,10 @@ const FAULTY =
 export default async function armiesTour({ t, open, stop }) {
     const site = await startSite(t, { starters: true });
     const page = await open(site, { path: '/app/armies', as: site.curator });
+    await tap(page, 'My armies');
+    await see(page, 'Build an army');
+    await stop(page, 'mine-empty');
+    await page.goBack();
     await pick(page, 'Town Hall 17');
     await see(page, 'Mass Hydra');
     await stop(page, 'list');

@@ -23,7 +23,11 @@ export default async function curationTour({ t, open, stop }) {
     site.skip(76 * DAY_MS);
 
     const curator = await site.signUp({ role: 'curator' });
-    const page = await open(site, { as: curator, path: '/app/console' });
+    const page = await open(site, { as: curator, path: '/app/settings' });
+    await see(page, 'Delete account');
+    await stop(page, 'settings');
+
+    await tap(page, /Curator Console/);
     await see(page, '1 reported link');
     await stop(page, 'menu');
 

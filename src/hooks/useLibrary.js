@@ -13,6 +13,8 @@ export function usePagedList(queryKey, fetchPage, options) {
         queryFn: ({ pageParam }) => fetchPage(pageParam),
         initialPageParam: null,
         getNextPageParam: (page) => page.next,
+        // A refresh asks for every page again, and could move cards on the return from each Copy.
+        refetchOnWindowFocus: ({ state }) => !(state.data?.pages.length > 1),
         ...options,
     });
     const pages = query.data?.pages;
