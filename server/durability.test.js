@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 
 import starterArmies from './armies/starters.json' with { type: 'json' };
 import { migrations } from './db/migrations/index.js';
@@ -72,6 +74,27 @@ test('kill -9 in the middle of an upgrade leaves a database that the next start 
 });
 
 if (POSTGRES_URL) {
+    test('a server outlives PostgreSQL dropping a connection in mid-write', async (t) => {
+        const env = await freshInstall(t);
+        const { call } = await spawnServer(t, env);
+        const { token } = (await call('POST', '/auth/register', { body: ADA })).body;
+        const write = () => call('PUT', '/favourites', { token, body: {} });
+
+        // The lock holds the write inside its transaction until its connection is ended.
+        const admin = new pg.Client(env.DATABASE_URL);
+        await admin.connect();
+        await admin.query('begin; lock table favourites');
+        const interrupted = write();
+        const endWaiting = `select pg_terminate_backend(pid) from pg_locks
+            where relation = 'favourites'::regclass and not granted
+            and database = (select oid from pg_database where datname = current_database())`;
+        while ((await admin.query(endWaiting)).rowCount === 0) await sleep(20);
+        await admin.end();
+
+        assert.equal((await interrupted).status, 500);
+        assert.equal((await write()).status, 200);
+    });
+
     test('two servers start together on one database and keep its rules between them', async (t) => {
         const game = await startMockGame(t);
         const players = inventMembers({ tag: '#2PP', name: 'Many' }, 30);
