@@ -4,15 +4,17 @@ import { create } from 'zustand';
 import { usePreferences } from '../store/preferences';
 import { THEME } from '../theme';
 
-// One listener for the app. On web, useColorScheme subscribes anew at each render and misses changes.
-const useSystem = create(() => ({ scheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useSystem.setState({ scheme: colorScheme }));
-
-export function useTheme() {
-    const choice = usePreferences((preferences) => preferences.theme);
-    const system = useSystem((state) => state.scheme);
-    return THEME[choice === 'system' ? system : choice] ?? THEME.light;
+function currentTheme() {
+    const choice = usePreferences.getState().theme;
+    return THEME[choice === 'system' ? Appearance.getColorScheme() : choice] ?? THEME.light;
 }
+
+// One store, since every text reads it. On web, useColorScheme subscribes anew at each render and
+// misses changes.
+export const useTheme = create(currentTheme);
+const refresh = () => useTheme.setState(currentTheme(), true);
+usePreferences.subscribe(refresh);
+Appearance.addChangeListener(refresh);
 
 /** Turns `theme => styles` into a hook. Each theme's sheet is made once, not once per component. */
 export function themedStyles(describe) {
