@@ -7,9 +7,13 @@ import { useSession } from '../../store/session';
 import { openApp, profileOf, refusal } from '../../testing/openApp';
 
 const PURCHASE = 'PUT /purchases/remove-ads';
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const signIn = () => useSession.setState({ token: 'token', profile: profileOf() });
 const banner = () => screen.queryByText('Ad');
+
+async function press(name) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+}
 
 test("a guest's purchase removes the banner, and a cancelled one does not", async () => {
     openApp('settings');

@@ -9,6 +9,9 @@ import { chooseLevel, usePreferences } from '../../store/preferences';
 import { useTableEdits } from '../../store/tableEdits';
 import { listOf, openApp } from '../../testing/openApp';
 
+// A list's own timers then fire only while a test waits, not in between.
+jest.useFakeTimers();
+
 const linkTo = (code) => `https://link.clashofclans.com/en?action=CopyArmy&army=${code}`;
 const armyOf = (id, name, code) => ({
     id,

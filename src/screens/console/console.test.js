@@ -12,6 +12,9 @@ jest.mock('../../lib/fileOfAsset', () => ({
     fileOfAsset: ({ size }) => new Blob([new Uint8Array(size)]),
 }));
 
+// A list's own timers then fire only while a test waits, not in between.
+jest.useFakeTimers();
+
 const layout = layoutOf();
 const picked = (size) => ({ canceled: false, assets: [{ size }] });
 const press = async (name, role = 'button') =>

@@ -7,6 +7,9 @@ import { usePreferences } from '../../store/preferences';
 import { layoutOf } from '../../testing/fixtures';
 import { listOf, openApp, refusal } from '../../testing/openApp';
 
+// A list's own timers then fire only while a test waits, not in between.
+jest.useFakeTimers();
+
 const layout = layoutOf();
 const library = { 'GET /layouts': listOf([layout]) };
 const copyRoute = `POST /layouts/${layout.id}/copy`;
