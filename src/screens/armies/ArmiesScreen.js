@@ -1,6 +1,4 @@
 // It shares its hall with Layouts, so both open where the player left either.
-import { useState } from 'react';
-
 import { DIFFICULTIES } from '../../../core/armies/vocabulary.js';
 import ArmyCard, { ARMY_CARD_WIDTH } from '../../components/armies/ArmyCard';
 import ArmyToolStrip from '../../components/armies/ArmyToolStrip';
@@ -11,7 +9,7 @@ import { SCREEN } from '../../constants/screens';
 import { useMyHall } from '../../hooks/useArmy';
 import { useArmySearch } from '../../hooks/useArmySearch';
 import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
-import { useSettledValue } from '../../hooks/useSettledValue';
+import { useListFilter } from '../../hooks/useListFilter';
 import { useWords } from '../../hooks/useWords';
 import { chooseLevel, usePreferences } from '../../store/preferences';
 
@@ -21,9 +19,7 @@ export default function ArmiesScreen({ navigation }) {
     const { t, terms } = useWords();
     const level = useMyHall();
     const sort = usePreferences((preferences) => preferences.sort);
-    const [difficulty, setDifficulty] = useState(null);
-    const [typed, setTyped] = useState('');
-    const search = useSettledValue(typed).trim();
+    const { choice: difficulty, search, chips, field, showAll } = useListFilter();
 
     const list = useArmySearch(useShelfList('army', { level, difficulty, sort }), search);
     const { countOf, refetchCounts } = useShelfCounts('army');
@@ -34,13 +30,6 @@ export default function ArmiesScreen({ navigation }) {
         count: countOf({ level, difficulty: value }),
         showsCount: true,
     }));
-    const showAll = {
-        title: t('common.showAll'),
-        onPress() {
-            setDifficulty(null);
-            setTyped('');
-        },
-    };
     const build = {
         title: t('myArmies.build'),
         onPress: () => navigation.navigate(SCREEN.armyBuilder),
@@ -59,12 +48,7 @@ export default function ArmiesScreen({ navigation }) {
                 countOf={(other) => countOf({ level: other, difficulty })}
                 onChange={(chosen) => chooseLevel('main', chosen)}
             />
-            <ChipRow
-                label={t('armies.difficulty')}
-                options={difficulties}
-                value={difficulty}
-                onChange={setDifficulty}
-            />
+            <ChipRow label={t('armies.difficulty')} options={difficulties} {...chips} />
         </>
     );
 
@@ -75,7 +59,7 @@ export default function ArmiesScreen({ navigation }) {
             strip={<ArmyToolStrip />}
             list={list}
             filters={filters}
-            search={{ label: t('armies.search'), value: typed, onChangeText: setTyped }}
+            search={{ label: t('armies.search'), ...field }}
             empty={empty}
             minCardWidth={ARMY_CARD_WIDTH}
             renderCard={renderCard}

@@ -1,5 +1,5 @@
 // All the layouts or all the armies, in any state, last edited first.
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { ITEM_STATES } from '../../../core/library/vocabulary.js';
 import ShelfCard from '../../components/console/ShelfCard';
@@ -10,16 +10,14 @@ import ScreenFrame from '../../components/ui/ScreenFrame';
 import SearchField from '../../components/ui/SearchField';
 import { CONSOLE_CARD_WIDTH, EDITOR_OF } from '../../constants/console';
 import { useConsoleShelf } from '../../hooks/useConsole';
-import { useSettledValue } from '../../hooks/useSettledValue';
+import { useListFilter } from '../../hooks/useListFilter';
 import { useWords } from '../../hooks/useWords';
 
 export default function ConsoleShelfScreen({ navigation, route }) {
     const { t } = useWords();
     const itemType = route.params.itemType === 'army' ? 'army' : 'layout';
-    const [state, setState] = useState(null);
-    const [typed, setTyped] = useState('');
-    const q = useSettledValue(typed).trim();
-    const list = useConsoleShelf(itemType, { state, q });
+    const { choice: state, search, chips, field, showAll } = useListFilter();
+    const list = useConsoleShelf(itemType, { state, q: search });
 
     const addTitle = t(`console.add.${itemType}`);
     useLayoutEffect(() => {
@@ -36,26 +34,15 @@ export default function ConsoleShelfScreen({ navigation, route }) {
     }));
     const filters = (
         <>
-            <SearchField label={t('common.search')} value={typed} onChangeText={setTyped} />
-            <ChipRow
-                label={t('console.state')}
-                options={states}
-                value={state}
-                onChange={setState}
-            />
+            <SearchField label={t('common.search')} {...field} />
+            <ChipRow label={t('console.state')} options={states} {...chips} />
         </>
     );
     const noMatches = {
         icon: 'search',
         title: t('common.noMatches'),
         line: t('console.noMatchesLine'),
-        action: {
-            title: t('common.showAll'),
-            onPress() {
-                setState(null);
-                setTyped('');
-            },
-        },
+        action: showAll,
     };
     const nothingYet = {
         icon: 'albums',
@@ -69,7 +56,7 @@ export default function ConsoleShelfScreen({ navigation, route }) {
             <PagedList
                 list={list}
                 header={filters}
-                empty={q || state ? noMatches : nothingYet}
+                empty={search || state ? noMatches : nothingYet}
                 minCardWidth={CONSOLE_CARD_WIDTH}
                 renderCard={(item) => <ShelfCard itemType={itemType} item={item} />}
             />

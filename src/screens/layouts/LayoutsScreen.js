@@ -1,6 +1,4 @@
 // The core job: it opens on the last village and level, one tap from the game.
-import { useState } from 'react';
-
 import { CATEGORIES, TRAITS, VILLAGES } from '../../../core/library/vocabulary.js';
 import { matchesSearch } from '../../../core/text.js';
 import LayoutCard, { LAYOUT_CARD_WIDTH } from '../../components/layouts/LayoutCard';
@@ -10,15 +8,14 @@ import ChipRow from '../../components/ui/ChipRow';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { CATEGORY_LOOK } from '../../constants/library';
 import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
-import { useSettledValue } from '../../hooks/useSettledValue';
+import { useListFilter } from '../../hooks/useListFilter';
 import { useWords } from '../../hooks/useWords';
 import { chooseLevel, usePreferences } from '../../store/preferences';
 
 const renderCard = (layout) => <LayoutCard layout={layout} />;
 
 /** The server knows traits by their English names, so one typed in another language is swapped. */
-function asServerSearch(typed, t) {
-    const text = typed.trim();
+function asServerSearch(text, t) {
     const named = TRAITS.filter((trait) => matchesSearch(t(`layouts.traits.${trait}`), text));
     const isForeignTrait = text.length > 3 && named.length === 1 && !matchesSearch(named[0], text);
     return isForeignTrait ? named[0] : text;
@@ -28,9 +25,8 @@ export default function LayoutsScreen() {
     const { t, terms } = useWords();
     const { village, levels, sort } = usePreferences();
     const level = levels[village];
-    const [category, setCategory] = useState(null);
-    const [typed, setTyped] = useState('');
-    const q = asServerSearch(useSettledValue(typed), t);
+    const { choice: category, search, chips, field, showAll } = useListFilter();
+    const q = asServerSearch(search, t);
 
     const list = useShelfList('layout', { village, level, category, sort, q });
     const { countOf, refetchCounts } = useShelfCounts('layout');
@@ -42,13 +38,6 @@ export default function LayoutsScreen() {
         showsCount: true,
         ...CATEGORY_LOOK[value],
     }));
-    const showAll = {
-        title: t('common.showAll'),
-        onPress() {
-            setCategory(null);
-            setTyped('');
-        },
-    };
     const empty = {
         icon: q ? 'search' : 'grid',
         title: t(q ? 'common.noMatches' : 'layouts.empty'),
@@ -72,12 +61,7 @@ export default function LayoutsScreen() {
                 countOf={(other) => countOf({ village, level: other, category })}
                 onChange={(chosen) => chooseLevel(village, chosen)}
             />
-            <ChipRow
-                label={t('layouts.category')}
-                options={categories}
-                value={category}
-                onChange={setCategory}
-            />
+            <ChipRow label={t('layouts.category')} options={categories} {...chips} />
         </>
     );
 
@@ -90,7 +74,7 @@ export default function LayoutsScreen() {
             testID="layout-grid"
             list={list}
             filters={filters}
-            search={{ label: t('layouts.search'), value: typed, onChangeText: setTyped }}
+            search={{ label: t('layouts.search'), ...field }}
             empty={empty}
             minCardWidth={LAYOUT_CARD_WIDTH}
             renderCard={renderCard}
