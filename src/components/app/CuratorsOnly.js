@@ -1,4 +1,7 @@
 // The console's screens have addresses, so anyone can arrive at one. The server refuses them too.
+import { useNavigation } from '@react-navigation/native';
+
+import { SCREEN } from '../../constants/screens';
 import { useWords } from '../../hooks/useWords';
 import { useProfile } from '../../store/session';
 import Placeholder from '../ui/Placeholder';
@@ -6,10 +9,16 @@ import ScreenFrame from '../ui/ScreenFrame';
 
 export default function CuratorsOnly({ children }) {
     const { t } = useWords();
-    if (useProfile()?.role === 'curator') return children;
+    const navigation = useNavigation();
+    const profile = useProfile();
+    if (profile?.role === 'curator') return children;
+
+    const action = profile
+        ? { title: t('common.back'), onPress: navigation.goBack }
+        : { title: t('account.signIn'), onPress: () => navigation.navigate(SCREEN.signIn) };
     return (
         <ScreenFrame>
-            <Placeholder icon="lock-closed" title={t('errors.curatorsOnly')} />
+            <Placeholder icon="lock-closed" title={t('errors.curatorsOnly')} action={action} />
         </ScreenFrame>
     );
 }

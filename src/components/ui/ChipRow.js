@@ -41,6 +41,7 @@ export default function ChipRow({ label, options, value, onChange }) {
                     key={String(option.value)}
                     option={option}
                     isPicked={option.value === value}
+                    style={isWide && styles.snug}
                     onLayout={measure(option)}
                     onPress={() => onChange(option.value)}
                 />
@@ -69,4 +70,5 @@ const styles = StyleSheet.create({
     chips: { flexDirection: 'row', gap: GAP.small },
     inset: { paddingHorizontal: GAP.medium },
     wrapped: { flexWrap: 'wrap' },
+    snug: { paddingHorizontal: GAP.small + 2 },
 });

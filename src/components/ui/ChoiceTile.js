@@ -1,5 +1,6 @@
 // One choice: a bordered tile that fills when picked.
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
 import { CORNER, GAP, TOUCH_SIZE } from '../../theme';
 import AppText from './AppText';
 import Glyph from './Glyph';
@@ -10,6 +11,7 @@ import Tappable from './Tappable';
  * title. A `count` of 0 draws the tile hollow: it can be picked, but nothing is there.
  */
 export default function ChoiceTile({ option, isPicked, role = 'radio', style, ...props }) {
+    const { format } = useWords();
     const theme = useTheme();
     const styles = useStyles();
     const isHollow = option.count === 0 && !isPicked;
@@ -36,7 +38,7 @@ export default function ChoiceTile({ option, isPicked, role = 'radio', style, ..
             </AppText>
             {option.count > 0 && option.showsCount && (
                 <AppText size="caption" tone={isPicked ? 'onFill' : 'soft'}>
-                    {option.count}
+                    {format.number(option.count)}
                 </AppText>
             )}
         </Tappable>

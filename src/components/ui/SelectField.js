@@ -10,7 +10,7 @@ import Labelled from './Labelled';
 import PickerSheet from './PickerSheet';
 import Tappable from './Tappable';
 
-export default function SelectField({ label, hint, error, options, value, style, onChange }) {
+export default function SelectField({ label, hint, error, options, value, onChange }) {
     const { t } = useWords();
     const styles = useStyles();
     const [isOpen, setOpen] = useState(false);
@@ -18,7 +18,7 @@ export default function SelectField({ label, hint, error, options, value, style,
     const shown = picked?.title ?? t('common.choose');
 
     return (
-        <Labelled label={label} hint={hint} error={error} style={style}>
+        <Labelled label={label} hint={hint} error={error}>
             <Tappable
                 label={`${label}: ${shown}`}
                 style={styles.field}

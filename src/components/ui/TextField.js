@@ -18,7 +18,6 @@ export default function TextField({
     exact,
     style,
     onFocus,
-    onBlur,
     ...props
 }) {
     const theme = useTheme();
@@ -38,10 +37,7 @@ export default function TextField({
                         setFocused(true);
                         onFocus?.();
                     }}
-                    onBlur={() => {
-                        setFocused(false);
-                        onBlur?.();
-                    }}
+                    onBlur={() => setFocused(false)}
                     {...(exact && {
                         autoCapitalize: 'none',
                         autoCorrect: false,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import {
     DISPLAY_NAME_LIMIT,
@@ -32,6 +32,7 @@ export default function SignInScreen({ navigation }) {
     const { t } = useWords();
     const [form, setForm] = useState({ mode: 'signIn', email: '', password: '', displayName: '' });
     const [showsPassword, setShowsPassword] = useState(false);
+    const passwordInput = useRef(null);
     const entry = useMutation({ mutationFn: submit });
     const isNew = form.mode === 'register';
     const faultyField = entry.error?.details?.field;
@@ -74,10 +75,14 @@ export default function SignInScreen({ navigation }) {
                     inputMode="email"
                     autoComplete="email"
                     maxLength={EMAIL_LIMIT}
+                    enterKeyHint="next"
+                    submitBehavior="submit"
                     {...field('email')}
+                    onSubmitEditing={() => passwordInput.current.focus()}
                 />
                 <TextField
                     exact
+                    ref={passwordInput}
                     secureTextEntry={!showsPassword}
                     autoComplete={isNew ? 'new-password' : 'current-password'}
                     hint={isNew && t('account.passwordHint', { limit: PASSWORD_MINIMUM })}
