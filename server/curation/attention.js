@@ -3,32 +3,31 @@ import { DAY_MS, isoAfter } from '../../core/time.js';
 import { countRows } from '../db/helpers.js';
 import { fetchPage } from '../db/keyset.js';
 import { layoutShelf } from '../layouts/shelf.js';
-import { ORDERS, toCuratorItem } from '../library/queries.js';
+import { ORDERS, publishedAmong, toCuratorItem } from '../library/queries.js';
 
 // Each of these shows that the link was alive at the time.
 const SIGNS_OF_LIFE = ['publishedAt', 'lastCopiedAt', 'checkedAt'];
 
+const isPublished = (eb) => eb('state', '=', 'published');
+
 const REASONS = {
     reported: {
         order: { reportCount: Number, ...ORDERS.copies },
-        test: (eb) => eb('id', 'in', eb.selectFrom('linkReports').select('layoutId')),
+        test: (eb) => publishedAmong(eb.selectFrom('linkReports').select('layoutId'))(eb),
     },
     idle: {
         order: ORDERS.copies,
         test(eb, now) {
             const since = isoAfter(now, -IDLE_DAYS * DAY_MS);
             const isOld = (column) => eb(column, 'is', null).or(column, '<=', since);
-            return eb.and(SIGNS_OF_LIFE.map(isOld));
+            return eb.and([isPublished(eb), ...SIGNS_OF_LIFE.map(isOld)]);
         },
     },
-    noPicture: { order: ORDERS.copies, test: (eb) => eb('pictureId', 'is', null) },
+    noPicture: { order: ORDERS.copies, test: (eb) => isPublished(eb).and('pictureId', 'is', null) },
 };
 
 const selectNeeding = (db, reason, now) =>
-    db
-        .selectFrom('layouts')
-        .where('state', '=', 'published')
-        .where((eb) => REASONS[reason].test(eb, now));
+    db.selectFrom('layouts').where((eb) => REASONS[reason].test(eb, now));
 
 const reportCount = (eb) =>
     eb
@@ -62,8 +61,7 @@ export async function retireLayouts(db, ids, time) {
     const { numUpdatedRows } = await db
         .updateTable('layouts')
         .set((eb) => ({ state: 'retired', updatedAt: time, version: eb('version', '+', 1) }))
-        .where('id', 'in', ids)
-        .where('state', '=', 'published')
+        .where(publishedAmong(ids))
         .executeTakeFirst();
     return Number(numUpdatedRows);
 }

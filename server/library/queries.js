@@ -47,18 +47,21 @@ const selectMatching = (db, shelf, search) =>
 export const selectPublished = (db, shelf, search) =>
     selectMatching(db, shelf, { ...search, state: 'published' });
 
-// By key alone: a condition on the state would let the database read a whole index in order.
-const selectByIds = (db, shelf, ids) => db.selectFrom(shelf.table).where('id', 'in', ids);
+/**
+ * The published among `ids`, a list or a query. The state is hidden from the planner, or SQLite
+ * would read all that is published by its index instead of finding these by key.
+ */
+export const publishedAmong = (ids) => (eb) =>
+    eb.and([eb('id', 'in', ids), sql`state || '' = 'published'`]);
 
-const publishedItems = (shelf, rows) =>
-    rows.filter(({ state }) => state === 'published').map((row) => toItem(shelf, row));
+const selectByIds = (db, shelf, ids) => db.selectFrom(shelf.table).where(publishedAmong(ids));
 
 /** `ids` are those of all that match the search, if they are known. */
 export async function listPublished(db, shelf, search, ids) {
     if (ids?.length === 0) return { items: [], next: null };
     const query = ids ? selectByIds(db, shelf, ids) : selectPublished(db, shelf, search);
     const { rows, next } = await fetchPage(query.selectAll(), ORDERS[search.sort], search);
-    return { items: publishedItems(shelf, rows), next };
+    return { items: rows.map((row) => toItem(shelf, row)), next };
 }
 
 export async function listForCurator(db, shelf, search) {
@@ -86,5 +89,6 @@ export const findRow = (db, shelf, id) =>
 
 export async function findPublished(db, shelf, ids) {
     if (ids.length === 0) return [];
-    return publishedItems(shelf, await selectByIds(db, shelf, ids).selectAll().execute());
+    const rows = await selectByIds(db, shelf, ids).selectAll().execute();
+    return rows.map((row) => toItem(shelf, row));
 }
