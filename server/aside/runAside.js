@@ -16,7 +16,8 @@ function startHelper(module) {
     });
     // Only the channel keeps the server's process alive, and only during a task.
     helper.unref();
-    return helper;
+    // Unheard, an error outside a task would end the server.
+    return helper.on('error', () => {});
 }
 
 const ask = (helper, task) =>

@@ -4,11 +4,11 @@ import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
 import { idParams, listOf, object, oneOf, paging, text } from '../http/schemas.js';
 import { acceptUploads, withUpload } from '../http/uploads.js';
+import { markChecked, reportLink } from '../layouts/linkChecks.js';
 import { visitorOf } from '../library/copies.js';
 import { visitorHeaders } from '../library/schemas.js';
 import { countNeedingAttention, listNeedingAttention, retireLayouts } from './attention.js';
 import { importAside } from './importAside.js';
-import { markChecked, reportLink } from './linkChecks.js';
 
 const selection = object({ ids: { ...listOf(text(64), SELECTION_LIMIT), minItems: 1 } }, ['ids']);
 

@@ -1,8 +1,6 @@
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 
 import { RuleError } from '../../core/RuleError.js';
@@ -12,19 +10,25 @@ import { HttpProblem } from './HttpProblem.js';
 /** Lets a feature's routes take uploads. Pasted text arrives as a plain field, and reads the same. */
 export const acceptUploads = (app) => app.register(multipart, { isPartAFile: () => true });
 
+/** Stops at the limit, without waiting for the rest of the file. */
+async function* withinLimit(stream, limitMb) {
+    for await (const chunk of stream) {
+        if (stream.truncated) break;
+        yield chunk;
+    }
+    if (stream.truncated) throw new HttpProblem(413, 'fileTooLarge', { limit: limitMb });
+}
+
 async function saveFirstPart(request, limitMb, file) {
-    let part;
     try {
-        part = await request.file({ limits: { fileSize: limitMb * MB, parts: 1 } });
-        if (part) await pipeline(part.file, createWriteStream(file));
+        const part = await request.file({ limits: { fileSize: limitMb * MB, parts: 1 } });
+        if (part) return await writeFile(file, withinLimit(part.file, limitMb));
     } catch (error) {
-        // Only the disk's errors are our own fault.
-        if (error.syscall === 'open' || error.syscall === 'write') throw error;
-        part = null;
+        const isDiskFault = error.syscall === 'open' || error.syscall === 'write';
+        if (isDiskFault || error instanceof HttpProblem) throw error;
     }
     // The form was empty, malformed or cut short, or the body was no form at all.
-    if (!part) throw new RuleError('uploadMissing');
-    if (part.file.truncated) throw new HttpProblem(413, 'fileTooLarge', { limit: limitMb });
+    throw new RuleError('uploadMissing');
 }
 
 /**

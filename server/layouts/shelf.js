@@ -11,11 +11,11 @@ import {
     VILLAGES,
 } from '../../core/library/vocabulary.js';
 import { foldForSearch } from '../../core/text.js';
-import { markChecked } from '../curation/linkChecks.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { filledText, integer, listOf, oneOf, orNull, text } from '../http/schemas.js';
 import { pictureAddress, readPictureAddress } from '../pictures/addresses.js';
 import { pictureExists } from '../pictures/queries.js';
+import { markChecked } from './linkChecks.js';
 
 const filters = { village: oneOf(VILLAGES), level: integer(0, 99), category: oneOf(CATEGORIES) };
 
