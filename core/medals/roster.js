@@ -5,7 +5,7 @@ import { readTable } from './rosterTable.js';
 import { MOST_STARS } from './rules.js';
 
 // The game allows 50 members and names of 15 characters.
-export const ROSTER_LIMIT = 100;
+const ROSTER_LIMIT = 100;
 export const MEMBER_NAME_LIMIT = 40;
 export const ROSTER_TEXT_LIMIT = 30_000;
 const LINES_LIMIT = 2 * ROSTER_LIMIT;

@@ -24,7 +24,7 @@ export const list = (of, { min = 1, max, numberedBy }) => ({
 export const optional = (field) => ({ ...field, blank: 'omit' });
 export const nullable = (field) => ({ ...field, blank: 'null' });
 
-export const isBlank = (value) =>
+const isBlank = (value) =>
     value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
 
 /** A group's fields as `[name, field, slot]`, where the slot is where its value is stored. */

@@ -6,11 +6,21 @@ import { helperSaving } from './options.js';
 const modulo = (value, period) => ((value % period) + period) % period;
 
 /** Gives a function from a time to the first moment, then or later, that the player is awake. */
-function wakeFinder({ sleep, utcOffsetMinutes }, originMs) {
+function wakeFinder({ sleep, utcOffsetMinutes, clockChanges }, originMs) {
     if (!sleep) return (time) => time;
     const night = modulo(sleep.to - sleep.from, 24) * HOUR_SECONDS;
-    const bedtime = sleep.from * HOUR_SECONDS - utcOffsetMinutes * 60 - Math.floor(originMs / 1000);
-    return (time) => time + Math.max(0, night - modulo(time - bedtime, DAY_SECONDS));
+    const origin = Math.floor(originMs / 1000);
+    const offsets = [utcOffsetMinutes, ...clockChanges.map(([, offset]) => offset)];
+    const periods = offsets.map((offset, index) => ({
+        end: Math.floor((clockChanges[index]?.[0] ?? Infinity) / 1000) - origin,
+        bedtime: sleep.from * HOUR_SECONDS - offset * 60 - origin,
+    }));
+
+    return function wake(time) {
+        const { end, bedtime } = periods.find((period) => time < period.end);
+        const morning = time + Math.max(0, night - modulo(time - bedtime, DAY_SECONDS));
+        return morning < end ? morning : wake(end);
+    };
 }
 
 /** Converts between time and work done, for potions drunk one after another from `from`. */

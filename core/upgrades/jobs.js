@@ -19,6 +19,8 @@ export function makeJob(item, { task, level = null, seconds, cost = 0, gateLevel
         isRunning: false,
         isExtra: false,
         needs: [],
+        // `{id, level, seconds}` for a job that waits for a building in the other base.
+        wait: null,
         // The rest are filled in as the job is chained and ordered.
         chain: null,
         followers: [],

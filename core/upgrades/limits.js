@@ -9,7 +9,8 @@ function criticalPaths(jobs, secondsOf) {
         for (const need of job.needs)
             if (!through || paths[need.index].end > paths[through.index].end) through = need;
         const start = through ? paths[through.index].end : 0;
-        paths.push({ end: start + secondsOf(job), through: start > 0 ? through : null });
+        const end = Math.max(start, job.wait?.seconds ?? 0) + secondsOf(job);
+        paths.push({ end, through: start > 0 ? through : null });
     }
     return paths;
 }

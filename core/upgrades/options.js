@@ -23,6 +23,8 @@ export const DEFAULT_OPTIONS = {
     /** `{from, to}`, in hours of the day at `utcOffsetMinutes`. */
     sleep: null,
     utcOffsetMinutes: 0,
+    /** Each later `[time, utcOffsetMinutes]`, such as summer time, in order. */
+    clockChanges: [],
     leftOutGroups: [],
     leftOutItems: [],
     /** In milliseconds. Nothing new starts before it; null is the time of the export. */
@@ -33,6 +35,8 @@ const within = (min, max) => (value) => Number.isInteger(value) && value >= min 
 const oneOf = (values) => (value) => values.includes(value);
 const listOf = (isValid) => (values) => Array.isArray(values) && values.every(isValid);
 const isHour = within(0, 23);
+const isOffset = within(-14 * 60, 14 * 60);
+const isTime = within(0, LAST_TIME);
 
 const CHECKS = {
     base: oneOf(BASES),
@@ -44,10 +48,11 @@ const CHECKS = {
     apprentice: within(0, Infinity),
     assistant: within(0, Infinity),
     sleep: ({ from, to }) => isHour(from) && isHour(to),
-    utcOffsetMinutes: within(-14 * 60, 14 * 60),
+    utcOffsetMinutes: isOffset,
+    clockChanges: listOf((change) => isTime(change?.[0]) && isOffset(change[1])),
     leftOutGroups: listOf(oneOf(GROUPS)),
     leftOutItems: listOf(Number.isInteger),
-    startAt: within(0, LAST_TIME),
+    startAt: isTime,
 };
 
 /** Fills in the defaults, and refuses an option that is misspelt or out of range. */

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 
+import { attempt } from '../RuleError.js';
 import { checkPlan } from '../plans/planRules.js';
 import { forAll } from '../testing/property.js';
+import { startOptions } from './clock.js';
 import { DEFAULT_INPUTS, planInputs, possibleSavings } from './inputs.js';
 import { ENTRY_LIMIT, addEntries, readTypedEntries } from './listWork.js';
 import { planList } from './plans.js';
@@ -44,6 +46,21 @@ test('several typed times are split, unless they could be one', () => {
         assert.deepEqual(readTypedEntries(text), typed(10, 8, 1.5), text);
     assert.throws(() => readTypedEntries('1d, 12h'), { code: 'durationListAmbiguous' });
     assert.throws(() => readTypedEntries('0h'), { code: 'durationMissing' });
+});
+
+test('fuzz: any typed text is refused by name, or gives times that can be planned', () => {
+    const pieces = fc.constantFrom(...'0129,.;: \n-', 'h', 'd', 'min', 'ч', ' and ', '\u200b');
+    const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: pieces }));
+    forAll(
+        [texts],
+        (text) => {
+            const { value: entries, error } = attempt(() => readTypedEntries(text));
+            if (error) return assert.match(error.code, /^duration/);
+            assert.ok(entries.every(({ seconds }) => Number.isInteger(seconds) && seconds > 0));
+            assert.ok(Number.isFinite(hoursFor(entries)));
+        },
+        1000,
+    );
 });
 
 test('a full list still fits in a saved plan, and takes no more', () => {
@@ -99,10 +116,34 @@ test("nothing starts during the player's night, though a job may run through it"
     assert.equal(hoursFor(typed(6, 2), { ...night, utcOffsetMinutes: -120 }), 8);
 });
 
+test('the night follows the clock into summer time and out of it', () => {
+    const [spring, autumn] = [Date.UTC(2027, 2, 28, 1), Date.UTC(2027, 9, 31, 1)];
+    const berlin = (time) => (time >= spring && time < autumn ? 120 : 60);
+    const start = startOptions(Date.UTC(2027, 0, 1, 0, 30, 0, 5), berlin);
+    assert.deepEqual(start.clockChanges, [
+        [spring, 120],
+        [autumn, 60],
+    ]);
+
+    // The first job ends at 01:30 UTC on that day of the year, and the second starts at 7 o'clock.
+    function wakesAt(day) {
+        const options = { ...start, builders: 1, sleep: { from: 2, to: 7 } };
+        const { jobs } = planList(typed((day - 1) * 24 + 1, 1), options).builders.lanes[0];
+        return new Date(start.startAt + jobs[1].start * 1000).toISOString().slice(5, 16);
+    }
+    assert.deepEqual([86, 87, 180, 304].map(wakesAt), [
+        '03-27T06:00',
+        '03-28T05:00',
+        '06-29T05:00',
+        '10-31T06:00',
+    ]);
+});
+
 test('a misspelt or impossible option is refused by name', () => {
     for (const [field, value] of [
         ['builders', 0],
         ['goldpass', 20],
+        ['clockChanges', [null]],
         ['sleep', { from: 25, to: 7 }],
     ]) {
         const refusal = { code: 'upgradeOptionInvalid', details: { field } };

@@ -122,6 +122,34 @@ test('a merge waits for its inputs, and gears up only those that lack it', () =>
     assert.deepEqual(jobsFor(plan, EAGLE), []);
 });
 
+test('a gear-up waits until the Builder Base can have the building that it needs', () => {
+    const [BUILDER_HALL, DOUBLE_CANNON] = [1000034, 1000041];
+    function waitWith(hall, ...doubleCannons) {
+        const buildings2 = [
+            { data: BUILDER_HALL, lvl: hall },
+            ...doubleCannons.map((row) => ({ data: DOUBLE_CANNON, ...row })),
+        ];
+        const plan = planVillage(replacing(newHallLists, 17, {}, { buildings2 }), { builders: 12 });
+        const seconds = plan.gearUpWaits.find(({ id }) => id === CANNON)?.wait.seconds ?? 0;
+        assert.ok(jobsFor(plan, CANNON).find(({ task }) => task === 'gearUp').start >= seconds);
+        return seconds;
+    }
+    assert.equal(waitWith(4, { lvl: 1 }, { lvl: 4 }), 0);
+    assert.equal(waitWith(4, { lvl: 3 }), DAY / 2);
+    assert.equal(waitWith(3, { lvl: 3 }), DAY + DAY / 2);
+    assert.equal(waitWith(4, { lvl: 2, timer: 60 }), 60 + DAY / 2);
+});
+
+test('with nothing else to do, builders stand idle until the Builder Base allows a gear-up', () => {
+    const leftOutItems = Object.values(bundledTables.upgradeDurations)
+        .map(({ id }) => id)
+        .filter((id) => id !== MULTI_GEAR);
+    const plan = planVillage(exportOf(newHallLists(17)), { leftOutItems });
+    const { wait } = plan.gearUpWaits.find(({ id }) => id === ARCHER_TOWER);
+    assert.equal(jobsFor(plan, ARCHER_TOWER).at(-1).start, wait.seconds);
+    assert.equal(plan.builders.limit.seconds, plan.builders.finishSeconds);
+});
+
 test('a merge under way has used its inputs up', () => {
     const rows = { [CANNON]: [{ cnt: 1 }], [RICOCHET]: [{}, { lvl: 0, cnt: 1, timer: 60 }] };
     const plan = planVillage(replacing(newHallLists, 17, rows));

@@ -93,6 +93,7 @@ export function planWork(work, options, tables) {
         cost: totalCost(jobs, walls),
         groups: totalsByGroup({ jobs, walls, spent }, spanOf),
         itemIds: distinctIds(jobs.filter((job) => !job.isRunning && job.seconds > 0)),
+        gearUpWaits: jobs.filter(({ wait }) => wait).map(({ id, wait }) => ({ id, wait })),
         blockedIds: distinctIds(blocked),
         unknownIds: work.unknownIds,
     };

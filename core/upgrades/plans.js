@@ -2,6 +2,7 @@
 // `workSeconds`, `finishSeconds`, its `limit` and its `lanes`, then `cost` and `groups`.
 import { RuleError } from '../RuleError.js';
 import { bundledTables } from '../tables/index.js';
+import { holdGearUps } from './gearUps.js';
 import { listWork } from './listWork.js';
 import { rowsOfNewHall } from './newHall.js';
 import { readOptions } from './options.js';
@@ -23,6 +24,7 @@ export function planReadVillage(village, given, tables = bundledTables) {
     if (hall === 0) throw new RuleError('exportNoBuilderBase');
 
     const work = villageWork(village[base], { base, hall }, tables);
+    holdGearUps(work.jobs, village.builder, tables);
     const { takenAt: originAt, helpers } = village;
     return planWork({ ...work, originAt, helpers }, options, tables);
 }

@@ -27,9 +27,16 @@ export function scheduleJobs(jobs, ranks, crews, calendar) {
     const lanes = QUEUES.flatMap((queue) => lanesOf(queue, crews[queue], jobs));
     const helpers = calendar.helpers.map((helper) => ({ ...helper }));
     const instants = [];
+    const held = new Set();
     let now = 0;
 
-    const offer = (job) => (job.seconds === 0 ? instants.push(job) : ready[job.queue].add(job));
+    const endOfWait = ({ wait }) => calendar.start + wait.seconds;
+
+    function offer(job) {
+        if (job.wait && endOfWait(job) > now) held.add(job);
+        else if (job.seconds === 0) instants.push(job);
+        else ready[job.queue].add(job);
+    }
 
     function release({ followers }) {
         for (const follower of followers) {
@@ -51,6 +58,11 @@ export function scheduleJobs(jobs, ranks, crews, calendar) {
             if (!lane.job || ends[lane.job.index] > now) continue;
             release(lane.job);
             lane.job = undefined;
+        }
+        for (const job of held) {
+            if (endOfWait(job) > now) continue;
+            held.delete(job);
+            offer(job);
         }
         while (instants.length > 0) {
             const job = instants.pop();
@@ -81,6 +93,7 @@ export function scheduleJobs(jobs, ranks, crews, calendar) {
     function nextEvent() {
         let next = lanes.some(canStart) ? calendar.nextStart(now) : Infinity;
         for (const { job } of lanes) if (job) next = Math.min(next, ends[job.index]);
+        for (const job of held) next = Math.min(next, endOfWait(job));
         if (next === Infinity) return next;
         for (const { readyAt } of helpers) if (readyAt > now) next = Math.min(next, readyAt);
         return next;

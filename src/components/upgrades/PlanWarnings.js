@@ -1,17 +1,26 @@
-// What the plan had to leave aside, since the tables do not cover it.
+// What the plan left aside because the tables do not cover it, and what it needs from elsewhere.
 import { topHallOf } from '../../../core/upgrades/items.js';
 import { useTables } from '../../hooks/useTables';
 import Notice from '../ui/Notice';
 import { usePlanWords } from './usePlanWords';
 
-export default function PlanWarnings({ plan: { base, hall, unknownIds, blockedIds } }) {
-    const { t, names } = usePlanWords();
+export default function PlanWarnings({ plan }) {
+    const { base, hall, unknownIds, blockedIds, gearUpWaits } = plan;
+    const { t, format, names } = usePlanWords();
     const top = topHallOf(base, useTables());
     const warnings = [
         hall > top && t('upgrades.newerHall', { hall: names.hall(base, top) }),
         unknownIds.length > 0 && t('upgrades.unknown', { ids: unknownIds.join(', ') }),
         blockedIds.length > 0 &&
             t('upgrades.blocked', { names: blockedIds.map(names.item).join(', ') }),
+        ...gearUpWaits.map(({ id, wait }) =>
+            t('upgrades.gearUpWaits', {
+                name: names.item(id),
+                building: names.item(wait.id),
+                level: wait.level,
+                time: format.duration(wait.seconds),
+            }),
+        ),
     ];
     return warnings.filter(Boolean).map((text) => <Notice key={text} tone="amber" text={text} />);
 }

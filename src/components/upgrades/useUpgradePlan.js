@@ -1,16 +1,15 @@
 import { useCallback, useLayoutEffect, useMemo } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
+import { startOptions } from '../../../core/upgrades/clock.js';
 import { DEFAULT_INPUTS, planInputs } from '../../../core/upgrades/inputs.js';
 import { useCalculator } from '../../hooks/useCalculator';
 import { useNow } from '../../hooks/useNow';
 import { useTables } from '../../hooks/useTables';
 
 /** The options that start a plan at `time`, in this device's time zone. */
-export const startingAt = (time) => ({
-    startAt: time,
-    utcOffsetMinutes: -new Date(time).getTimezoneOffset(),
-});
+export const startingAt = (startAt) =>
+    startOptions(startAt, (time) => -new Date(time).getTimezoneOffset());
 
 /** The calculator's inputs and their `plan`, or the `error` that stops one. */
 export function useUpgradePlan() {
