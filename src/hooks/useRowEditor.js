@@ -45,6 +45,7 @@ export function useRowEditor(table, rowKey) {
         row,
         action,
         isEdited: Boolean(edit),
+        isChanged: draft !== null,
         change: (changed) => replaceDraft({ row: changed, version }),
         loadLatest: () => replaceDraft(null),
     };

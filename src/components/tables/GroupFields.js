@@ -3,11 +3,13 @@ import { slotsOf } from '../../../core/tables/fields.js';
 import { useWords } from '../../hooks/useWords';
 import Row from '../ui/Row';
 import ValueField from './ValueField';
+import { fieldTitle } from './labels';
 
-const NUMBER_WIDTH = 124;
+// A small phone gets one to a line, which leaves room for a long label or an error.
+const NUMBER_WIDTH = 150;
 
 export default function GroupFields({ field, path, value, error, onChange }) {
-    const { t } = useWords();
+    const words = useWords();
     const change = (slot) => (inner) =>
         onChange(Object.assign(field.isTuple ? [] : {}, value, { [slot]: inner }));
 
@@ -15,8 +17,9 @@ export default function GroupFields({ field, path, value, error, onChange }) {
         <ValueField
             key={name}
             field={inner}
-            label={t(
-                `tables.fields.${inner.type === 'reference' && name === 'id' ? 'building' : name}`,
+            label={fieldTitle(
+                inner.type === 'reference' && name === 'id' ? 'building' : name,
+                words,
             )}
             path={[...path, name]}
             value={value?.[slot]}

@@ -11,8 +11,18 @@ import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 import GroupFields from './GroupFields';
 import ValueField from './ValueField';
+import { fieldTitle, holdsSeconds } from './labels';
 
 const CELL_WIDTH = 84;
+// A game update changes the top levels, so a long list starts with its end.
+const SHOWN = 15;
+
+/** One figure of a closed entry. It may still be typed text. */
+function describeFigure(name, value, words) {
+    if (typeof value !== 'number') return `${fieldTitle(name, words)} ${value}`;
+    if (holdsSeconds(name)) return words.format.duration(value);
+    return `${fieldTitle(name, words)} ${words.format.number(value)}`;
+}
 
 /** A new entry starts as a copy of the last, one level up. */
 function following({ of }, entries) {
@@ -21,9 +31,11 @@ function following({ of }, entries) {
 }
 
 export default function ListFields({ field, path, value, error, onChange }) {
-    const { t } = useWords();
+    const words = useWords();
+    const { t } = words;
     const entries = value ?? [];
     const [opened, setOpened] = useState(null);
+    const [firstShown, setFirstShown] = useState(Math.max(0, entries.length - SHOWN));
     const propsOf = (entry, index) => ({
         field: field.of,
         path: [...path, index + 1],
@@ -45,9 +57,11 @@ export default function ListFields({ field, path, value, error, onChange }) {
         const isOpen =
             opened === index ||
             Boolean(error?.details.field?.startsWith(`${path[0]}.${index + 1}.`));
+        if (index < firstShown && !isOpen) return null;
+
         const [title, ...rest] = slotsOf(field.of)
             .filter(([, inner, slot]) => inner.type === 'whole' && entry[slot] !== undefined)
-            .map(([name, , slot]) => `${t(`tables.fields.${name}`)} ${entry[slot]}`);
+            .map(([name, , slot]) => describeFigure(name, entry[slot], words));
         return (
             <View key={index} style={{ gap: GAP.small }}>
                 <ListRow
@@ -72,7 +86,17 @@ export default function ListFields({ field, path, value, error, onChange }) {
             {field.of.type === 'whole' ? (
                 <Row even={CELL_WIDTH}>{entries.map(drawNumber)}</Row>
             ) : (
-                entries.map(drawGroup)
+                <>
+                    {firstShown > 0 && (
+                        <ActionButton
+                            compact
+                            kind="plain"
+                            title={t('upgrades.list.showAll', { total: entries.length })}
+                            onPress={() => setFirstShown(0)}
+                        />
+                    )}
+                    {entries.map(drawGroup)}
+                </>
             )}
             <Row wrap>
                 {entries.length < field.max && (
@@ -81,7 +105,7 @@ export default function ListFields({ field, path, value, error, onChange }) {
                         kind="secondary"
                         icon="add"
                         title={t('common.add')}
-                        label={t('tables.addTo', { name: t(`tables.fields.${path[0]}`) })}
+                        label={t('tables.addTo', { name: fieldTitle(path[0], words) })}
                         onPress={add}
                     />
                 )}

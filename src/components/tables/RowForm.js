@@ -10,17 +10,18 @@ import Panel from '../ui/Panel';
 import PickerSheet from '../ui/PickerSheet';
 import GroupFields from './GroupFields';
 import ListFields from './ListFields';
-import { errorAt } from './labels';
+import { errorAt, fieldTitle } from './labels';
 
 const isPart = ({ type }) => type === 'list' || type === 'group';
 const emptyPart = ({ type, isTuple }) => (type === 'list' || isTuple ? [] : {});
 
 export default function RowForm({ fields, row, error, onChange }) {
-    const { t } = useWords();
+    const words = useWords();
+    const { t } = words;
     const [isAdding, setAdding] = useState(false);
     const parts = Object.entries(fields).filter(([, field]) => isPart(field));
     const isUnused = ([name, field]) => field.blank && !row[name];
-    const titleOf = (name) => t(`tables.fields.${name}`);
+    const titleOf = (name) => fieldTitle(name, words);
     const set = (name, value) => onChange({ ...row, [name]: value });
 
     function drawPart([name, field]) {

@@ -4,7 +4,7 @@ import { useWords } from '../../hooks/useWords';
 import SelectField from '../ui/SelectField';
 import TextField from '../ui/TextField';
 import ToggleRow from '../ui/ToggleRow';
-import { choiceTitle, errorAt, rowOptions } from './labels';
+import { choiceTitle, errorAt, holdsSeconds, rowOptions } from './labels';
 
 export default function ValueField({ field, label, path, value, error, onChange }) {
     const words = useWords();
@@ -27,7 +27,7 @@ export default function ValueField({ field, label, path, value, error, onChange 
         );
     }
 
-    const isDuration = /seconds$/i.test(path.at(-1)) && Number(value) > 0;
+    const isDuration = holdsSeconds(path.at(-1)) && Number(value) > 0;
     return (
         <TextField
             {...shared}

@@ -6,6 +6,10 @@ function rowTitle(table, key, row, { terms }) {
     return (table === 'medalRewards' ? terms.warLeague : terms.item)(key, row.name);
 }
 
+export const fieldTitle = (name, { t }) => t(`tables.fields.${name}`);
+
+export const holdsSeconds = (name) => /seconds$/i.test(name);
+
 export function choiceTitle(name, value, { t, terms }) {
     if (name === 'village') return terms.word(value === 'home' ? 'homeVillage' : 'builderBase');
     if (name === 'resource') return terms.resource(value);
@@ -25,6 +29,13 @@ export const rowOptions = (table, rows, words) =>
             .filter(Boolean)
             .join(' · '),
     }));
+
+/** Where an error's field is, such as "Levels › 12 › Cost". */
+export const placeOfField = (path, words) =>
+    path
+        .split('.')
+        .map((step) => (/^\d+$/.test(step) ? step : fieldTitle(step, words)))
+        .join(' › ');
 
 /** The row's error if it is about this field, worded with the field's label in place of its path. */
 export const errorAt = (error, path, label) =>

@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { ROW_SHAPES } from '../../../core/tables/rowShapes.js';
 import RowForm from '../../components/tables/RowForm';
+import { placeOfField } from '../../components/tables/labels';
 import ActionButton from '../../components/ui/ActionButton';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
@@ -12,9 +13,13 @@ import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
 
 export default function TableRowScreen({ navigation, route: { params } }) {
-    const { t } = useWords();
+    const words = useWords();
+    const { t } = words;
     const ask = useConfirm();
-    const { row, action, isEdited, change, loadLatest } = useRowEditor(params.table, params.rowKey);
+    const { row, action, isEdited, isChanged, change, loadLatest } = useRowEditor(
+        params.table,
+        params.rowKey,
+    );
     const { error, isPending, variables } = action;
 
     const title = t(`tables.names.${params.table}`);
@@ -27,6 +32,7 @@ export default function TableRowScreen({ navigation, route: { params } }) {
         if (await ask({ ...question, yes: t('common.retire') })) run('retire');
     }
 
+    const field = error?.details.field;
     const reload =
         error?.code === 'staleEdit'
             ? { title: t('tables.loadLatest'), onPress: loadLatest }
@@ -36,7 +42,7 @@ export default function TableRowScreen({ navigation, route: { params } }) {
             {error && (
                 <Notice
                     error={error}
-                    text={error.details.field && t('tables.checkField')}
+                    text={field && `${t('tables.checkField')}\n${placeOfField(field, words)}`}
                     action={reload}
                 />
             )}
@@ -51,6 +57,7 @@ export default function TableRowScreen({ navigation, route: { params } }) {
                 )}
                 <ActionButton
                     title={t('common.publish')}
+                    disabled={!isChanged}
                     busy={isPending && variables === 'publish'}
                     onPress={() => run('publish')}
                 />
