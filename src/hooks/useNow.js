@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { MINUTE_MS } from '../../core/time.js';
 
-/** The time in milliseconds, renewed on a timer. */
-export function useNow(everyMs = MINUTE_MS) {
+/** The time in milliseconds, renewed every minute. */
+export function useNow() {
     const [now, setNow] = useState(Date.now);
     useEffect(() => {
-        const timer = setInterval(() => setNow(Date.now()), everyMs);
+        const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
         return () => clearInterval(timer);
-    }, [everyMs]);
+    }, []);
     return now;
 }

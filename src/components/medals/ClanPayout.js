@@ -10,7 +10,12 @@ import Panel from '../ui/Panel';
 import RosterPanel from './RosterPanel';
 import StandingFields from './StandingFields';
 
-export default function ClanPayout({ inputs, sums: { row, warSize, payout }, onEdit }) {
+export default function ClanPayout({
+    inputs,
+    sums: { row, warSize, payout },
+    onEdit,
+    onRosterLayout,
+}) {
     const words = useWords();
     const { t } = words;
     const heading = describeResult(row, inputs.position, words);
@@ -46,7 +51,13 @@ export default function ClanPayout({ inputs, sums: { row, warSize, payout }, onE
                     onChange={(warsWon) => onEdit({ warsWon })}
                 />
             </Panel>
-            <RosterPanel inputs={inputs} payout={payout} heading={heading} onEdit={onEdit} />
+            <RosterPanel
+                inputs={inputs}
+                payout={payout}
+                heading={heading}
+                onEdit={onEdit}
+                onLayout={onRosterLayout}
+            />
         </>
     );
 }

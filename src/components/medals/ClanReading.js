@@ -5,8 +5,8 @@ import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
 import ActionButton from '../ui/ActionButton';
 import Notice from '../ui/Notice';
-import Placeholder from '../ui/Placeholder';
 import Spinner from '../ui/Spinner';
+import ClanSuggestions from './ClanSuggestions';
 import ClanSummary from './ClanSummary';
 import ClanTagForm from './ClanTagForm';
 import OutlookCard from './OutlookCard';
@@ -19,10 +19,7 @@ export default function ClanReading({ inputs, query, reading, lookUp, choose, on
 
     function renderNothingRead() {
         if (isFetching) return <Spinner />;
-        if (!error) {
-            const [title, line] = [t('medals.tag.empty'), t('medals.tag.emptyLine')];
-            return <Placeholder icon="podium" title={title} line={line} />;
-        }
+        if (!error) return <ClanSuggestions onLookUp={lookUp} />;
         return (
             <>
                 <Notice error={error} />
@@ -73,6 +70,7 @@ export default function ClanReading({ inputs, query, reading, lookUp, choose, on
     return (
         <>
             <ClanTagForm
+                key={inputs.clanTag}
                 clanTag={inputs.clanTag}
                 hasReading={Boolean(reading)}
                 busy={isFetching}

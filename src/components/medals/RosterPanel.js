@@ -35,7 +35,13 @@ function useBonusToggle(payout, onEdit) {
     );
 }
 
-export default function RosterPanel({ inputs: { roster, bonusIds }, payout, heading, onEdit }) {
+export default function RosterPanel({
+    inputs: { roster, bonusIds },
+    payout,
+    heading,
+    onEdit,
+    onLayout,
+}) {
     const words = useWords();
     const { t } = words;
     const ask = useConfirm();
@@ -55,7 +61,11 @@ export default function RosterPanel({ inputs: { roster, bonusIds }, payout, head
     );
 
     return (
-        <Panel title={t('medals.roster.title')} aside={hasMembers && clearButton}>
+        <Panel
+            title={t('medals.roster.title')}
+            aside={hasMembers && clearButton}
+            onLayout={onLayout}
+        >
             {hasMembers && (
                 <Row aria-live="polite">
                     <Badge

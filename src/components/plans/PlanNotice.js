@@ -7,7 +7,7 @@ export default function PlanNotice({ calculator: { plan, isEdited, isOpenedPlan 
     const words = useWords();
     if (!plan || !isOpenedPlan) return null;
 
-    const hasMoved = !isEdited && JSON.stringify(result) !== JSON.stringify(plan.result);
+    const hasMoved = result && !isEdited && JSON.stringify(result) !== JSON.stringify(plan.result);
     if (!hasMoved) return <Notice tone="violet" icon="bookmark" text={plan.name} />;
 
     const before = describePlanResult(plan.result, words);

@@ -1,28 +1,19 @@
-// Save Plan, the same at the foot of all four calculators.
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { PLAN_NAME_LIMIT } from '../../../core/plans/planRules.js';
 import { savePlan } from '../../actions/plans';
-import { useLeaveGuard } from '../../hooks/useConfirm';
 import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
 import ActionButton from '../ui/ActionButton';
 import Panel from '../ui/Panel';
 import TextField from '../ui/TextField';
 
-/**
- * `calculator` comes from useCalculator. `result` is a small object, `{seconds}`, `{medals}` or
- * `{shiny, glowy, starry}`, that depends on the inputs and the tables alone; null when there is none.
- */
 export default function SavePlanPanel({ calculator, result, suggestedName }) {
     const { t } = useWords();
-    const { tool, inputs, plan, isEdited, isOpenedPlan, onSaved } = calculator;
+    const { tool, inputs, plan, onSaved } = calculator;
     const [typedName, setTypedName] = useState(null);
     const name = typedName ?? plan?.name ?? suggestedName.slice(0, PLAN_NAME_LIMIT);
-
-    // Other input is kept as the tool's draft; edits to a saved plan are not.
-    useLeaveGuard(isOpenedPlan && isEdited);
 
     const save = useMutation({
         mutationFn: (id) => savePlan({ id, tool, name, inputs, result }),

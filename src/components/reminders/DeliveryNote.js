@@ -5,15 +5,16 @@ import { useReminders } from '../../store/reminders';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 
-export default function DeliveryNote() {
+/** A denied permission is only worth its room once a reminder `isSet`. */
+export default function DeliveryNote({ isSet }) {
     const { t } = useWords();
     const isDenied = useReminders(({ permission }) => permission === 'denied');
     return (
         <>
-            <AppText size="small" tone="soft">
+            <AppText size="caption" tone="soft">
                 {t('reminders.onlyWhileOpen')}
             </AppText>
-            {isDenied && (
+            {isSet && isDenied && (
                 <Notice
                     tone="amber"
                     icon="notifications-off"

@@ -7,6 +7,7 @@ export default function LeadChoice({ value, onChange }) {
     const { t, format } = useWords();
     return (
         <ChoiceTiles
+            columns={LEADS_MINUTES.length}
             label={t('reminders.lead')}
             options={LEADS_MINUTES.map((minutes) => ({
                 value: minutes,

@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 
 import { isScheduled } from '../../../core/reminders/reminderRules.js';
 import { cancelReminder } from '../../actions/reminders';
 import { useWords } from '../../hooks/useWords';
 import { fireLine, reminderTitle } from '../../i18n/describeReminder';
 import { useReminders } from '../../store/reminders';
-import ActionButton from '../ui/ActionButton';
+import { GAP } from '../../theme';
+import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
-import ListRow from '../ui/ListRow';
+import IconAction from '../ui/IconAction';
+import IconDisc from '../ui/IconDisc';
 import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
@@ -21,35 +24,44 @@ export default function ReminderCard({ reminder }) {
     const cancel = useMutation({ mutationFn: cancelReminder });
     const title = reminderTitle(reminder);
 
+    const cancelButton = isScheduled(reminder) && (
+        <IconAction
+            icon="close-circle-outline"
+            label={t('reminders.cancelNamed', { name: title })}
+            disabled={cancel.isPending}
+            style={styles.cancel}
+            onPress={() => cancel.mutate(reminder)}
+        />
+    );
+
     return (
         <Panel testID="reminder">
-            <ListRow
-                {...TYPE_LOOK[reminder.type]}
-                title={title}
-                detail={[reminder.clanName, fireLine(reminder)].filter(Boolean).join('\n')}
-            />
-            <Row wrap spread>
-                <Row wrap style={{ flexShrink: 1 }}>
-                    <Badge
-                        tone={STATE_TONES[reminder.state]}
-                        text={t(`reminders.states.${reminder.state}`)}
-                    />
-                    {isDenied && isScheduled(reminder) && (
-                        <Badge tone="amber" text={t('notifications.off')} />
-                    )}
-                </Row>
-                {isScheduled(reminder) && (
-                    <ActionButton
-                        compact
-                        kind="secondary"
-                        title={t('common.cancel')}
-                        label={t('reminders.cancelNamed', { name: title })}
-                        busy={cancel.isPending}
-                        onPress={() => cancel.mutate(reminder)}
-                    />
-                )}
+            <Row gap={GAP.small + GAP.tiny} style={styles.top}>
+                <IconDisc {...TYPE_LOOK[reminder.type]} size={40} />
+                <View style={styles.words}>
+                    <AppText bold>{title}</AppText>
+                    <AppText size="small" tone="soft">
+                        {[reminder.clanName, fireLine(reminder)].filter(Boolean).join('\n')}
+                    </AppText>
+                    <Row wrap gap={GAP.tiny}>
+                        <Badge
+                            tone={STATE_TONES[reminder.state]}
+                            text={t(`reminders.states.${reminder.state}`)}
+                        />
+                        {isDenied && isScheduled(reminder) && (
+                            <Badge tone="amber" text={t('notifications.off')} />
+                        )}
+                    </Row>
+                </View>
+                {cancelButton}
             </Row>
             {cancel.error && <Notice error={cancel.error} />}
         </Panel>
     );
 }
+
+const styles = StyleSheet.create({
+    top: { alignItems: 'flex-start' },
+    words: { flex: 1, gap: GAP.tiny },
+    cancel: { marginHorizontal: -GAP.small },
+});

@@ -53,7 +53,7 @@ export default function WarReminderToggle({ clanTag, war }) {
                 <LeadChoice value={leadMinutes} onChange={setLeadMinutes} />
             )}
             {error && <Notice error={error} />}
-            <DeliveryNote />
+            <DeliveryNote isSet={Boolean(reminder)} />
         </>
     );
 }

@@ -43,6 +43,7 @@ export default function MemberTable({ clan: { members, games, league } }) {
         <Panel title={terms.word('members')} aside={direction}>
             <ChoiceTiles
                 bare
+                columns={2}
                 label={t('stats.sortBy')}
                 options={columns}
                 value={figure}

@@ -6,18 +6,19 @@ import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
+import IconDisc from '../ui/IconDisc';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import FollowButton from './FollowButton';
-import KindDisc from './KindDisc';
 
 export default function ProfileHead({ profile, facts }) {
     const { t } = useWords();
     const { kind, name, tag, level } = profile;
+    const { icon, tone } = KIND_LOOK[kind];
     return (
         <Panel>
             <Row gap={GAP.medium}>
-                <KindDisc kind={kind} size={56} />
+                <IconDisc icon={icon} tone={tone} size={56} />
                 <View style={styles.words}>
                     <AppText size="heading" role="heading" aria-level={2}>
                         {name}
@@ -29,7 +30,7 @@ export default function ProfileHead({ profile, facts }) {
             </Row>
             <Row wrap>
                 {[t('stats.level', { level }), ...facts].filter(Boolean).map((fact) => (
-                    <Badge key={fact} text={fact} tone={KIND_LOOK[kind].tone} />
+                    <Badge key={fact} text={fact} tone={tone} />
                 ))}
             </Row>
             <FollowButton profile={profile} />

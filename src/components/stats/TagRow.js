@@ -2,18 +2,19 @@
 import { KIND_LOOK } from '../../constants/stats';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { useWords } from '../../hooks/useWords';
+import IconDisc from '../ui/IconDisc';
 import ListRow from '../ui/ListRow';
-import KindDisc from './KindDisc';
 
 export default function TagRow({ kind, tag, name }) {
     const { t } = useWords();
     const open = useOpenProfile();
+    const { screen, icon, tone } = KIND_LOOK[kind];
     return (
         <ListRow
             role="link"
-            leading={<KindDisc kind={kind} size={40} />}
+            leading={<IconDisc icon={icon} tone={tone} size={40} />}
             title={name ?? tag}
-            detail={`${t(`screens.${KIND_LOOK[kind].screen}`)} · ${tag}`}
+            detail={`${t(`screens.${screen}`)} · ${tag}`}
             onPress={() => open({ kind, tag })}
         />
     );

@@ -26,6 +26,7 @@ export default function BoostOptions({ options, helpers, onChange }) {
     const renderPass = (name, term) => (
         <ChoiceTiles
             label={`${terms.word('goldPass')}: ${terms.word(term)}`}
+            columns={4}
             options={percents}
             {...bound(name)}
         />

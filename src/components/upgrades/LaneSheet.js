@@ -20,7 +20,7 @@ export default function LaneSheet({ plan, lane, moment, onClose }) {
             detail={
                 job.isRunning
                     ? t('upgrades.timeline.running', { date: dateOf(job.end) })
-                    : `${dateOf(job.start)}\n${names.price(job)}`
+                    : `${dateOf(job.start)}\n${names.price(job).join(' · ')}`
             }
         />
     );

@@ -20,20 +20,21 @@ export default function NextJobs({ base, lanes, moment }) {
 
     function renderLane(lane) {
         const { current, next } = nextOnLane(lane, moment);
+        const facts = next
+            ? names.price(next)
+            : [t('upgrades.next.last', { time: format.duration(current.end - moment) })];
         return (
             <Row key={`${lane.queue}${lane.number}`} gap={GAP.small + GAP.tiny} style={styles.top}>
                 <LaneMark lane={lane} label={names.lane(lane, base)} />
                 <View style={styles.words}>
                     <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
-                    <Row style={styles.top}>
+                    <Row wrap style={styles.facts}>
                         {next && renderWhen(next)}
-                        <AppText size="small" tone="soft" style={styles.detail}>
-                            {next
-                                ? names.price(next)
-                                : t('upgrades.next.last', {
-                                      time: format.duration(current.end - moment),
-                                  })}
-                        </AppText>
+                        {facts.map((fact) => (
+                            <AppText key={fact} size="small" tone="soft">
+                                {fact}
+                            </AppText>
+                        ))}
                     </Row>
                     {current && next && (
                         <AppText size="caption" tone="soft">
@@ -51,5 +52,5 @@ export default function NextJobs({ base, lanes, moment }) {
 const styles = StyleSheet.create({
     top: { alignItems: 'flex-start' },
     words: { flex: 1, gap: 2 },
-    detail: { flex: 1 },
+    facts: { rowGap: 0 },
 });

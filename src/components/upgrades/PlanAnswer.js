@@ -49,22 +49,21 @@ export default function PlanAnswer({ plan, moment }) {
     function renderQueue(queue) {
         const { finishSeconds } = plan[queue];
         const own = finishSeconds - moment;
+        const [work, ...holds] = reasonsFor(plan, queue, words);
+        const lines = [`${format.date(timeIn(plan, finishSeconds))} · ${work}`, ...holds];
         return (
             <View key={queue} style={styles.queue}>
-                <Row spread wrap gap={GAP.tiny}>
-                    <AppText bold tone="onFill">
+                <Row spread>
+                    <AppText bold tone="onFill" style={styles.name}>
                         {names.queue(queue, plan.base)}
                     </AppText>
-                    <AppText size="small" tone="onFill">
-                        <AppText bold tone="onFill">
-                            {own > 0 ? format.duration(own) : t('upgrades.finished')}
-                        </AppText>
-                        {` · ${format.date(timeIn(plan, finishSeconds))}`}
+                    <AppText bold tone="onFill">
+                        {own > 0 ? format.duration(own) : t('upgrades.finished')}
                     </AppText>
                 </Row>
-                {reasonsFor(plan, queue, words).map((reason) => (
-                    <AppText key={reason} size="caption" tone="onFill">
-                        {reason}
+                {lines.map((line) => (
+                    <AppText key={line} size="caption" tone="onFill">
+                        {line}
                     </AppText>
                 ))}
             </View>
@@ -84,4 +83,5 @@ const useStyles = themedStyles((theme) => ({
         borderTopWidth: 1,
         borderColor: theme.onFillFaint,
     },
+    name: { flexShrink: 1 },
 }));

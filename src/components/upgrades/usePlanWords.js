@@ -53,9 +53,7 @@ function makeNames({ t, terms, format }, tables) {
             [
                 t('upgrades.takes', { time: format.duration(end - start) }),
                 amount > 0 && cost(amount, resource),
-            ]
-                .filter(Boolean)
-                .join(' · '),
+            ].filter(Boolean),
     };
 }
 

@@ -29,7 +29,7 @@ export default function RemindersScreen() {
             <CardList
                 items={reminders}
                 renderCard={(reminder) => <ReminderCard reminder={reminder} />}
-                header={reminders.length > 0 ? <DeliveryNote /> : null}
+                header={reminders.length > 0 ? <DeliveryNote isSet /> : null}
                 empty={
                     <Placeholder
                         icon="notifications"

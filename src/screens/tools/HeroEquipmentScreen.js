@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { planOre } from '../../../core/equipment/ore.js';
 import HeroMilestones from '../../components/equipment/HeroMilestones';
 import OrePlanner from '../../components/equipment/OrePlanner';
-import PlanNotice from '../../components/plans/PlanNotice';
-import SavePlanPanel from '../../components/plans/SavePlanPanel';
+import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import Notice from '../../components/ui/Notice';
-import ScreenFrame from '../../components/ui/ScreenFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { useCalculator } from '../../hooks/useCalculator';
 import { useTables } from '../../hooks/useTables';
@@ -39,8 +37,13 @@ export default function HeroEquipmentScreen() {
         />
     );
     return (
-        <ScreenFrame header={tabs}>
-            <PlanNotice calculator={calculator} result={result} />
+        <CalculatorFrame
+            calculator={calculator}
+            result={result}
+            hasInput={hasInput}
+            suggestedName={terms.word('heroEquipment')}
+            header={tabs}
+        >
             {section === 'pieces' ? (
                 <OrePlanner pieces={pieces} ore={ore} change={change} />
             ) : (
@@ -52,13 +55,6 @@ export default function HeroEquipmentScreen() {
             {!result && section === 'heroes' && (
                 <Notice tone="amber" text={t('equipment.fixFirst')} />
             )}
-            {hasInput && (
-                <SavePlanPanel
-                    calculator={calculator}
-                    result={result}
-                    suggestedName={terms.word('heroEquipment')}
-                />
-            )}
-        </ScreenFrame>
+        </CalculatorFrame>
     );
 }

@@ -7,15 +7,14 @@ import ClanPayout from '../../components/medals/ClanPayout';
 import ClanReading from '../../components/medals/ClanReading';
 import LeagueField from '../../components/medals/LeagueField';
 import OwnMedals from '../../components/medals/OwnMedals';
-import PlanNotice from '../../components/plans/PlanNotice';
-import SavePlanPanel from '../../components/plans/SavePlanPanel';
-import ScreenFrame from '../../components/ui/ScreenFrame';
+import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { useCalculator } from '../../hooks/useCalculator';
 import { useClanLeague } from '../../hooks/useClanLeague';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import { describeResult } from '../../i18n/describePayout';
+import { GAP } from '../../theme';
 
 const SECTIONS = ['mine', 'clan', 'tag'];
 
@@ -26,6 +25,7 @@ export default function LeagueMedalsScreen() {
     const calculator = useCalculator('medals', BLANK_WORKSHEET);
     const clanLeague = useClanLeague(calculator);
     const scroller = useRef(null);
+    const isHandingOut = useRef(false);
 
     const { inputs, change } = calculator;
     const { section, position } = inputs;
@@ -34,7 +34,16 @@ export default function LeagueMedalsScreen() {
 
     function show(next) {
         change({ section: next });
-        scroller.current?.scrollTo({ y: 0, animated: false });
+        scroller.current.scrollTo({ y: 0, animated: false });
+    }
+    // The roster lies under the clan's figures, and has no place until it has been laid out.
+    function handOut() {
+        isHandingOut.current = true;
+        show('clan');
+    }
+    function onRosterLayout({ nativeEvent: { layout } }) {
+        if (isHandingOut.current) scroller.current.scrollTo({ y: layout.y - GAP.medium });
+        isHandingOut.current = false;
     }
     const tabs = (
         <SectionTabs
@@ -48,33 +57,35 @@ export default function LeagueMedalsScreen() {
     function renderSection() {
         // A curator can retire a league that a draft or a plan still names.
         if (error) return <LeagueField error={error} onChange={(league) => edit({ league })} />;
-        if (section === 'tag') {
-            return <ClanReading inputs={inputs} {...clanLeague} onHandOut={() => show('clan')} />;
-        }
-
-        const { row, own, payout } = sums;
-        const isClan = section === 'clan';
-        const result = { medals: (isClan && inputs.roster.length > 0 ? payout : own).medals };
-        const Section = isClan ? ClanPayout : OwnMedals;
-        const suggestedName = isClan
-            ? t('medals.clan.planName', { league: terms.warLeague(row.id, row.name), position })
-            : describeResult(row, position, words);
-        return (
-            <>
-                <PlanNotice calculator={calculator} result={result} />
-                <Section inputs={inputs} sums={sums} onEdit={edit} />
-                <SavePlanPanel
-                    calculator={calculator}
-                    result={result}
-                    suggestedName={suggestedName}
-                />
-            </>
+        if (section === 'tag')
+            return <ClanReading inputs={inputs} {...clanLeague} onHandOut={handOut} />;
+        const shared = { inputs, sums, onEdit: edit };
+        return section === 'clan' ? (
+            <ClanPayout {...shared} onRosterLayout={onRosterLayout} />
+        ) : (
+            <OwnMedals {...shared} />
         );
     }
 
+    function describePlan({ row, own, payout }) {
+        const isClan = section === 'clan';
+        return {
+            hasInput: true,
+            result: { medals: (isClan && inputs.roster.length > 0 ? payout : own).medals },
+            suggestedName: isClan
+                ? t('medals.clan.planName', { league: terms.warLeague(row.id, row.name), position })
+                : describeResult(row, position, words),
+        };
+    }
+
     return (
-        <ScreenFrame header={tabs} scrollRef={scroller}>
+        <CalculatorFrame
+            calculator={calculator}
+            header={tabs}
+            scrollRef={scroller}
+            {...(sums && section !== 'tag' && describePlan(sums))}
+        >
             {renderSection()}
-        </ScreenFrame>
+        </CalculatorFrame>
     );
 }

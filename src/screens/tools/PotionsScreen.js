@@ -2,13 +2,12 @@ import { attempt } from '../../../core/RuleError.js';
 import { DURATION_TEXT_LIMIT, readDuration } from '../../../core/durations.js';
 import { POTION_LIMIT, applyPotions } from '../../../core/potions/builderPotions.js';
 import { MINUTE_MS, isoAfter } from '../../../core/time.js';
-import PlanNotice from '../../components/plans/PlanNotice';
-import SavePlanPanel from '../../components/plans/SavePlanPanel';
+import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import AnswerCard from '../../components/ui/AnswerCard';
 import Notice from '../../components/ui/Notice';
 import NumberStepper from '../../components/ui/NumberStepper';
 import Panel from '../../components/ui/Panel';
-import ScreenFrame from '../../components/ui/ScreenFrame';
+import Placeholder from '../../components/ui/Placeholder';
 import TextField from '../../components/ui/TextField';
 import { CALCULATORS } from '../../constants/tools';
 import { useCalculator } from '../../hooks/useCalculator';
@@ -18,6 +17,7 @@ import { useWords } from '../../hooks/useWords';
 
 // `startedAt` is when the time remaining was entered, so that a plan's finish does not drift.
 const DEFAULTS = { remaining: '', potions: 1, startedAt: null };
+const { icon, tone } = CALCULATORS.potion;
 const STILL_NOW_MS = 2 * MINUTE_MS;
 const TYPING_PAUSE_MS = 800;
 
@@ -33,6 +33,7 @@ export default function PotionsScreen() {
     const now = useNow();
     const start = startedAt ? Date.parse(startedAt) : now;
     const startsNow = now - start < STILL_NOW_MS;
+    const secondsPassed = startsNow ? 0 : (now - start) / 1000;
 
     const { value: outcome, error } = attempt(() =>
         applyPotions({ remainingSeconds: readDuration(remaining), potions }),
@@ -50,13 +51,18 @@ export default function PotionsScreen() {
     ];
 
     return (
-        <ScreenFrame>
-            <PlanNotice calculator={calculator} result={result} />
+        <CalculatorFrame
+            calculator={calculator}
+            result={result}
+            hasInput={remaining !== ''}
+            suggestedName={terms.word('builderPotion')}
+        >
             <Panel>
                 <TextField
                     exact
                     label={t('potions.remaining')}
                     hint={t('potions.remainingHint')}
+                    placeholder={t('upgrades.list.timeExample')}
                     maxLength={DURATION_TEXT_LIMIT}
                     value={remaining}
                     error={remaining !== '' && hasPaused ? error : undefined}
@@ -70,11 +76,16 @@ export default function PotionsScreen() {
                     onChange={(count) => change({ potions: count })}
                 />
             </Panel>
+            {remaining === '' && (
+                <Placeholder icon={icon} title={t('potions.empty')} line={t('potions.emptyLine')} />
+            )}
             {outcome && (
                 <AnswerCard
-                    tone={CALCULATORS.potion.tone}
+                    tone={tone}
                     label={t('potions.withPotions', { count: potions })}
-                    answer={t('potions.left', { time: format.duration(outcome.seconds) })}
+                    answer={t('potions.left', {
+                        time: format.duration(Math.max(0, outcome.seconds - secondsPassed)),
+                    })}
                     lines={describe(outcome)}
                 />
             )}
@@ -88,11 +99,6 @@ export default function PotionsScreen() {
                     }}
                 />
             )}
-            <SavePlanPanel
-                calculator={calculator}
-                result={result}
-                suggestedName={terms.word('builderPotion')}
-            />
-        </ScreenFrame>
+        </CalculatorFrame>
     );
 }

@@ -35,6 +35,7 @@ test('a saved plan counts from its own start, until told to count from now', asy
     openApp('tools/potions?planId=p');
 
     await screen.findByText('Finish time: 6 Mar 2026, 16:00');
+    expect(screen.getByText('0 h remaining')).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Count from now' }));
     expect(screen.queryByText(/Mar 2026/)).toBeNull();
     expect(screen.getByText('1 d 6 h remaining')).toBeOnTheScreen();

@@ -1,13 +1,11 @@
 import { WAYS, resultOf } from '../../../core/upgrades/inputs.js';
 import { momentIn } from '../../../core/upgrades/timeline.js';
 import { BASES } from '../../../core/upgrades/vocabulary.js';
-import PlanNotice from '../../components/plans/PlanNotice';
-import SavePlanPanel from '../../components/plans/SavePlanPanel';
+import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import AnswerCard from '../../components/ui/AnswerCard';
 import ChoiceTiles from '../../components/ui/ChoiceTiles';
 import Notice from '../../components/ui/Notice';
 import Panel from '../../components/ui/Panel';
-import ScreenFrame from '../../components/ui/ScreenFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import ExportInput from '../../components/upgrades/ExportInput';
 import HallInput from '../../components/upgrades/HallInput';
@@ -28,7 +26,6 @@ export default function UpgradeTimeScreen() {
     const { way, options } = inputs;
     const WayInput = INPUT_OF_WAY[way];
     const moment = plan && momentIn(plan, now);
-    const result = plan ? resultOf(plan) : null;
 
     const ways = (
         <SectionTabs
@@ -40,8 +37,13 @@ export default function UpgradeTimeScreen() {
     );
 
     return (
-        <ScreenFrame header={ways}>
-            <PlanNotice calculator={calculator} result={result} />
+        <CalculatorFrame
+            calculator={calculator}
+            result={plan && resultOf(plan)}
+            hasInput={Boolean(plan)}
+            suggestedName={plan?.hall ? names.hall(plan.base, plan.hall) : t('upgrades.yourList')}
+            header={ways}
+        >
             {plan && <PlanAnswer plan={plan} moment={moment} />}
             {error && <Notice error={error} />}
             {!plan && !error && (
@@ -65,6 +67,7 @@ export default function UpgradeTimeScreen() {
             <Panel>
                 <ChoiceTiles
                     bare
+                    columns={2}
                     label={t('layouts.village')}
                     options={BASES.map((value) => ({ value, title: names.base(value) }))}
                     value={options.base}
@@ -74,13 +77,6 @@ export default function UpgradeTimeScreen() {
                 <OptionsRow inputs={inputs} plan={plan} moment={moment} onChange={changeOptions} />
             </Panel>
             {plan && <PlanDetails inputs={inputs} plan={plan} moment={moment} />}
-            <SavePlanPanel
-                calculator={calculator}
-                result={result}
-                suggestedName={
-                    plan?.hall ? names.hall(plan.base, plan.hall) : t('upgrades.yourList')
-                }
-            />
-        </ScreenFrame>
+        </CalculatorFrame>
     );
 }

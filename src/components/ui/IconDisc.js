@@ -1,16 +1,17 @@
-// The round mark of a player or a clan.
+// An icon on a round ground in one of the theme's tones.
 import { View } from 'react-native';
 
-import { KIND_LOOK } from '../../constants/stats';
 import { useTheme } from '../../hooks/useTheme';
 import { CORNER } from '../../theme';
-import Glyph from '../ui/Glyph';
+import Glyph from './Glyph';
 
-export default function KindDisc({ kind, size }) {
+export default function IconDisc({ icon, tone, size }) {
     const theme = useTheme();
-    const { icon, tone } = KIND_LOOK[kind];
     const disc = {
-        padding: size / 4,
+        width: size,
+        height: size,
+        alignItems: 'center',
+        justifyContent: 'center',
         borderRadius: CORNER.round,
         backgroundColor: theme.tones[tone].fill,
     };
