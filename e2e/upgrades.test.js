@@ -50,13 +50,13 @@ test('a saved plan is listed, reopened and edited, and says when a newer row cha
     await see(page, 'Barbarian King alone needs 6 h');
     await save(page, 'Heroes first');
 
-    await reopen(page, 'Heroes first', /^6\sh/);
+    await reopen(page, 'Heroes first', /^6 h/);
     await see(page, 'Finish in 6 h');
     await fill(page, 'Builders', '1');
     await fill(page, 'Upgrade time', '1,5 h');
     await tap(page, 'Add');
     await save(page, 'Heroes first');
-    await reopen(page, 'Heroes first', /^7\sh\s30\smin/);
+    await reopen(page, 'Heroes first', /^7 h 30 min/);
     await see(page, 'Finish in 7 h 30 min');
     await seeNo(page, 'Newer game figures');
 
@@ -67,7 +67,7 @@ test('a saved plan is listed, reopened and edited, and says when a newer row cha
         (await site.curator.put(`/tables/upgradeDurations/${KING}`, { value })).status,
         200,
     );
-    await reopen(page, 'Heroes first', /^7\sh\s30\smin/);
+    await reopen(page, 'Heroes first', /^7 h 30 min/);
     await see(page, 'Newer game figures have changed the result of “Heroes first”');
     await see(page, 'When saved, it was 7 h 30 min.');
     await see(page, 'Finish in 4 h 30 min');
@@ -77,22 +77,22 @@ test('a saved plan keeps its start, and a fresh export updates it with its optio
     const page = await openAtNoon(t, await startSite(t));
     await tap(page, 'Game export', 'tab');
     await fill(page, 'Village export', kingAt({ lvl: 38 }));
-    await see(page, /^Finish in 5\sd$/);
+    await see(page, /^Finish in 5 d$/);
     await tap(page, /^Options/);
     await pick(page, '20%');
     await tap(page, 'Done');
-    await see(page, /^Finish in 4\sd$/);
+    await see(page, /^Finish in 4 d$/);
     await save(page, 'Main');
 
     const tomorrow = NOON + 24 * HOUR_MS;
     await page.clock.setFixedTime(tomorrow);
-    await reopen(page, 'Main', /^4\sd/);
-    await see(page, /^Finish in 3\sd$/);
+    await reopen(page, 'Main', /^4 d/);
+    await see(page, /^Finish in 3 d$/);
     await see(page, 'This plan started on 1 Mar 2027');
     await seeNo(page, 'Newer game figures');
 
     await fill(page, 'Update with a fresh export', kingAt({ lvl: 39 }, tomorrow));
-    await see(page, /^Finish in 2\sd$/);
+    await see(page, /^Finish in 2 d$/);
 });
 
 test('an old export is counted down and planned offline, and a bad paste loses nothing', async (t) => {

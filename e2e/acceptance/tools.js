@@ -15,7 +15,7 @@ export default function toolChecks(openApp) {
         await fill(page, 'Time remaining', '20 h');
         await page.getByRole('textbox', { name: 'Potions' }).fill('3');
 
-        await see(page, /^0\sh remaining$/);
+        await see(page, /^0 h remaining$/);
         await see(page, 'Finish time: now');
         await see(page, 'In the game: 2 h, with 2 potions');
     });
