@@ -45,6 +45,6 @@ export function useCalculator(tool, defaults) {
         plan,
         isEdited,
         isOpenedPlan: Boolean(openedId),
-        onSaved: setPlanId,
+        onSaved: ({ id }) => setPlanId(id),
     };
 }

@@ -18,7 +18,7 @@ export default function SavePlanPanel({ calculator, result, suggestedName }) {
     const save = useMutation({
         mutationFn: (id) => savePlan({ id, tool, name, inputs, result }),
         onSuccess(saved) {
-            onSaved(saved.id);
+            onSaved(saved);
             showToast(t('plans.saved'), 'green');
         },
     });

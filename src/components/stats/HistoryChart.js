@@ -1,16 +1,17 @@
 // A history as a line. Its scale and dates are text, and only the line waits for Skia.
-import { Suspense, lazy, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gridValues, layOutChart } from '../../../core/stats/chart.js';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
+import { loadedOnDemand } from '../app/loadedOnDemand';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 
-const ChartCanvas = lazy(() => import('./ChartCanvas'));
+const ChartCanvas = loadedOnDemand(() => import('./ChartCanvas'));
 
 const HEIGHT = 180;
 // Half of a caption's height, which puts each label of the scale level with its line.
@@ -54,15 +55,13 @@ export default function HistoryChart({ points, title }) {
                         setWidth((known) => nativeEvent.layout.width || known)
                     }
                 >
-                    <Suspense>
-                        {width > 0 && (
-                            <ChartCanvas
-                                chart={chart}
-                                colours={colours}
-                                fallback={<Notice tone="amber" text={t('history.chartFailed')} />}
-                            />
-                        )}
-                    </Suspense>
+                    {width > 0 && (
+                        <ChartCanvas
+                            chart={chart}
+                            colours={colours}
+                            fallback={<Notice tone="amber" text={t('history.chartFailed')} />}
+                        />
+                    )}
                 </View>
                 <Row spread>{[start, end].map(caption)}</Row>
             </View>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import { MEMBER_FIGURES } from '../../../core/stats/members.js';
 import { ROLE_WORDS } from '../../constants/stats';
+import { useFigures } from '../../hooks/useFigures';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -12,10 +13,18 @@ import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import MemberFigure from './MemberFigure';
 
-function MemberRow({ member, sortedBy }) {
-    const { terms } = useWords();
+function MemberRow({ member }) {
+    const { t, terms, format } = useWords();
+    const columns = MEMBER_FIGURES.map(useFigures());
     const styles = useStyles();
     const open = useOpenProfile();
+
+    function renderFigure(column) {
+        const value = member[column.value];
+        const text = value === null ? null : format.number(value);
+        const label = t('stats.figure', { name: column.title, value: text ?? t('stats.unknown') });
+        return <MemberFigure key={column.value} column={column} text={text ?? '–'} label={label} />;
+    }
 
     return (
         <Tappable
@@ -34,16 +43,7 @@ function MemberRow({ member, sortedBy }) {
                     </AppText>
                 )}
             </Row>
-            <Row gap={0}>
-                {MEMBER_FIGURES.map((figure) => (
-                    <MemberFigure
-                        key={figure}
-                        figure={figure}
-                        value={member[figure]}
-                        isSortedBy={figure === sortedBy}
-                    />
-                ))}
-            </Row>
+            <Row gap={0}>{columns.map(renderFigure)}</Row>
         </Tappable>
     );
 }

@@ -9,6 +9,7 @@ import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import ChoiceTiles from '../ui/ChoiceTiles';
 import Panel from '../ui/Panel';
+import { SortedFigure } from './MemberFigure';
 import MemberRow from './MemberRow';
 
 export default function MemberTable({ clan: { members, games, league } }) {
@@ -54,11 +55,13 @@ export default function MemberTable({ clan: { members, games, league } }) {
                     {note}
                 </AppText>
             ))}
-            <View>
-                {sortMembers(members, figure, isRising).map((member) => (
-                    <MemberRow key={member.tag} member={member} sortedBy={figure} />
-                ))}
-            </View>
+            <SortedFigure value={figure}>
+                <View>
+                    {sortMembers(members, figure, isRising).map((member) => (
+                        <MemberRow key={member.tag} member={member} />
+                    ))}
+                </View>
+            </SortedFigure>
         </Panel>
     );
 }

@@ -3,21 +3,19 @@ import { useState } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
 import { itemsOf, takesAnything } from '../../../core/upgrades/items.js';
-import { addEntries, readTypedEntries } from '../../../core/upgrades/listWork.js';
+import { addEntries } from '../../../core/upgrades/listWork.js';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
-import IconAction from '../ui/IconAction';
-import TextField from '../ui/TextField';
 import BuilderStepper from './BuilderStepper';
 import EntryList from './EntryList';
 import ItemPicker from './ItemPicker';
 import LevelsForm from './LevelsForm';
+import TimeField from './TimeField';
 
 export default function ListInput({ inputs, change }) {
     const { t } = useWords();
     const tables = useTables();
-    const [text, setText] = useState('');
     const [error, setError] = useState();
     const [isPicking, setPicking] = useState(false);
     const [picked, setPicked] = useState(null);
@@ -30,36 +28,11 @@ export default function ListInput({ inputs, change }) {
         setError(outcome.error);
         return !outcome.error;
     }
-    function addTyped() {
-        if (add(() => readTypedEntries(text))) setText('');
-    }
 
     return (
         <>
             <BuilderStepper inputs={inputs} change={change} />
-            <TextField
-                exact
-                label={t('upgrades.list.time')}
-                placeholder={t('upgrades.list.timeExample')}
-                hint={t('upgrades.list.timeHint')}
-                enterKeyHint="done"
-                blurOnSubmit={false}
-                value={text}
-                error={error}
-                trailing={
-                    <IconAction
-                        icon="add-circle"
-                        tone="violet"
-                        label={t('common.add')}
-                        onPress={addTyped}
-                    />
-                }
-                onChangeText={(typed) => {
-                    setText(typed);
-                    setError(undefined);
-                }}
-                onSubmitEditing={addTyped}
-            />
+            <TimeField error={error} onAdd={add} onType={() => setError(undefined)} />
             {picked ? (
                 <LevelsForm
                     item={picked}

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
 import { startOptions } from '../../../core/upgrades/clock.js';
@@ -11,27 +11,27 @@ import { useTables } from '../../hooks/useTables';
 export const startingAt = (startAt) =>
     startOptions(startAt, (time) => -new Date(time).getTimezoneOffset());
 
+const withOptions = (inputs, part) => ({ ...inputs, options: { ...inputs.options, ...part } });
+
 /** The calculator's inputs and their `plan`, or the `error` that stops one. */
 export function useUpgradePlan() {
     const calculator = useCalculator('upgrade', DEFAULT_INPUTS);
-    const { inputs, change } = calculator;
     const tables = useTables();
     const now = useNow();
-
-    const changeOptions = useCallback(
-        (part) => change(({ options }) => ({ options: { ...options, ...part } })),
-        [change],
-    );
+    const changeOptions = (part) => calculator.change((typed) => withOptions(typed, part));
 
     // A plan starts now until it is saved, and from then on keeps its start.
     const isSaved = Boolean(calculator.plan);
-    useLayoutEffect(() => {
-        if (!isSaved) changeOptions(startingAt(now));
-    }, [isSaved, now, changeOptions]);
+    const start = useMemo(() => (isSaved ? null : startingAt(now)), [isSaved, now]);
+    const inputs = useMemo(() => withOptions(calculator.inputs, start), [calculator.inputs, start]);
+    function onSaved(saved) {
+        if (!isSaved) changeOptions(startingAt(saved.inputs.options.startAt));
+        calculator.onSaved(saved);
+    }
 
     const { value: plan, error } = useMemo(
         () => attempt(() => planInputs(inputs, tables)),
         [inputs, tables],
     );
-    return { calculator, changeOptions, plan, error, now };
+    return { calculator: { ...calculator, inputs, onSaved }, changeOptions, plan, error, now };
 }
