@@ -45,6 +45,27 @@ test("a clan tag fills in both calculators, and a member's own stars", async (t)
     assert.match(await clipboardText(page), new RegExp(`^Bonuses of 75 medals: ${firstMember}, `));
 });
 
+test('a followed clan is read in one tap, and Hand out bonuses leads to the roster', async (t) => {
+    const game = await startMockGame(t);
+    game.addClan(clan);
+    const site = await startSite(t, { env: game.env });
+    const leader = await site.signUp();
+    await leader.post('/follows', { tag: clan.tag, kind: 'clan' });
+
+    const page = await openApp(t, site, {
+        path,
+        as: leader,
+        viewport: { width: 320, height: 568 },
+    });
+    await tap(page, 'By clan tag', 'tab');
+    await tap(page, new RegExp(`^${clan.name}`));
+    await tap(page, 'Hand out bonuses');
+    await eventually(async () => {
+        const { y } = await field(page, `Bonus for ${firstMember}`).boundingBox();
+        assert.ok(y > 100 && y < 500, `the first member is at ${y}`);
+    });
+});
+
 test('it reopens on the last clan with newer results, and offline with the last ones', async (t) => {
     const { page, site, play } = await openOnClan(t);
     play(4);

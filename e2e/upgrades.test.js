@@ -107,3 +107,34 @@ test('an old export is counted down and planned offline, and a bad paste loses n
     await see(page, 'That is not a village export.');
     await see(page, 'Finish in 2 d 15 h');
 });
+
+test('a plan saved in an account gives the same answer on a device in another time zone', async (t) => {
+    const site = await startSite(t);
+    const player = await site.signUp();
+    const page = await openApp(t, site, {
+        as: player,
+        path: 'about:blank',
+        timezoneId: 'Europe/Berlin',
+    });
+    await page.clock.setFixedTime(NOON);
+    await page.goto(PATH);
+    // The first job ends in the night after summer time begins, and the second waits for 05:00 UTC.
+    await fill(page, 'Builders', '1');
+    await fill(page, 'Upgrade time', '27d 14h; 1h');
+    await tap(page, 'Add');
+    await tap(page, /^Options/);
+    await tap(page, 'Sleeping hours', 'switch');
+    await tap(page, 'Done');
+    await see(page, '29 Mar 2027, 08:00');
+    await save(page, 'Spring');
+
+    const [{ id }] = (await player.get('/plans')).body.items;
+    const other = await openApp(t, site, { as: player, path: 'about:blank' });
+    await other.clock.setFixedTime(NOON + 24 * HOUR_MS);
+    await other.goto(`${PATH}?planId=${id}`);
+    await see(other, 'Finish in 26 d 18 h');
+    await see(other, '29 Mar 2027, 06:00');
+    await reopen(other, 'Spring', '27 d 18 h');
+    await see(other, 'Finish in 26 d 18 h');
+    await seeNo(other, 'Newer game figures');
+});

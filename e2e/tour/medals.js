@@ -48,12 +48,23 @@ async function midLeague({ t, open, stop }) {
     const { settings, clanTag, close } = await startDemoGame();
     t.after(close);
     const env = { GAME_API_URL: settings.gameApiUrl, GAME_API_KEY: settings.gameApiKey };
-    const page = await open(await startSite(t, { env }), { path });
-    await lookUp(page, clanTag);
+    const site = await startSite(t, { env });
+    await site.curator.post('/follows', { tag: clanTag, kind: 'clan' });
+    const page = await open(site, { path, as: site.curator });
+    await tap(page, 'By clan tag', 'tab');
+    await see(page, 'Followed');
+    await stop(page, 'followed');
+    await tap(page, /^Night Lanterns/);
     await see(page, 'If the league ended now');
     await stop(page, 'live');
     await tap(page, 'Hand out bonuses');
     await stop(page, 'live-roster');
+
+    await page.context().setOffline(true);
+    await tap(page, 'By clan tag', 'tab');
+    await tap(page, 'Read again');
+    await see(page, 'This is a saved copy.');
+    await stop(page, 'offline');
 }
 
 async function betweenSeasons({ t, open, stop }) {

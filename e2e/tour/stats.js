@@ -8,7 +8,7 @@ import {
     startMockGame,
 } from '../../server/testing/mockGame.js';
 import { startSite } from '../support/browser.js';
-import { fill, openTab, pick, see, tap } from '../support/page.js';
+import { control, fill, openTab, pick, see, tap } from '../support/page.js';
 
 const CLAN = { tag: '#2PP0LY', name: 'Night Lanterns' };
 const PRIVATE_TAG = '#2PP9';
@@ -29,8 +29,41 @@ async function startWorld(t) {
     return { game, site, player: players[0] };
 }
 
+/** A new account, whose look-ups find nothing, fail, cannot be sent and hang. */
+async function tourTroubles({ open, stop }, { game, site }) {
+    const page = await open(site, { path: '/app/stats', as: await site.signUp() });
+    await see(page, 'Nothing followed yet');
+    await stop(page, 'no-follows');
+
+    await page.goto('/app/players/2PP9');
+    await see(page, 'History starts building today.');
+    await stop(page, 'no-history');
+    await page.goto('/app/players/2PP8');
+    await see(page, 'Player not found');
+    await stop(page, 'not-found');
+
+    game.fail('maintenance');
+    await tap(page, 'Refresh');
+    await see(page, 'This could not be loaded');
+    await stop(page, 'failed');
+    game.recover();
+
+    await page.context().setOffline(true);
+    await tap(page, 'Try again');
+    await see(page, "You're offline.");
+    await stop(page, 'offline');
+
+    await page.context().setOffline(false);
+    await page.route(`${site.address}/clans/*`, () => {});
+    await page.goto('/app/clans/2PP8');
+    await control(page, 'progressbar', 'Loading').waitFor();
+    await stop(page, 'loading');
+}
+
 export default async function statsTour({ t, open, stop }) {
     const { game, site, player } = await startWorld(t);
+
+    await tourTroubles({ open, stop }, { game, site });
 
     const guest = await open(site, { path: '/app/stats' });
     await fill(guest, 'Player or clan tag', '#abc!');

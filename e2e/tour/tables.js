@@ -7,6 +7,21 @@ export default async function tablesTour({ t, open, stop }) {
     await see(page, 'Army Camp');
     await stop(page, 'list');
 
+    await fill(page, 'Search', 'no such thing');
+    await see(page, 'Nothing matches');
+    await stop(page, 'no-match');
+
+    await tap(page, 'Add a row');
+    await see(page, 'English name');
+    await stop(page, 'new-row');
+    await page.goto('/app/console/tables/upgradeDurations/28000001');
+    await see(page, 'Show all');
+    await page
+        .getByRole('heading', { name: 'Levels' })
+        .evaluate((heading) => heading.scrollIntoView());
+    await stop(page, 'long-row');
+
+    await page.goto('/app/console/tables');
     await tap(page, /^Army Camp/);
     await tap(page, /^Level 2/);
     await fill(page, 'Cost', 'lots');
@@ -19,5 +34,9 @@ export default async function tablesTour({ t, open, stop }) {
         path: '/app/console/tables/medalRewards/48000001',
     });
     await see(medals, 'Medals by place');
-    await stop(medals, 'medal-row');
+    await medals.context().setOffline(true);
+    await fill(medals, 'Place 1', '50');
+    await tap(medals, 'Publish');
+    await see(medals, "You're offline.");
+    await stop(medals, 'medal-row-offline');
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../core/time.js';
 import { startLibreStandIn } from '../../server/translation/testing/libreStandIn.js';
 import { startSite } from '../support/browser.js';
-import { fill, pick, see, tap } from '../support/page.js';
+import { control, fill, pick, see, tap } from '../support/page.js';
 
 async function tourEquipment(page, stop) {
     await see(page, 'What are you upgrading?');
@@ -24,6 +24,8 @@ async function tourEquipment(page, stop) {
 
 async function tourPotions(page, stop) {
     await page.goto('/app/tools/potions');
+    await see(page, 'What will potions save?');
+    await stop(page, 'potions-empty');
     await fill(page, 'Time remaining', '20h');
     await page.getByRole('textbox', { name: 'Potions' }).fill('3');
     await see(page, 'In the game');
@@ -48,6 +50,46 @@ async function tourTranslate(page, stop) {
     await tap(page, 'Translate');
     await see(page, 'Russian');
     await stop(page, 'translate-refused');
+
+    await page.context().setOffline(true);
+    await tap(page, 'Translate');
+    await see(page, "You're offline.");
+    await stop(page, 'translate-offline');
+    await page.context().setOffline(false);
+}
+
+async function tourPlans(site, { open, stop }) {
+    const player = await site.signUp();
+    const page = await open(site, { path: '/app/plans', as: player });
+    await see(page, 'No saved plans');
+    await stop(page, 'no-plans');
+    await tap(page, 'Choose a calculator');
+    await see(page, 'Ore costs and hero milestones');
+    await stop(page, 'menu');
+
+    async function save() {
+        await tap(page, 'Save Plan');
+        await control(page, 'button', 'Save as a new plan').waitFor();
+        await page.goBack();
+    }
+    await tap(page, /^Hero & Equipment/);
+    await tap(page, 'Add equipment');
+    await tap(page, /^Giant Gauntlet/);
+    await save();
+    await tap(page, /^League Medals/);
+    await save();
+    await tap(page, /^Upgrade Time/);
+    await tap(page, 'New hall', 'tab');
+    await save();
+    await tap(page, /^Saved plans/);
+    await stop(page, 'plans');
+
+    await tap(page, /^Hero Equipment/);
+    await see(page, 'Target level');
+    await page.context().setOffline(true);
+    await tap(page, 'Save Plan');
+    await see(page, "You're offline.");
+    await stop(page, 'save-offline');
 }
 
 async function tourPurchase(page, stop) {
@@ -67,4 +109,10 @@ export default async function toolsTour({ t, open, stop }) {
     const page = await open(site, { path: '/app/tools/equipment' });
     for (const part of [tourEquipment, tourPotions, tourTranslate, tourPurchase])
         await part(page, stop);
+    await tourPlans(site, { open, stop });
+
+    await page.route('**/translate/languages*', (route) => route.fulfill({ json: { items: [] } }));
+    await page.goto('/app/tools/translate');
+    await see(page, 'Translation is not set up');
+    await stop(page, 'translate-not-set-up');
 }
