@@ -50,9 +50,10 @@ test('the first screen loads under 700 KB of script, and the rest when it is wan
 test('a screen whose code failed to download opens on Try again', async (t) => {
     const page = await openApp(t, await startSite(t, { starters: true }));
     await see(page, 'Dusky Lynx');
-    await page.route(/ArmiesScreen/, (route) => route.abort(), { times: 1 });
+    await page.route(/SignInScreen/, (route) => route.abort(), { times: 1 });
 
-    await openTab(page, 'Armies');
+    await openTab(page, 'Settings');
+    await tap(page, 'Sign in');
     await tap(page, 'Try again');
-    await see(page, 'My armies');
+    await see(page, 'Create account');
 });

@@ -2,6 +2,8 @@
 import { loadedOnDemand } from '../components/app/loadedOnDemand';
 import Spinner from '../components/ui/Spinner';
 import { SCREEN } from '../constants/screens';
+import ArmiesScreen from '../screens/armies/ArmiesScreen';
+import FavouritesScreen from '../screens/layouts/FavouritesScreen';
 import LayoutDetailScreen from '../screens/layouts/LayoutDetailScreen';
 import LayoutsScreen from '../screens/layouts/LayoutsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
@@ -15,9 +17,7 @@ const forCurators = (name, path, load) =>
 
 export const TAB_SCREENS = [
     screen(SCREEN.layouts, 'layouts', LayoutsScreen, { icon: 'grid' }),
-    onDemand(SCREEN.armies, 'armies', () => import('../screens/armies/ArmiesScreen'), {
-        icon: 'flag',
-    }),
+    screen(SCREEN.armies, 'armies', ArmiesScreen, { icon: 'flag' }),
     onDemand(SCREEN.stats, 'stats', () => import('../screens/stats/StatsScreen'), {
         icon: 'stats-chart',
     }),
@@ -27,7 +27,7 @@ export const TAB_SCREENS = [
 
 export const STACK_SCREENS = [
     screen(SCREEN.layoutDetail, 'layouts/:id', LayoutDetailScreen),
-    onDemand(SCREEN.favourites, 'favourites', () => import('../screens/layouts/FavouritesScreen')),
+    screen(SCREEN.favourites, 'favourites', FavouritesScreen),
 
     onDemand(SCREEN.armyCheck, 'armies/check', () => import('../screens/armies/ArmyCheckScreen')),
     onDemand(
