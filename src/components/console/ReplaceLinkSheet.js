@@ -28,7 +28,7 @@ export default function ReplaceLinkSheet({ layout, onClose }) {
     });
 
     return (
-        <BottomSheet title={layout.title} onClose={onClose}>
+        <BottomSheet scroll title={layout.title} onClose={onClose}>
             <PasteField
                 label={t('attention.newLink')}
                 hint={t('attention.replaceHint')}

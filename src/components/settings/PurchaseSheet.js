@@ -20,7 +20,7 @@ export default function PurchaseSheet({ onClose }) {
     });
 
     return (
-        <BottomSheet title={t('ads.remove')} onClose={onClose}>
+        <BottomSheet scroll title={t('ads.remove')} onClose={onClose}>
             <AppText>{t('ads.offer')}</AppText>
             <Notice text={t('ads.noMoney')} />
             {purchase.error && <Notice error={purchase.error} />}

@@ -1,5 +1,5 @@
 // A panel over the screen, for one short task: at the foot of a phone, in the middle of a tablet.
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '../../hooks/useIsWide';
@@ -10,8 +10,11 @@ import AppText from './AppText';
 import IconAction from './IconAction';
 import Row from './Row';
 
-/** It is open for as long as it is mounted. `tall` keeps its height steady around a list. */
-export default function BottomSheet({ title, tall, onClose, children }) {
+/**
+ * It is open for as long as it is mounted. `tall` keeps its height steady around a list. A form passes
+ * `scroll`, so that its buttons stay within reach above the keyboard.
+ */
+export default function BottomSheet({ title, tall, scroll, onClose, children }) {
     const { t } = useWords();
     const styles = useStyles();
     const isWide = useIsWide();
@@ -49,7 +52,17 @@ export default function BottomSheet({ title, tall, onClose, children }) {
                         </AppText>
                         <IconAction icon="close" label={t('common.close')} onPress={onClose} />
                     </Row>
-                    {children}
+                    {scroll ? (
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            style={styles.scroller}
+                            contentContainerStyle={styles.form}
+                        >
+                            {children}
+                        </ScrollView>
+                    ) : (
+                        children
+                    )}
                 </View>
             </KeyboardAvoidingView>
         </Modal>
@@ -70,6 +83,9 @@ const useStyles = themedStyles((theme) => ({
     },
     middle: { justifyContent: 'center' },
     dialog: { maxWidth: 480, maxHeight: '70%', borderRadius: CORNER.large },
+    // It reaches past the fields, whose focus ring it would clip.
+    scroller: { marginHorizontal: -GAP.tiny },
+    form: { gap: GAP.small + GAP.tiny, paddingHorizontal: GAP.tiny },
     tall: { height: '88%' },
     title: { flex: 1 },
 }));

@@ -24,7 +24,7 @@ export default function SaveArmySheet({ army, onSaved, onClose }) {
     }
 
     return (
-        <BottomSheet title={t('screens.MyArmies')} onClose={onClose}>
+        <BottomSheet scroll title={t('screens.MyArmies')} onClose={onClose}>
             <TextField
                 autoFocus
                 label={t('armyBuilder.name')}
