@@ -13,7 +13,10 @@ import SearchAndSort from './SearchAndSort';
 // On a lower screen the search row would push the first Copy out of view, so it waits for a tap.
 const LEAST_HEIGHT_FOR_SEARCH = 700;
 
-/** `search` holds SearchAndSort's props, and the rest are PagedList's. A new `listKey` starts at the top. */
+/**
+ * `strip` continues the header, `search` holds SearchAndSort's props, and the rest are PagedList's.
+ * A new `listKey` starts the list at its top.
+ */
 export default function ShelfFrame({ itemType, title, strip, filters, search, listKey, ...list }) {
     const { t } = useWords();
     const navigation = useNavigation();
@@ -45,6 +48,7 @@ export default function ShelfFrame({ itemType, title, strip, filters, search, li
         });
     }, [navigation, title, itemType, isLow, showsSearch, onChangeText, t]);
 
+    // Once it is typed into, the row stays when the phone is turned on its side.
     const header = (
         <>
             {filters}
