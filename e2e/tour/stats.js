@@ -63,8 +63,6 @@ async function tourTroubles({ open, stop }, { game, site }) {
 export default async function statsTour({ t, open, stop }) {
     const { game, site, player } = await startWorld(t);
 
-    await tourTroubles({ open, stop }, { game, site });
-
     const guest = await open(site, { path: '/app/stats' });
     await fill(guest, 'Player or clan tag', '#abc!');
     await tap(guest, 'Search');
@@ -112,4 +110,6 @@ export default async function statsTour({ t, open, stop }) {
     await openTab(page, 'Settings');
     await see(page, 'Ends in');
     await stop(page, 'alert');
+
+    await tourTroubles({ open, stop }, { game, site });
 }

@@ -34,7 +34,7 @@ export default async function tablesTour({ t, open, stop }) {
         path: '/app/console/tables/medalRewards/48000001',
     });
     await see(medals, 'Medals by place');
-    await medals.context().setOffline(true);
+    await medals.route(`${site.address}/tables/**`, (route) => route.abort());
     await fill(medals, 'Place 1', '50');
     await tap(medals, 'Publish');
     await see(medals, "You're offline.");
