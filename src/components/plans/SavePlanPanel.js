@@ -6,6 +6,7 @@ import { savePlan } from '../../actions/plans';
 import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
 import ActionButton from '../ui/ActionButton';
+import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
 import TextField from '../ui/TextField';
 
@@ -22,6 +23,7 @@ export default function SavePlanPanel({ calculator, result, suggestedName }) {
             showToast(t('plans.saved'), 'green');
         },
     });
+    const isNameWrong = save.error?.code === 'planNameMissing';
     const button = (title, id, kind) => (
         <ActionButton
             title={title}
@@ -38,9 +40,10 @@ export default function SavePlanPanel({ calculator, result, suggestedName }) {
                 label={t('plans.name')}
                 value={name}
                 maxLength={PLAN_NAME_LIMIT}
-                error={save.error}
+                error={isNameWrong ? save.error : undefined}
                 onChangeText={setTypedName}
             />
+            {save.error && !isNameWrong && <Notice error={save.error} />}
             {button(t('plans.save'), plan?.id, 'primary')}
             {plan && button(t('plans.saveAsNew'), undefined, 'plain')}
         </Panel>

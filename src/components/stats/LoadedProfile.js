@@ -7,8 +7,8 @@ import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
 import HeaderAction from '../ui/HeaderAction';
 import Notice from '../ui/Notice';
-import Placeholder from '../ui/Placeholder';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
+import TagProblem from './TagProblem';
 
 export default function LoadedProfile({ kind, tag, children }) {
     const { t, format } = useWords();
@@ -29,8 +29,7 @@ export default function LoadedProfile({ kind, tag, children }) {
         });
     }, [navigation, t, isFetching, refetch]);
 
-    if (error?.isMissing)
-        return <Placeholder icon="search" title={describeError(error)} line={t('stats.tagHint')} />;
+    if (error?.isMissing) return <TagProblem error={error} />;
     if (!profile) return <QueryPlaceholder query={query} />;
 
     const problem = error ?? profile.stale;

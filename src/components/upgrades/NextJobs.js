@@ -5,10 +5,23 @@ import { nextOnLane } from '../../../core/upgrades/timeline.js';
 import { GAP } from '../../theme';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
+import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import LaneMark from './LaneMark';
 import { usePlanWords } from './usePlanWords';
+
+// For a job's time and its cost.
+const FACT_ICONS = ['time-outline', 'cash-outline'];
+
+const renderFact = (fact, index) => (
+    <Row key={fact} gap={GAP.tiny} style={styles.fact}>
+        <Glyph name={FACT_ICONS[index]} size={14} />
+        <AppText size="small" tone="soft" style={styles.fact}>
+            {fact}
+        </AppText>
+    </Row>
+);
 
 export default function NextJobs({ base, lanes, moment }) {
     const { t, format, names } = usePlanWords();
@@ -30,11 +43,7 @@ export default function NextJobs({ base, lanes, moment }) {
                     <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
                     <Row wrap style={styles.facts}>
                         {next && renderWhen(next)}
-                        {facts.map((fact) => (
-                            <AppText key={fact} size="small" tone="soft">
-                                {fact}
-                            </AppText>
-                        ))}
+                        {facts.map(renderFact)}
                     </Row>
                     {current && next && (
                         <AppText size="caption" tone="soft">
@@ -52,5 +61,6 @@ export default function NextJobs({ base, lanes, moment }) {
 const styles = StyleSheet.create({
     top: { alignItems: 'flex-start' },
     words: { flex: 1, gap: 2 },
-    facts: { rowGap: 0 },
+    facts: { rowGap: 2 },
+    fact: { flexShrink: 1 },
 });
