@@ -25,7 +25,7 @@ export default function MemberSheet({ member, onChange, onClose }) {
     }
 
     return (
-        <BottomSheet title={firstName} onClose={onClose}>
+        <BottomSheet scroll title={firstName} onClose={onClose}>
             <TextField
                 exact
                 label={t('medals.roster.name')}

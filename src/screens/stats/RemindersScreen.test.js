@@ -6,6 +6,7 @@ import { HOUR_MS, isoAfter } from '../../../core/time.js';
 import { storedReminders, useReminders } from '../../store/reminders';
 import { endLocalSession, useSession } from '../../store/session';
 import { listOf, openApp, profileOf } from '../../testing/openApp';
+import { press } from '../../testing/player';
 
 const inHours = (hours) => isoAfter(Date.now(), hours * HOUR_MS);
 const reminderOf = (changes) => ({
@@ -21,7 +22,6 @@ const warOf = (changes) =>
 
 const keep = (...reminders) => useReminders.setState({ reminders });
 const signIn = () => useSession.setState({ token: 'token', profile: profileOf() });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function addShield(minutes) {
     await press('Add shield reminder');

@@ -1,13 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { keepDraft } from '../../store/drafts';
 import { usePlans } from '../../store/plans';
 import { useTableEdits } from '../../store/tableEdits';
 import { openApp } from '../../testing/openApp';
-
-const press = async (name, role = 'button') =>
-    fireEvent.press(await screen.findByRole(role, { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+import { press, type } from '../../testing/player';
 
 test('a piece is priced, refused while its target is too low, and saved', async () => {
     openApp('tools/equipment');
@@ -15,11 +12,11 @@ test('a piece is priced, refused while its target is too low, and saved', async 
     await press(/^Giant Gauntlet/);
     expect(screen.getByText('56,060 Shiny Ore')).toBeOnTheScreen();
 
-    type('Current level of Giant Gauntlet', '27');
+    await type('Current level of Giant Gauntlet', '27');
     expect(screen.getByText('Target must be higher.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save Plan' })).toBeDisabled();
 
-    type('Current level of Giant Gauntlet', '26');
+    await type('Current level of Giant Gauntlet', '26');
     await press('Save Plan');
     await screen.findByText('Plan saved.');
     expect(usePlans.getState().plans[0].result).toEqual({ shiny: 3600, glowy: 600, starry: 150 });
@@ -43,7 +40,7 @@ test("a hero's level gives its next milestone", async () => {
     openApp('tools/equipment');
     await press('Heroes', 'tab');
     await press('Archer Queen', 'radio');
-    type('Current level', '65');
+    await type('Current level', '65');
 
     expect(screen.getByText('The cap at Town Hall 13')).toBeOnTheScreen();
     expect(screen.getByText('10 levels to go')).toBeOnTheScreen();

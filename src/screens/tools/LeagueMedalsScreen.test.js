@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { keepDraft } from '../../store/drafts';
 import { openApp, refusal } from '../../testing/openApp';
+import { press, type } from '../../testing/player';
 
 const PATH = 'tools/medals';
 const ROUTE = 'GET /clans/#2PP/league';
-
-const press = async (name, role = 'button') =>
-    fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const ada = { tag: '#A', name: 'Ada' };
 const clan = { tag: '#2PP', name: 'Night Lanterns', leagueId: 48000012, members: [ada] };

@@ -2,8 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { usePlans } from '../../store/plans';
 import { openApp } from '../../testing/openApp';
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { type } from '../../testing/player';
 
 test('potions that outlast the job also give the wait in the game', async () => {
     openApp('tools/potions');

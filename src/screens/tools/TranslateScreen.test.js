@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { listOf, openApp, refusal } from '../../testing/openApp';
+import { press } from '../../testing/player';
 
 const LANGUAGES = listOf([
     { code: 'en', name: 'English', ownName: 'English' },
     { code: 'es', name: 'Spanish', ownName: 'español' },
 ]);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const textBox = () => screen.getByLabelText('Text to translate');
 
 async function openWith(text, answer) {

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { exportOf, newHallLists } from '../../../core/testing/villages.js';
 import { openApp } from '../../testing/openApp';
-
-const press = async (name, role = 'button') =>
-    fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '../../testing/player';
 
 test('typed times are planned offline, and one that cannot be read stays in its field', async () => {
     openApp('tools/upgrades');
@@ -28,8 +25,7 @@ test('Paste reads the export, and a lane lists its jobs', async () => {
     getStringAsync.mockResolvedValueOnce(exportOf(newHallLists(15), Date.now()));
     openApp('tools/upgrades');
     await press('Game export', 'tab');
-    const paste = await screen.findByRole('button', { name: 'Paste' });
-    await act(async () => fireEvent.press(paste));
+    await press('Paste');
     await screen.findByText('To max Town Hall 15');
 
     await press(/^Pet House: \d+ jobs/);
