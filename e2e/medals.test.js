@@ -129,4 +129,18 @@ test('a saved plan reopens with its inputs, and a league offers only its own war
     await tap(page, 'My clan', 'tab');
     await see(page, '15 v 15');
     await seeNo(page, '30 v 30');
+
+    // A look at another tab is no edit, and an edit is guarded on every tab.
+    const questions = [];
+    page.on('dialog', (dialog) => {
+        questions.push(dialog.message());
+        dialog.accept();
+    });
+    await tap(page, /back$/i, 'link');
+    await tap(page, /^Legend League, position 2/);
+    await pick(page, 'Position 3');
+    await tap(page, 'By clan tag', 'tab');
+    await tap(page, /back$/i, 'link');
+    await see(page, 'League Medals · ');
+    assert.deepEqual(questions, ['Discard your changes?']);
 });

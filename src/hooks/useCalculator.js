@@ -7,9 +7,9 @@ import { usePlans } from '../store/plans';
 /**
  * A calculator's inputs: those of the saved plan that the screen was opened on, else the last ones
  * typed, else `defaults`. `change` takes part of the inputs, or a function that gives that part.
- * Pass the whole answer to CalculatorFrame.
+ * `tabInput` names the input that holds the open tab. Pass the whole answer to CalculatorFrame.
  */
-export function useCalculator(tool, defaults) {
+export function useCalculator(tool, defaults, tabInput) {
     const openedId = useRoute().params?.planId;
     const [planId, setPlanId] = useState(openedId);
     const plan = usePlans(({ plans }) =>
@@ -36,14 +36,17 @@ export function useCalculator(tool, defaults) {
             setInputs((now) => ({ ...now, ...(typeof part === 'function' ? part(now) : part) })),
         [],
     );
-    const isEdited =
-        Boolean(plan) && JSON.stringify({ ...defaults, ...plan.inputs }) !== JSON.stringify(inputs);
+    const differsIn = (name) =>
+        JSON.stringify({ ...defaults, ...plan.inputs }[name]) !== JSON.stringify(inputs[name]);
+    const edited = plan ? Object.keys(inputs).filter(differsIn) : [];
     return {
         tool,
         inputs,
         change,
         plan,
-        isEdited,
+        isEdited: edited.length > 0,
+        // Other input is kept as the tool's draft, and a look at another tab loses nothing.
+        hasUnsaved: Boolean(openedId) && edited.some((name) => name !== tabInput),
         isOpenedPlan: Boolean(openedId),
         onSaved: ({ id }) => setPlanId(id),
     };

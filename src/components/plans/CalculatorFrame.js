@@ -28,8 +28,7 @@ export default function CalculatorFrame({
     const ownRef = useRef(null);
     const scroller = scrollRef ?? ownRef;
 
-    // Other input is kept as the tool's draft; edits to a saved plan are not.
-    useLeaveGuard(calculator.isOpenedPlan && calculator.isEdited);
+    useLeaveGuard(calculator.hasUnsaved);
 
     // A village's plan or a full roster puts Save Plan several screens down.
     useLayoutEffect(() => {

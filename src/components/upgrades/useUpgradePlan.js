@@ -15,7 +15,7 @@ const withOptions = (inputs, part) => ({ ...inputs, options: { ...inputs.options
 
 /** The calculator's inputs and their `plan`, or the `error` that stops one. */
 export function useUpgradePlan() {
-    const calculator = useCalculator('upgrade', DEFAULT_INPUTS);
+    const calculator = useCalculator('upgrade', DEFAULT_INPUTS, 'way');
     const tables = useTables();
     const now = useNow();
     const changeOptions = (part) => calculator.change((typed) => withOptions(typed, part));

@@ -22,7 +22,7 @@ export default function LeagueMedalsScreen() {
     const words = useWords();
     const { t, terms } = words;
     const tables = useTables();
-    const calculator = useCalculator('medals', BLANK_WORKSHEET);
+    const calculator = useCalculator('medals', BLANK_WORKSHEET, 'section');
     const clanLeague = useClanLeague(calculator);
     const scroller = useRef(null);
     const isHandingOut = useRef(false);
