@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import {
     DEFAULT_LEAD_MINUTES,
@@ -8,7 +7,6 @@ import {
 } from '../../../core/reminders/reminderRules.js';
 import { useAddReminder } from '../../hooks/useAddReminder';
 import { useWords } from '../../hooks/useWords';
-import { GAP } from '../../theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
@@ -27,21 +25,17 @@ export default function ShieldSheet({ onClose }) {
     });
 
     return (
-        <BottomSheet title={t('reminders.addShield')} onClose={onClose}>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ gap: GAP.medium }}
-            >
-                <AppText size="small">{t('reminders.shieldWhy')}</AppText>
-                <NumberStepper
-                    label={t('reminders.hours')}
-                    max={FURTHEST_DAYS * 24 - 1}
-                    {...bind('hours')}
-                />
-                <NumberStepper label={t('reminders.minutes')} max={59} {...bind('minutes')} />
-                <LeadChoice {...bind('leadMinutes')} />
-                <DeliveryNote />
-            </ScrollView>
+        <BottomSheet scroll title={t('reminders.addShield')} onClose={onClose}>
+            <AppText size="small">{t('reminders.shieldWhy')}</AppText>
+            <NumberStepper
+                label={t('reminders.hours')}
+                max={FURTHEST_DAYS * 24 - 1}
+                {...bind('hours')}
+            />
+            <NumberStepper label={t('reminders.minutes')} max={59} {...bind('minutes')} />
+            <LeadChoice {...bind('leadMinutes')} />
+            <DeliveryNote />
+
             {add.error && <Notice error={add.error} />}
             <ActionButton
                 title={t('common.save')}

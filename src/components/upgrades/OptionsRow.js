@@ -1,6 +1,6 @@
 // One line that names the options in force, and opens them.
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { HELPER_ID } from '../../../core/upgrades/vocabulary.js';
 import { GAP } from '../../theme';
@@ -49,7 +49,8 @@ export default function OptionsRow({ inputs, plan, moment, onChange }) {
                 <BottomSheet title={title} onClose={close}>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={{ gap: GAP.medium }}
+                        style={styles.scroller}
+                        contentContainerStyle={styles.form}
                     >
                         <BoostOptions
                             options={options}
@@ -73,3 +74,9 @@ export default function OptionsRow({ inputs, plan, moment, onChange }) {
         </>
     );
 }
+
+// The scroller reaches past its controls, to leave room for their focus rings.
+const styles = StyleSheet.create({
+    scroller: { marginHorizontal: -GAP.tiny },
+    form: { gap: GAP.medium, paddingHorizontal: GAP.tiny },
+});

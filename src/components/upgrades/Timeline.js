@@ -19,15 +19,25 @@ import { usePlanWords } from './usePlanWords';
 
 const STRETCHES = { week: 7 * DAY_SECONDS, month: 30 * DAY_SECONDS, all: Infinity };
 
+const MOST_READABLE_JOBS = 12;
+
+/** A low hall's jobs are so short that a month of them leaves no room for their names. */
+function readableStretch(lanes) {
+    const isCrowded = ({ jobs }) =>
+        jobs[MOST_READABLE_JOBS]?.start - jobs[0].start < STRETCHES.month;
+    return lanes.some(isCrowded) ? 'week' : 'month';
+}
+
 export default function Timeline({ plan, lanes, moment }) {
     const { t, format, names } = usePlanWords();
-    const [view, setView] = useState({ stretch: 'month', page: 0 });
+    const [view, setView] = useState({ stretch: null, page: 0 });
     const [trackWidth, setTrackWidth] = useState(0);
     const [openLane, setOpenLane] = useState(null);
 
     const left = plan.finishSeconds - moment;
     const offered = Object.keys(STRETCHES).filter((key) => key === 'all' || STRETCHES[key] < left);
-    const stretch = offered.includes(view.stretch) ? view.stretch : 'all';
+    const wanted = view.stretch ?? readableStretch(lanes);
+    const stretch = offered.includes(wanted) ? wanted : 'all';
     const length = Math.min(left, STRETCHES[stretch]);
     const lastPage = Math.ceil(left / length) - 1;
     const page = Math.min(view.page, lastPage);
