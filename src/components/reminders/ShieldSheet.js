@@ -35,7 +35,6 @@ export default function ShieldSheet({ onClose }) {
             <NumberStepper label={t('reminders.minutes')} max={59} {...bind('minutes')} />
             <LeadChoice {...bind('leadMinutes')} />
             <DeliveryNote />
-
             {add.error && <Notice error={add.error} />}
             <ActionButton
                 title={t('common.save')}

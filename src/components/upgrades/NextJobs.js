@@ -41,10 +41,10 @@ export default function NextJobs({ base, lanes, moment }) {
                 <LaneMark lane={lane} label={names.lane(lane, base)} />
                 <View style={styles.words}>
                     <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
-                    <Row wrap style={styles.facts}>
+                    <View style={styles.facts}>
                         {next && renderWhen(next)}
                         {facts.map(renderFact)}
-                    </Row>
+                    </View>
                     {current && next && (
                         <AppText size="caption" tone="soft">
                             {t('upgrades.next.after', { job: names.job(current) })}
@@ -61,6 +61,12 @@ export default function NextJobs({ base, lanes, moment }) {
 const styles = StyleSheet.create({
     top: { alignItems: 'flex-start' },
     words: { flex: 1, gap: 2 },
-    facts: { rowGap: 2 },
+    facts: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: GAP.small,
+        rowGap: 2,
+    },
     fact: { flexShrink: 1 },
 });
