@@ -16,7 +16,7 @@ const PLANS = {
     'Heroes first': /1 h 30 min/,
     'March bonuses': /Frostlynx/,
     'Ore for the king': /83,320/,
-    'Eagle with potions': /^2 h remaining/,
+    'Eagle with potions': 'Finish time: 1 Mar 2027, 14:00',
 };
 
 async function openSavedDevice(t) {
