@@ -27,6 +27,17 @@ const zones = [
     { target: './src', from: './server' },
 ];
 
+// Node and Chromium have these, so no test would show that a phone's Hermes lacks them.
+const NOT_IN_HERMES = [
+    ...['toSorted', 'groupBy', 'withResolvers', 'isWellFormed', 'toWellFormed'].map((property) => ({
+        property,
+    })),
+    ...['Segmenter', 'ListFormat', 'DisplayNames', 'RelativeTimeFormat', 'Locale'].map(
+        (property) => ({ object: 'Intl', property }),
+    ),
+];
+const NOT_SHIPPED = ['**/*.test.js', '**/*.samples.js', '**/testing/**'];
+
 export default [
     { ignores: ['dist/', '.expo/', 'android/', 'ios/'] },
     ...expo,
@@ -45,11 +56,20 @@ export default [
     },
     { files: ['src/**/*.test.js', 'src/testing/**'], languageOptions: { globals: globals.jest } },
     {
+        files: ['src/**/*.js'],
+        ignores: NOT_SHIPPED,
+        rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+    },
+    {
         files: ['core/**/*.js'],
-        ignores: ['**/*.test.js', '**/*.samples.js', '**/testing/**'],
+        ignores: NOT_SHIPPED,
         rules: {
             'no-restricted-imports': ['error', { patterns: ['react*', 'node:*'] }],
-            'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+            'no-restricted-properties': [
+                'error',
+                { object: 'Date', property: 'now' },
+                ...NOT_IN_HERMES,
+            ],
         },
     },
 ];
