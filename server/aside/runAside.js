@@ -10,7 +10,8 @@ const HELPER = new URL('./helper.js', import.meta.url);
 
 function startHelper(module) {
     const helper = fork(HELPER, [module.href], {
-        execArgv: ['--max-semi-space-size=2'],
+        // V8's defaults let garbage take more memory than the work does.
+        execArgv: ['--max-semi-space-size=8', '--heap-growing-percent=30'],
         serialization: 'advanced',
         stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });

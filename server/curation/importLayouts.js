@@ -5,6 +5,7 @@ import { RuleError, attempt } from '../../core/RuleError.js';
 import { plainName } from '../../core/import/columns.js';
 import { readImport } from '../../core/import/readImport.js';
 import { isoAfter } from '../../core/time.js';
+import { writeInBulk } from '../db/bulk.js';
 import { inBatches } from '../db/helpers.js';
 import { layoutShelf } from '../layouts/shelf.js';
 import { newRow } from '../library/editing.js';
@@ -58,12 +59,12 @@ const insertAtOnce = (db, rows) =>
                 await own.insertInto(incoming).values(batch).execute();
             }
             // In link order, so that two imports on PostgreSQL cannot wait for each other's rows.
-            await own
+            const move = own
                 .insertInto('layouts')
                 .columns(names)
                 .expression(own.selectFrom(incoming).select(names).orderBy('linkId'))
-                .onConflict((conflict) => conflict.column('linkId').doNothing())
-                .execute();
+                .onConflict((conflict) => conflict.column('linkId').doNothing());
+            await writeInBulk(own, move);
         } finally {
             await own.schema.dropTable(incoming).execute();
         }
