@@ -29,11 +29,15 @@ export function indexWords(rows) {
     }
 
     return function findIds(parts, limit) {
-        const [rarest] = parts.map(listsFor).sort((a, b) => sizeOf(a) - sizeOf(b));
+        const [rarest, ...others] = parts
+            .map((part) => ({ part, lists: listsFor(part) }))
+            .sort((a, b) => sizeOf(a.lists) - sizeOf(b.lists));
+        // The rows come from the rarest part, so it is the least likely to rule one out.
+        const checks = [...others, rarest];
         const ids = new Set();
-        for (const list of rarest) {
+        for (const list of rarest.lists) {
             for (const { id, searchText } of list) {
-                if (parts.every((part) => searchText.includes(part))) ids.add(id);
+                if (checks.every(({ part }) => searchText.includes(part))) ids.add(id);
                 if (ids.size === limit) return ids;
             }
         }
