@@ -15,7 +15,12 @@ async function exchange(address, init, patienceMs) {
     const timer = setTimeout(() => giveUp.abort(), patienceMs);
     try {
         const response = await fetch(address, { ...init, signal: giveUp.signal });
-        return { status: response.status, text: await response.text() };
+        // On Android, Expo's text() never settles for a body that broke off or was aborted.
+        const text = await new Promise((resolve, reject) => {
+            giveUp.signal.addEventListener('abort', reject);
+            response.text().then(resolve, reject);
+        });
+        return { status: response.status, text };
     } catch {
         throw new CallFailure(0);
     } finally {
