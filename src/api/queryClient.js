@@ -1,8 +1,9 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, focusManager } from '@tanstack/react-query';
 
 import { DAY_MS } from '../../core/time.js';
 import { CACHE_PREFIX, cacheStorage } from '../lib/deviceStorage';
+import { onReturn } from '../lib/shell';
 
 const seenCache = createQueryPersister({
     storage: cacheStorage,
@@ -16,6 +17,9 @@ const seenCache = createQueryPersister({
 export const KEPT_FOR_OFFLINE = { persister: seenCache.persisterFn };
 
 export const dropExpiredAnswers = seenCache.persisterGc;
+
+// Left to itself it listens to a browser's page, and a phone would never refresh what it shows.
+focusManager.setEventListener(onReturn);
 
 // Whether we are online is decided by trying: the device's own flag is often wrong.
 export const queryClient = new QueryClient({

@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { AppState } from 'react-native';
 
+import { PATIENCE_MS } from '../../config/server';
 import { useUnsentCopies } from '../../store/copies';
 import { useFavourites } from '../../store/favourites';
 import { usePreferences } from '../../store/preferences';
@@ -15,6 +17,11 @@ const library = { 'GET /layouts': listOf([layout]) };
 const copyRoute = `POST /layouts/${layout.id}/copy`;
 const tapCopy = async () =>
     fireEvent.press(await screen.findByRole('button', { name: 'Copy Amber Falcon' }));
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const moveApp = (state) =>
+    act(async () =>
+        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
+    );
 
 test('Copy opens the game within the tap, then shows the new count', async () => {
     openApp('layouts', { ...library, [copyRoute]: { copyCount: 5 } });
@@ -32,6 +39,39 @@ test('without the game, the link still opens and the player is told to install i
 
     await screen.findByText('Install the game to paste this layout.');
     expect(Linking.canOpenURL).toHaveBeenCalledWith('clashofclans://');
+});
+
+test('the advice to install the game waits for the player to come back from the browser', async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(false);
+    openApp('layouts', library);
+    await tapCopy();
+    const advice = await screen.findByText(/^Install the game/);
+
+    await moveApp('background');
+    await wait(60_000);
+    await moveApp('active');
+    expect(advice).toBeOnTheScreen();
+    await wait(60_000);
+    expect(screen.queryByText(/^Install the game/)).toBeNull();
+});
+
+test('a return to the app shows what was published meanwhile', async () => {
+    const items = [layout];
+    openApp('layouts', { 'GET /layouts': () => listOf(items) });
+    await screen.findByText('Amber Falcon');
+
+    items.unshift(layoutOf({ id: 'newer', title: 'Ring road' }));
+    await moveApp('active');
+    expect(await screen.findByText('Ring road')).toBeOnTheScreen();
+});
+
+test('an answer that breaks off halfway counts as being offline', async () => {
+    openApp('layouts');
+    globalThis.fetch = async () => ({ status: 200, text: () => new Promise(() => {}) });
+    await screen.findByText('Town Hall 12');
+
+    await wait(PATIENCE_MS);
+    expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
 });
 
 test('copies made offline wait on the device, one for the day', async () => {
