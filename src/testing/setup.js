@@ -9,7 +9,9 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('@expo/vector-icons/Ionicons', () =>
+    Object.assign(() => null, { loadFont: async () => {} }),
+);
 jest.mock('expo-crypto', () => ({
     getRandomBytes: (count) => require('node:crypto').randomBytes(count),
 }));
@@ -26,6 +28,9 @@ jest.mock('expo-linking', () => ({
     canOpenURL: jest.fn(async () => true),
     openSettings: jest.fn(async () => {}),
 }));
+
+// Before the library's own clean-up, which first lets due timers fire outside act().
+afterEach(() => require('@testing-library/react-native').cleanup());
 
 // The first render of a file compiles much of React Native.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

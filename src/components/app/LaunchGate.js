@@ -1,7 +1,7 @@
 // Holds the first screen until the device's stores are read, then keeps the app in sync.
 import { useEffect, useState } from 'react';
 
-import { applyChosenLanguage, prepareLaunch } from '../../actions/launch';
+import { applyChosenLanguage, prepareLaunch, tidyAfterLaunch } from '../../actions/launch';
 import { keepInSync } from '../../actions/sync';
 import { useTheme } from '../../hooks/useTheme';
 import { matchShellToTheme } from '../../lib/shell';
@@ -17,6 +17,7 @@ export default function LaunchGate({ children }) {
         prepareLaunch().finally(() => setReady(true));
     }, []);
     useEffect(() => (isReady ? keepInSync() : undefined), [isReady]);
+    useEffect(() => (isReady ? tidyAfterLaunch() : undefined), [isReady]);
     useEffect(() => matchShellToTheme(themeChoice, theme), [themeChoice, theme]);
     useEffect(() => {
         if (isReady) applyChosenLanguage();

@@ -1,19 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '../../actions/account';
 import { billing } from '../../actions/purchase';
 import { GUEST, usePurchase } from '../../store/purchase';
 import { useSession } from '../../store/session';
 import { openApp, profileOf, refusal } from '../../testing/openApp';
+import { press } from '../../testing/player';
 
 const PURCHASE = 'PUT /purchases/remove-ads';
 const signIn = () => useSession.setState({ token: 'token', profile: profileOf() });
 const banner = () => screen.queryByText('Ad');
-
-async function press(name) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-}
 
 test("a guest's purchase removes the banner, and a cancelled one does not", async () => {
     openApp('settings');

@@ -8,6 +8,7 @@ import { keepMyArmy, useMyArmies } from '../../store/myArmies';
 import { chooseLevel, usePreferences } from '../../store/preferences';
 import { useTableEdits } from '../../store/tableEdits';
 import { listOf, openApp } from '../../testing/openApp';
+import { press, type } from '../../testing/player';
 
 // A list's own timers then fire only while a test waits, not in between.
 jest.useFakeTimers();
@@ -26,9 +27,6 @@ const armyOf = (id, name, code) => ({
 });
 const flyers = armyOf('flyers', 'Flyers', 'h2m1e4_24i1x52u14x8s5x2');
 const bacon = armyOf('bacon', 'Bacon', 'u56x11');
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test("the tab opens at the player's hall, and Copy opens the game from the card", async () => {
     chooseLevel('main', 13);

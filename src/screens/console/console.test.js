@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useSession } from '../../store/session';
 import { layoutOf } from '../../testing/fixtures';
 import { listOf, openApp, profileOf, refusal } from '../../testing/openApp';
+import { press } from '../../testing/player';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -17,8 +18,6 @@ jest.useFakeTimers();
 
 const layout = layoutOf();
 const picked = (size) => ({ canceled: false, assets: [{ size }] });
-const press = async (name, role = 'button') =>
-    fireEvent.press(await screen.findByRole(role, { name }));
 const sent = (calls, route) => calls.filter((call) => call.route === route);
 
 function openAsCurator(path, routes) {
