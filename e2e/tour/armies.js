@@ -1,12 +1,15 @@
 import { startSite } from '../support/browser.js';
 import { fill, pick, see, tap } from '../support/page.js';
+import { visitTroubles } from '../support/troubles.js';
 
 const FAULTY =
     'Try https://link.clashofclans.com/en?action=CopyArmy&army=h0p4e17-1p4u4x107-16x110s5x2';
 
 export default async function armiesTour({ t, open, stop }) {
     const site = await startSite(t, { starters: true });
-    const page = await open(site, { path: '/app/armies', as: site.curator });
+    const page = await open(site, { path: '/app/settings', as: site.curator });
+    await visitTroubles(page, stop, { name: 'list', path: '/app/armies', calls: '/armies' });
+    await page.goto('/app/armies');
     await tap(page, 'My armies');
     await see(page, 'Build an army');
     await stop(page, 'mine-empty');

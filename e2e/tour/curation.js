@@ -4,6 +4,7 @@ import { plainPicture } from '../../server/testing/uploads.js';
 import { startSite } from '../support/browser.js';
 import { chooseFile } from '../support/curating.js';
 import { fill, pick, see, tap } from '../support/page.js';
+import { visitTroubles } from '../support/troubles.js';
 
 const CSV = [
     'Name,Type,Link',
@@ -75,4 +76,15 @@ export default async function curationTour({ t, open, stop }) {
     await tap(page, 'Import');
     await see(page, '2 added');
     await stop(page, 'import-report');
+
+    await visitTroubles(page, stop, {
+        name: 'shelf',
+        path: '/app/console/shelf/layout',
+        calls: '/console/layouts',
+    });
+    await visitTroubles(page, stop, {
+        name: 'attention',
+        path: '/app/console/attention',
+        calls: '/console/attention',
+    });
 }
