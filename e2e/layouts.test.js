@@ -19,17 +19,36 @@ test('search narrows the grid by title or trait', async (t) => {
     await see(page, 'Sky guard');
 });
 
+async function seeCopyInView(page) {
+    const { y, height } = await control(page, 'button', /^Copy /).boundingBox();
+    assert.ok(y + height <= (await control(page, 'link', /^Ad/).boundingBox()).y);
+}
+
 test('the smallest phone shows Copy without scrolling, and search on request', async (t) => {
     const site = await startSite(t, { starters: true });
     const page = await openApp(t, site, { viewport: { width: 320, height: 568 } });
-    const { y, height } = await control(page, 'button', /^Copy /).boundingBox();
-    assert.ok(y + height <= (await control(page, 'link', /^Ad/).boundingBox()).y);
+    await seeCopyInView(page);
 
     await tap(page, 'Search');
     await fill(page, 'Title or trait', 'heron');
     await seeNo(page, 'Dusky Lynx');
     await tap(page, 'Search');
     await see(page, 'Dusky Lynx');
+
+    await page.goto('/app/armies');
+    await seeCopyInView(page);
+});
+
+test('a phone on its side shows Copy without scrolling, and the filters on request', async (t) => {
+    const site = await startSite(t, { starters: true });
+    const page = await openApp(t, site, { viewport: { width: 667, height: 375 } });
+    await seeCopyInView(page);
+
+    await tap(page, 'Filters and search');
+    await pick(page, 'Town Hall 13');
+    await page.goto('/app/armies');
+    await see(page, 'Town Hall 13');
+    await seeCopyInView(page);
 });
 
 test('the app reopens on the last village and level', async (t) => {

@@ -14,9 +14,10 @@ import ToastHost from '../components/app/ToastHost';
 import ReminderWatch from '../components/reminders/ReminderWatch';
 import Glyph from '../components/ui/Glyph';
 import { SCREEN } from '../constants/screens';
+import { useIsSideways } from '../hooks/useIsLow';
 import { useTheme } from '../hooks/useTheme';
 import { useWords } from '../hooks/useWords';
-import { GAP, READING_WIDTH, TYPE_SIZE } from '../theme';
+import { GAP, READING_WIDTH, TOUCH_SIZE, TYPE_SIZE } from '../theme';
 import { makeLinking } from './linking';
 import { STACK_SCREENS, TAB_SCREENS } from './screenTable';
 
@@ -41,9 +42,15 @@ const adAndTabBar = (props) => (
 function useHeaderOptions() {
     const { t } = useWords();
     const theme = useTheme();
+    const { top } = useSafeAreaInsets();
+    const height = useIsSideways() ? TOUCH_SIZE + top : undefined;
     return ({ route }) => ({
         title: t(`screens.${route.name}`),
-        headerStyle: { backgroundColor: theme.bar, borderBottomWidth: 0 },
+        headerStyle: {
+            backgroundColor: theme.bar,
+            borderBottomWidth: 0,
+            ...(height && { height }),
+        },
         headerTintColor: theme.onFill,
         headerTitleAlign: 'center',
         headerTitleStyle: { fontFamily: 'System', fontWeight: 'bold' },
@@ -59,7 +66,8 @@ function HomeTabs() {
     const headerOptions = useHeaderOptions();
     const { width } = useWindowDimensions();
     const { left, right, bottom } = useSafeAreaInsets();
-    const height = TAB_BAR_HEIGHT + bottom;
+    const isSideways = useIsSideways();
+    const height = (isSideways ? TOUCH_SIZE + 1 : TAB_BAR_HEIGHT) + bottom;
     const tabWidth = width / TAB_SCREENS.length;
     const tabOptions = (icon) => ({
         tabBarStyle: {
@@ -72,9 +80,11 @@ function HomeTabs() {
             fontSize: TYPE_SIZE.caption - (tabWidth < ROOMY_TAB_WIDTH ? 2 : 1),
             // A label may use the padding of its tab.
             maxWidth: tabWidth,
-            marginHorizontal: -GAP.small,
+            ...(!isSideways && { marginHorizontal: -GAP.small }),
         },
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isSideways ? 'beside-icon' : 'below-icon',
+        // The bar cannot grow with the system's text, and Android would cut the labels off.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: theme.inkSoft,
         tabBarHideOnKeyboard: true,
         tabBarIcon: ({ color, focused }) => (

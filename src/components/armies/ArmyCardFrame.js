@@ -1,8 +1,10 @@
 // The card of a library army or the player's own: name, `marks`, units, meters, then `actions`.
+// On a low screen it only names the main units, so that Copy is in view.
 import { View } from 'react-native';
 
 import { OWN_METERS } from '../../constants/armies';
 import { useCapacity, useLinkContents } from '../../hooks/useArmy';
+import { useIsLow } from '../../hooks/useIsLow';
 import { themedStyles } from '../../hooks/useTheme';
 import { CARD_LIFT, CORNER, GAP } from '../../theme';
 import AppText from '../ui/AppText';
@@ -16,6 +18,7 @@ export default function ArmyCardFrame({ army, marks, actions, onOpen }) {
     const styles = useStyles();
     const contents = useLinkContents(army.gameLink);
     const capacity = useCapacity(army.level);
+    const isBrief = useIsLow();
 
     return (
         <View style={styles.card} testID="army-card">
@@ -30,9 +33,11 @@ export default function ArmyCardFrame({ army, marks, actions, onOpen }) {
                     {marks}
                 </View>
                 <View style={styles.units}>
-                    <UnitLines contents={contents} />
+                    <UnitLines contents={contents} isBrief={isBrief} />
                 </View>
-                <MeterRow names={OWN_METERS} contents={contents} capacity={capacity} />
+                {!isBrief && (
+                    <MeterRow names={OWN_METERS} contents={contents} capacity={capacity} />
+                )}
             </Tappable>
             <Row gap={GAP.tiny} style={styles.actions}>
                 {actions}

@@ -9,17 +9,17 @@ import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Row from '../ui/Row';
 
-// These say what the army is; the other parts are set smaller.
-const LEADING_PARTS = ['troops', 'spells'];
+// These say what the army is, and keep so many lines on a brief card. Other parts are set smaller.
+const LEADING_LINES = { troops: 2, spells: 1 };
 
-export default function UnitLines({ contents }) {
+export default function UnitLines({ contents, isBrief }) {
     const { nameOf } = useArmyWords();
 
     return Object.keys(PARTS).map((part) => {
         const entries = part === 'heroes' ? contents.heroes : stacksIn(contents, part);
-        if (entries.length === 0) return null;
+        const isLeading = part in LEADING_LINES;
+        if (entries.length === 0 || (isBrief && !isLeading)) return null;
         const { icon, tone } = PART_LOOK[part];
-        const isLeading = LEADING_PARTS.includes(part);
         const size = isLeading ? 'small' : 'caption';
 
         return (
@@ -30,7 +30,12 @@ export default function UnitLines({ contents }) {
                     tone={tone}
                     style={isLeading ? styles.low : styles.high}
                 />
-                <AppText size={size} tone={isLeading ? undefined : 'soft'} style={styles.text}>
+                <AppText
+                    size={size}
+                    tone={isLeading ? undefined : 'soft'}
+                    numberOfLines={isBrief ? LEADING_LINES[part] : undefined}
+                    style={styles.text}
+                >
                     {entries.map(({ unit, count }, index) => (
                         <Fragment key={index}>
                             {index > 0 && ', '}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { CATEGORY_LOOK } from '../../constants/library';
 import { SCREEN } from '../../constants/screens';
@@ -17,12 +17,15 @@ import Tappable from '../ui/Tappable';
 import LayoutPicture from './LayoutPicture';
 
 export const LAYOUT_CARD_WIDTH = 138;
+// On a narrower phone the longest word for Copy would touch the edges of its button.
+const ROOMY_PHONE_WIDTH = 350;
 
 /** `showsLevel` is for lists that mix levels. */
 export default memo(function LayoutCard({ layout, showsLevel }) {
     const { t, terms } = useWords();
     const styles = useStyles();
     const navigation = useNavigation();
+    const isNarrow = useWindowDimensions().width < ROOMY_PHONE_WIDTH;
     const notes = [
         showsLevel && terms.level(layout.village, layout.level),
         layout.village === 'capital' && `${terms.capitalHall(layout.level)} ${layout.hall}`,
@@ -41,7 +44,7 @@ export default memo(function LayoutCard({ layout, showsLevel }) {
                     <AppText size="small" bold numberOfLines={2}>
                         {layout.title}
                     </AppText>
-                    <AppText size="caption" tone="soft">
+                    <AppText size="caption" tone="soft" numberOfLines={2}>
                         <AppText size="caption" bold tone={CATEGORY_LOOK[layout.category]?.tone}>
                             {t(`layouts.categories.${layout.category}`)}
                         </AppText>
@@ -59,6 +62,7 @@ export default memo(function LayoutCard({ layout, showsLevel }) {
                     itemType="layout"
                     item={layout}
                     icon={null}
+                    size={isNarrow ? 'caption' : undefined}
                     style={styles.copy}
                 />
                 <HeartButton itemType="layout" item={layout} />

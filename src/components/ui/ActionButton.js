@@ -21,6 +21,7 @@ export default function ActionButton({
     icon,
     kind = 'primary',
     compact,
+    size = compact ? 'small' : 'body',
     busy,
     disabled,
     style,
@@ -39,12 +40,7 @@ export default function ActionButton({
         >
             {busy && <ActivityIndicator aria-hidden color={color} />}
             {!busy && icon && <Glyph name={icon} size={compact ? 18 : 20} color={color} />}
-            <AppText
-                bold
-                center
-                size={compact ? 'small' : 'body'}
-                style={[styles.title, { color }]}
-            >
+            <AppText bold center size={size} style={[styles.title, { color }]}>
                 {title}
             </AppText>
         </Tappable>

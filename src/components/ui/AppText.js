@@ -4,6 +4,9 @@ import { Text } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { TYPE_SIZE } from '../../theme';
 
+// An iPhone's largest setting more than triples text, which would break titles inside their words.
+const MOST_GROWTH = { display: 1.3, title: 1.6, heading: 1.8 };
+
 /** `size` is a key of TYPE_SIZE; `tone` is 'soft', 'onFill' or one of the theme's tones. */
 export default function AppText({ size = 'body', tone, bold, center, style, ...props }) {
     const theme = useTheme();
@@ -13,6 +16,7 @@ export default function AppText({ size = 'body', tone, bold, center, style, ...p
 
     return (
         <Text
+            maxFontSizeMultiplier={MOST_GROWTH[size] ?? 2}
             style={[styles[size], { color }, bold && styles.bold, center && styles.center, style]}
             {...props}
         />

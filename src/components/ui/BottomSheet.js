@@ -18,7 +18,8 @@ export default function BottomSheet({ title, tall, scroll, onClose, children }) 
     const { t } = useWords();
     const styles = useStyles();
     const isWide = useIsWide();
-    const paddingBottom = GAP.medium + useSafeAreaInsets().bottom;
+    const insets = useSafeAreaInsets();
+    const paddingBottom = GAP.medium + insets.bottom;
 
     return (
         <Modal
@@ -31,7 +32,7 @@ export default function BottomSheet({ title, tall, scroll, onClose, children }) 
         >
             <KeyboardAvoidingView
                 behavior="padding"
-                style={[styles.scrim, isWide && styles.middle]}
+                style={[styles.scrim, { paddingTop: insets.top }, isWide && styles.middle]}
             >
                 <Pressable
                     aria-hidden
@@ -40,6 +41,7 @@ export default function BottomSheet({ title, tall, scroll, onClose, children }) 
                     onPress={onClose}
                 />
                 <View
+                    onAccessibilityEscape={onClose}
                     style={[
                         styles.sheet,
                         tall && styles.tall,

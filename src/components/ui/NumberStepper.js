@@ -55,12 +55,15 @@ export default function NumberStepper({
         />
     );
 
+    const width = Math.max(TOUCH_SIZE, 12 * String(max).length * PixelRatio.getFontScale());
     const control = (
         <View style={[styles.control, isFocused && styles.focused]}>
             {stepper('remove', 'common.decrease', clamp(value - step))}
             <TextInput
                 aria-label={label}
                 inputMode="numeric"
+                // An iPhone's number pad has no key that closes it, unless it is asked for one.
+                enterKeyHint="done"
                 selectTextOnFocus
                 value={typed ?? String(value)}
                 onChangeText={type}
@@ -69,7 +72,7 @@ export default function NumberStepper({
                     setFocused(false);
                     setTyped(null);
                 }}
-                style={[styles.value, { width: Math.max(TOUCH_SIZE, 12 * String(max).length) }]}
+                style={[styles.value, { width }]}
             />
             {stepper('add', 'common.increase', clamp(value + step))}
         </View>

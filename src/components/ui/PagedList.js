@@ -24,17 +24,19 @@ export default function PagedList({ list: { query, items }, header, empty, onRef
         <CardList
             items={items}
             header={
-                <>
-                    {header}
-                    {isOldCopy && (
-                        <Notice
-                            tone="amber"
-                            icon="cloud-offline"
-                            text={`${describeError(error)} ${t('common.showingSaved')}`}
-                            action={retry(query.refetch)}
-                        />
-                    )}
-                </>
+                (header || isOldCopy) && (
+                    <>
+                        {header}
+                        {isOldCopy && (
+                            <Notice
+                                tone="amber"
+                                icon="cloud-offline"
+                                text={`${describeError(error)} ${t('common.showingSaved')}`}
+                                action={retry(query.refetch)}
+                            />
+                        )}
+                    </>
+                )
             }
             empty={<QueryPlaceholder query={query} empty={empty} />}
             footer={renderFooter()}

@@ -1,13 +1,13 @@
 // Children side by side. With `wrap` they move to a new line instead of clipping; with `even` they
-// also share the width, each at least `even` points wide.
+// also share the width, each at least `even` points wide, and more with large text.
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { GAP } from '../../theme';
 
 export default function Row({ wrap, even, spread, gap = GAP.small, style, children, ...props }) {
     const layout = [styles.row, (wrap || even) && styles.wrap, spread && styles.spread];
-    const share = { flexGrow: 1, flexShrink: 1, flexBasis: even };
+    const share = { flexGrow: 1, flexShrink: 1, flexBasis: even * PixelRatio.getFontScale() };
     return (
         <View style={[layout, even && styles.top, { gap }, style]} {...props}>
             {even

@@ -17,14 +17,10 @@ export default function ScreenFrame({ scroll = true, scrollRef, header, footer, 
     const insets = useSafeAreaInsets();
     const headerHeight = useContext(HeaderHeightContext);
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-    const safeArea = {
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        paddingBottom: isAboveTabBar ? 0 : insets.bottom,
-    };
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
     return (
-        <View style={[styles.frame, safeArea]}>
+        <View style={[styles.frame, sides]}>
             {/* Android draws edge to edge, so like iOS it leaves the keyboard to the app. */}
             <KeyboardAvoidingView
                 behavior="padding"
@@ -37,6 +33,7 @@ export default function ScreenFrame({ scroll = true, scrollRef, header, footer, 
                         ref={scrollRef}
                         contentContainerStyle={styles.column}
                         keyboardShouldPersistTaps="handled"
+                        keyboardDismissMode="interactive"
                     >
                         {children}
                     </ScrollView>
@@ -49,6 +46,9 @@ export default function ScreenFrame({ scroll = true, scrollRef, header, footer, 
                     </View>
                 )}
             </KeyboardAvoidingView>
+            {!isAboveTabBar && (
+                <View style={[{ height: insets.bottom }, footer && styles.underFooter]} />
+            )}
         </View>
     );
 }
@@ -58,6 +58,7 @@ const useStyles = themedStyles((theme) => ({
     fill: { flex: 1 },
     column: { ...READING_COLUMN, flexGrow: 1, gap: GAP.medium, padding: GAP.medium },
     footerBar: { borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    underFooter: { backgroundColor: theme.card },
     footer: {
         ...READING_COLUMN,
         gap: GAP.small,
