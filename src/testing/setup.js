@@ -29,6 +29,11 @@ jest.mock('expo-linking', () => ({
     openSettings: jest.fn(async () => {}),
 }));
 
+// The preset's window is a tablet's, with text at double size.
+require('react-native').Dimensions.set({
+    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+});
+
 // Before the library's own clean-up, which first lets due timers fire outside act().
 afterEach(() => require('@testing-library/react-native').cleanup());
 
