@@ -1,7 +1,8 @@
 // All the layouts or all the armies, in any state, last edited first.
 import { useLayoutEffect } from 'react';
 
-import { ITEM_STATES } from '../../../core/library/vocabulary.js';
+import { ITEM_STATES, ITEM_TYPES } from '../../../core/library/vocabulary.js';
+import NotFound from '../../components/app/NotFound';
 import ShelfCard from '../../components/console/ShelfCard';
 import ChipRow from '../../components/ui/ChipRow';
 import HeaderAction from '../../components/ui/HeaderAction';
@@ -13,9 +14,8 @@ import { useConsoleShelf } from '../../hooks/useConsole';
 import { useListFilter } from '../../hooks/useListFilter';
 import { useWords } from '../../hooks/useWords';
 
-export default function ConsoleShelfScreen({ navigation, route }) {
+function Shelf({ navigation, itemType }) {
     const { t } = useWords();
-    const itemType = route.params.itemType === 'army' ? 'army' : 'layout';
     const { choice: state, search, chips, field, showAll } = useListFilter();
     const list = useConsoleShelf(itemType, { state, q: search });
 
@@ -62,4 +62,10 @@ export default function ConsoleShelfScreen({ navigation, route }) {
             />
         </ScreenFrame>
     );
+}
+
+export default function ConsoleShelfScreen({ navigation, route }) {
+    const { itemType } = route.params;
+    if (!ITEM_TYPES.includes(itemType)) return <NotFound />;
+    return <Shelf navigation={navigation} itemType={itemType} />;
 }

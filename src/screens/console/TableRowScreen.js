@@ -1,6 +1,8 @@
 import { useLayoutEffect } from 'react';
 
+import { TABLE_NAMES } from '../../../core/tables/index.js';
 import { ROW_SHAPES } from '../../../core/tables/rowShapes.js';
+import NotFound from '../../components/app/NotFound';
 import RowForm from '../../components/tables/RowForm';
 import { placeOfField } from '../../components/tables/labels';
 import ActionButton from '../../components/ui/ActionButton';
@@ -12,7 +14,7 @@ import { useRowEditor } from '../../hooks/useRowEditor';
 import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
 
-export default function TableRowScreen({ navigation, route: { params } }) {
+function RowEditor({ navigation, route: { params } }) {
     const words = useWords();
     const { t } = words;
     const ask = useConfirm();
@@ -75,4 +77,8 @@ export default function TableRowScreen({ navigation, route: { params } }) {
             />
         </ScreenFrame>
     );
+}
+
+export default function TableRowScreen(props) {
+    return TABLE_NAMES.includes(props.route.params.table) ? <RowEditor {...props} /> : <NotFound />;
 }

@@ -101,3 +101,11 @@ test('a chosen file is previewed, and a failed import can be tried again', async
     await screen.findByText('The server had a problem. Try again in a moment.');
     expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
 });
+
+test.each(['tables/nonsense/1', 'shelf/nonsense'])(
+    'the address %s leads nowhere, and says so',
+    async (path) => {
+        openAsCurator(path);
+        expect(await screen.findByText('Nothing was found at that address.')).toBeOnTheScreen();
+    },
+);
