@@ -2,12 +2,13 @@
 import { see } from './page.js';
 
 const TROUBLES = {
-    loading: { answer: () => {}, shows: (page) => page.getByRole('progressbar').waitFor() },
     failed: {
         answer: (route) => route.fulfill({ status: 500, json: { code: 'serverFault' } }),
         shows: (page) => see(page, 'This could not be loaded'),
     },
     offline: { answer: (route) => route.abort(), shows: (page) => see(page, "You're offline.") },
+    // Last, since the held call is let through afterwards and leaves a saved copy.
+    loading: { answer: () => {}, shows: (page) => page.getByRole('progressbar').waitFor() },
 };
 
 /** Opens `path` with each trouble on the API's `calls`, and stops the tour there. */
