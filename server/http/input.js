@@ -21,6 +21,9 @@ export function guardInput(app) {
 
     app.addHook('preValidation', (request, _reply, done) => {
         if (request.url.includes('%00')) throw new RuleError('nullCharacter');
+        // A form or a template sends a blank for a filter that is not set.
+        for (const name in request.query)
+            if (request.query[name] === '') delete request.query[name];
         if (!Buffer.isBuffer(request.body)) checkValue(request.body, 1);
         done();
     });

@@ -42,6 +42,9 @@ export async function withUpload(request, limitMb, work) {
         await saveFirstPart(request, limitMb, file);
         return await work(file);
     } finally {
+        // Unread, the rest of a refused file would block the connection's next request.
+        request.raw.unpipe();
+        request.raw.resume();
         await rm(folder, { recursive: true, force: true });
     }
 }

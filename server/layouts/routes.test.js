@@ -158,3 +158,19 @@ test('a made-up page marker gets a clear refusal', async (t) => {
         );
     }
 });
+
+test('a blank filter is no filter', async (t) => {
+    const { guest, addLayout } = await startTestServer(t);
+    await addLayout({ title: 'Ring road' });
+    for (const query of ['village&level&category', 'village=main&level=12&category=&sort=']) {
+        assert.deepEqual(await titlesAt(guest, `/layouts?${query}`), ['Ring road']);
+    }
+});
+
+test('a layout sent back as it was read keeps its picture address', async (t) => {
+    const { curator, addLayout } = await startTestServer(t);
+    const { id } = await addLayout({ imageUrl: 'https://example.com/base.jpg' });
+    const { body: read } = await curator.get(`/layouts/${id}`);
+    const { body } = await curator.patch(`/layouts/${id}`, { ...read, title: 'Renamed' });
+    assert.deepEqual([body.title, body.pictureSource], ['Renamed', 'https://example.com/base.jpg']);
+});

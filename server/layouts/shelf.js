@@ -31,13 +31,16 @@ export const layoutShelf = {
         imageUrl: orNull(
             text(2000, { description: 'An upload, or a web address kept for `pictures`.' }),
         ),
+        pictureSource: orNull(
+            text(2000, { description: 'Stands in for a null `imageUrl`, as it does in answers.' }),
+        ),
     },
     requiredFields: ['title', 'category'],
 
-    toColumns({ title, category, traits = [], credit, imageUrl, ...link }, tables) {
+    toColumns({ title, category, traits = [], credit, imageUrl, pictureSource, ...link }, tables) {
         return {
             ...placeLayout(link, tables),
-            ...readPictureAddress(imageUrl),
+            ...readPictureAddress(imageUrl ?? pictureSource),
             title: title.trim(),
             category,
             traits: JSON.stringify(TRAITS.filter((trait) => traits.includes(trait))),

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { test } from 'node:test';
 import sharp from 'sharp';
 
@@ -88,4 +90,26 @@ test('a picture that no layout uses is dropped a week after its last upload', as
         answers.map(({ status }) => status),
         [200, 200, 404],
     );
+});
+
+test('a connection is still of use after an oversized upload', async (t) => {
+    const { app, curator } = await startTestServer(t);
+    const address = await app.listen({ host: '127.0.0.1', port: 0 });
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    t.after(() => agent.destroy());
+    async function statusOf(path, options, body) {
+        const signal = AbortSignal.timeout(30_000);
+        const sent = request(address + path, { agent, signal, ...options }).end(body);
+        const [response] = await once(sent, 'response');
+        return response.resume().statusCode;
+    }
+
+    const form = new Response(asForm(Buffer.alloc(2 * PICTURE_LIMIT_MB * MB)));
+    const headers = {
+        ...Object.fromEntries(form.headers),
+        authorization: `Bearer ${curator.token}`,
+    };
+    const body = Buffer.from(await form.arrayBuffer());
+    assert.equal(await statusOf('/pictures', { method: 'POST', headers }, body), 413);
+    assert.equal(await statusOf('/health'), 200);
 });
