@@ -8,6 +8,9 @@ const LINK =
 // A link inside a redirect inside a redirect is percent-encoded three times.
 const ENCODING_LAYERS = 4;
 
+// Chat apps mark emphasis with underscores, which an id may also end in.
+const EMPHASISED = /(^|\s)(__?)(http\S+)\2(?=[.,!?]?(?:\s|$))/g;
+
 const fromHex = (_, hex) => String.fromCharCode(parseInt(hex, 16));
 
 /** Undoes one layer of what URLs, JSON, HTML and Markdown do to a link. */
@@ -34,7 +37,7 @@ function readParameters(query) {
  * lower-cased `action` and a Map of its `parameters`. Wrappers are unwrapped as text, never fetched.
  */
 export function findGameLinks(pasted) {
-    let text = readPasted(pasted, LINK_TEXT_LIMIT);
+    let text = readPasted(pasted, LINK_TEXT_LIMIT).replace(EMPHASISED, '$1$3');
     for (let layer = 0; layer < ENCODING_LAYERS; layer += 1) text = unescapeOnce(text);
 
     const links = Array.from(text.matchAll(LINK), ([, query]) => {

@@ -27,6 +27,8 @@ const WAYS_TO_PASTE = [
     (link) => link.replaceAll('%3A', '%3a'),
     (link) => link.replace('&', '&amp;amp;'),
     (link) => link.replaceAll('_', '\\_'),
+    (link) => `_${link}_`,
+    (link) => `try __${link}__!`,
     (link) => JSON.stringify({ link }).replaceAll('/', '\\/').replace('&', '\\u0026'),
     (link) => `https://l.example.com/?u=${encodeURIComponent(link)}&id=7&action=go`,
     (link) => `100% anti 3★ [base](${link}), again: ${link}.`,
