@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY_MS } from '../core/time.js';
 import { sharedBrowser, startSite } from './support/browser.js';
-import { eventually, openedLinks, see, seeNo, tap } from './support/page.js';
+import { eventually, openedLinks, pick, see, seeNo, tap } from './support/page.js';
 import { addPicture, seePicture } from './support/pictures.js';
 
 const openApp = await sharedBrowser();
@@ -134,4 +134,18 @@ test("a tab of an older release leaves a newer release's favourites alone", asyn
     await tap(page, 'Favourite Ring road', 'checkbox');
     await see(page, 'Update the app.');
     assert.equal(await page.evaluate(() => localStorage['companion.favourites']), newer);
+});
+
+test('offline, a category shows its part of what was seen under All', async (t) => {
+    const site = await startSite(t);
+    await site.addLayout({ title: 'Ring road', category: 'war' });
+    await site.addLayout({ title: 'Loot box', category: 'farming' });
+    const page = await openApp(t, site);
+    await see(page, 'Ring road');
+    await page.route(API, (route) => route.abort());
+
+    await pick(page, /Farming/);
+    await see(page, "You're offline. This is a saved copy.");
+    await see(page, 'Loot box');
+    await seeNo(page, 'Ring road');
 });

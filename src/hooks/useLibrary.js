@@ -6,6 +6,12 @@ import { libraryCalls } from '../api/library';
 import { KEPT_FOR_OFFLINE } from '../api/queryClient';
 import { findFavourite, useFavourites } from '../store/favourites';
 
+// Sorted by copies, an item can move down a page between two requests.
+function itemsOf(pages = []) {
+    const all = pages.flatMap((page) => page.items);
+    return [...new Map(all.map((item) => [item.id, item])).values()];
+}
+
 /** A list that the server answers as `{items, next}`: the query, plus all its `items` so far. */
 export function usePagedList(queryKey, fetchPage, options) {
     const query = useInfiniteQuery({
@@ -18,20 +24,29 @@ export function usePagedList(queryKey, fetchPage, options) {
         ...options,
     });
     const pages = query.data?.pages;
-    // Sorted by copies, an item can move down a page between two requests.
-    const items = useMemo(() => {
-        const all = pages?.flatMap((page) => page.items) ?? [];
-        return [...new Map(all.map((item) => [item.id, item])).values()];
-    }, [pages]);
+    const items = useMemo(() => itemsOf(pages), [pages]);
     return { query, items };
 }
 
-export const useShelfList = (itemType, search) =>
-    usePagedList(
+const KIND_FILTER = { layout: 'category', army: 'difficulty' };
+
+/** With no answer and no saved copy, a category or difficulty shows its part of the saved All. */
+export function useShelfList(itemType, search) {
+    const queryClient = useQueryClient();
+    const list = usePagedList(
         [itemType, 'list', search],
         (cursor) => libraryCalls.list(itemType, { ...search, cursor }),
         KEPT_FOR_OFFLINE,
     );
+    if (!list.query.isLoadingError) return list;
+
+    const filter = KIND_FILTER[itemType];
+    const all = queryClient.getQueryData([itemType, 'list', { ...search, [filter]: null }]);
+    return {
+        ...list,
+        items: itemsOf(all?.pages).filter((item) => item[filter] === search[filter]),
+    };
+}
 
 /** Gives `countOf(filters)`: how many items match, or undefined until the server has said. */
 export function useShelfCounts(itemType) {
@@ -63,8 +78,7 @@ export function useShelfItem(itemType, id) {
     const findInLists = () =>
         queryClient
             .getQueriesData({ queryKey: [itemType, 'list'] })
-            .flatMap(([, list]) => list?.pages ?? [])
-            .flatMap((page) => page.items)
+            .flatMap(([, list]) => itemsOf(list?.pages))
             .find((item) => item.id === id);
 
     const item = query.data ?? findInLists() ?? favourite?.item;
