@@ -83,10 +83,12 @@ test('the theme is kept in the profile, and follows it to another device', async
     await eventually(async () => assert.ok(await control(tablet, 'radio', 'Dark').isChecked()));
 });
 
-test('Delete account asks first', async (t) => {
+test('Delete account asks first, and leaves no draft of a plan on the device', async (t) => {
     const site = await startSite(t);
     const ada = await registered(site);
-    const page = await openApp(t, site, { as: ada, path: '/app/settings' });
+    const page = await openApp(t, site, { as: ada, path: '/app/tools/potions' });
+    await fill(page, 'Time remaining', '77h');
+    await page.goto('/app/settings');
 
     page.once('dialog', (dialog) => dialog.dismiss());
     await tap(page, 'Delete account');
@@ -96,4 +98,5 @@ test('Delete account asks first', async (t) => {
     await tap(page, 'Delete account');
     await seeNo(page, ADA.email);
     assert.equal((await site.guest.post('/auth/login', ADA)).status, 401);
+    assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /77h/);
 });

@@ -5,6 +5,7 @@ import { startLibreStandIn } from '../server/translation/testing/libreStandIn.js
 import { sharedBrowser, startSite } from './support/browser.js';
 import {
     clipboardText,
+    control,
     eventually,
     field,
     fill,
@@ -88,4 +89,49 @@ test("a guest's purchase joins the account at sign-in, and leaves with it", asyn
     await openTab(page, 'Layouts');
     await tap(page, /Got potions/, 'link');
     await see(page, 'Time remaining');
+});
+
+async function savePotionPlan(page, remaining, name) {
+    await fill(page, 'Time remaining', remaining);
+    await fill(page, 'Plan name', name);
+    await tap(page, 'Save Plan');
+    await see(page, 'Save as a new plan');
+}
+
+test('a plan saved under a second name leaves the first', async (t) => {
+    const page = await openApp(t, await startSite(t), { path: '/app/tools/potions' });
+    await savePotionPlan(page, '30h', 'Queen');
+    await savePotionPlan(page, '50h', 'King');
+    await page.goto('/app/plans');
+    await see(page, 'Queen');
+    await see(page, 'King');
+});
+
+test('the browser asks before it reloads over an edited plan', async (t) => {
+    const page = await openApp(t, await startSite(t), { path: '/app/tools/potions' });
+    await savePotionPlan(page, '30h', 'Queen');
+    await page.goto('/app/plans');
+    await tap(page, /^Queen/);
+    await fill(page, 'Time remaining', '99h');
+
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
+    assert.equal(await field(page, 'Time remaining').inputValue(), '99h');
+});
+
+test('a double click on Save Plan saves once', async (t) => {
+    const site = await startSite(t);
+    const player = await site.signUp();
+    const page = await openApp(t, site, { as: player, path: '/app/tools/potions' });
+    await fill(page, 'Time remaining', '30h');
+    await control(page, 'button', 'Save Plan').evaluate(async (button) => {
+        button.click();
+        // Between two real clicks only microtasks are sure to have run.
+        for (let turn = 0; turn < 10; turn += 1) await null;
+        button.click();
+    });
+    await see(page, 'Plan saved.');
+    await page.waitForLoadState('networkidle');
+    assert.equal((await player.get('/plans')).body.items.length, 1);
 });

@@ -1,4 +1,5 @@
 import { accountCalls } from '../api/account';
+import { forgetDrafts } from '../store/drafts';
 import { usePreferences } from '../store/preferences';
 import { endLocalSession, useSession } from '../store/session';
 import { forThisPlayer } from './forThisPlayer';
@@ -33,6 +34,8 @@ export function signOut() {
 export async function deleteAccount() {
     await accountCalls.remove();
     endLocalSession();
+    // A calculator's draft is a copy of the plan last saved from it.
+    forgetDrafts();
 }
 
 async function exchangeProfile(own) {

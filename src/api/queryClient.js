@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, focusManager } from '@tanstack/react-query';
+import { QueryClient, focusManager, notifyManager } from '@tanstack/react-query';
 
 import { DAY_MS } from '../../core/time.js';
 import { CACHE_PREFIX, cacheStorage } from '../lib/deviceStorage';
@@ -20,6 +20,9 @@ export const dropExpiredAnswers = seenCache.persisterGc;
 
 // Left to itself it listens to a browser's page, and a phone would never refresh what it shows.
 focusManager.setEventListener(onReturn);
+
+// By default a timer tells components, and a double tap's second half can come before it.
+notifyManager.setScheduler(queueMicrotask);
 
 // Whether we are online is decided by trying: the device's own flag is often wrong.
 export const queryClient = new QueryClient({

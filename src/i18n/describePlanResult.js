@@ -4,6 +4,8 @@ import { ORES } from '../../core/equipment/ore.js';
 export function describePlanResult(result, { t, terms, format }) {
     if ('seconds' in result) return format.duration(result.seconds);
     if ('medals' in result) return t('plans.medals', { count: result.medals });
+    // Saved by some other client of the API.
+    if (!ORES.every((ore) => ore in result)) return '';
     const needed = ORES.filter((ore) => result[ore] > 0);
     if (needed.length === 0) return terms.word('heroes');
     return needed

@@ -9,3 +9,6 @@ export const askToConfirm = ({ title, message, yes, no }) =>
         ];
         Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(false) });
     });
+
+/** A phone gives an app no say in being closed. */
+export const askBeforeUnload = () => undefined;

@@ -7,3 +7,5 @@ export const readDraft = (name) => useDrafts.getState().drafts[name];
 
 export const keepDraft = (name, draft) =>
     useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: draft } }));
+
+export const forgetDrafts = () => useDrafts.setState({ drafts: {} });

@@ -12,9 +12,11 @@ import TextField from '../ui/TextField';
 
 export default function SavePlanPanel({ calculator, result, suggestedName }) {
     const { t } = useWords();
-    const { tool, inputs, plan, onSaved } = calculator;
+    const { tool, inputs, plan, isOpenedPlan, onSaved } = calculator;
     const [typedName, setTypedName] = useState(null);
     const name = typedName ?? plan?.name ?? suggestedName.slice(0, PLAN_NAME_LIMIT);
+    // A new name renames a plan that was opened, but after a save it means the next plan.
+    const replacedId = isOpenedPlan || name.trim() === plan?.name ? plan?.id : undefined;
 
     const save = useMutation({
         mutationFn: (id) => savePlan({ id, tool, name, inputs, result }),
@@ -44,8 +46,8 @@ export default function SavePlanPanel({ calculator, result, suggestedName }) {
                 onChangeText={setTypedName}
             />
             {save.error && !isNameWrong && <Notice error={save.error} />}
-            {button(t('plans.save'), plan?.id, 'primary')}
-            {plan && button(t('plans.saveAsNew'), undefined, 'plain')}
+            {button(t('plans.save'), replacedId, 'primary')}
+            {replacedId && button(t('plans.saveAsNew'), undefined, 'plain')}
         </Panel>
     );
 }

@@ -23,6 +23,9 @@ const moveApp = (state) =>
         AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
     );
 
+// The cache is written on a timer, which must not fire in the next test.
+afterEach(() => wait(0));
+
 test('Copy opens the game within the tap, then shows the new count', async () => {
     openApp('layouts', { ...library, [copyRoute]: { copyCount: 5 } });
     await tapCopy();
