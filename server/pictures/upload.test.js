@@ -98,8 +98,7 @@ test('a connection is still of use after an oversized upload', async (t) => {
     const agent = new Agent({ keepAlive: true, maxSockets: 1 });
     t.after(() => agent.destroy());
     async function statusOf(path, options, body) {
-        const signal = AbortSignal.timeout(30_000);
-        const sent = request(address + path, { agent, signal, ...options }).end(body);
+        const sent = request(address + path, { agent, ...options }).end(body);
         const [response] = await once(sent, 'response');
         return response.resume().statusCode;
     }
@@ -111,5 +110,5 @@ test('a connection is still of use after an oversized upload', async (t) => {
     };
     const body = Buffer.from(await form.arrayBuffer());
     assert.equal(await statusOf('/pictures', { method: 'POST', headers }, body), 413);
-    assert.equal(await statusOf('/health'), 200);
+    assert.equal(await statusOf('/health', { signal: AbortSignal.timeout(20_000) }), 200);
 });
