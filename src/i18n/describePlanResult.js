@@ -1,7 +1,7 @@
 import { ORES } from '../../core/equipment/ore.js';
 
 /** A saved plan's result in a few words. */
-export function describePlanResult(result, { t, terms, format }) {
+export function describePlanResult(result, { t, terms, format }, separator = ' · ') {
     if ('seconds' in result) return format.duration(result.seconds);
     if ('medals' in result) return t('plans.medals', { count: result.medals });
     // Saved by some other client of the API.
@@ -10,5 +10,5 @@ export function describePlanResult(result, { t, terms, format }) {
     if (needed.length === 0) return terms.word('heroes');
     return needed
         .map((ore) => `${format.number(result[ore])} ${terms.resource(`${ore}Ore`)}`)
-        .join(' · ');
+        .join(separator);
 }

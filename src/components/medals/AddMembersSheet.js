@@ -1,6 +1,6 @@
 // A roster typed or pasted, with how it was read shown before it is added.
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
 import { ROSTER_TEXT_LIMIT, mergeRoster, readRoster } from '../../../core/medals/roster.js';
@@ -40,39 +40,41 @@ export default function AddMembersSheet({ roster, onEdit, onClose }) {
     }
 
     const count = value?.members.length;
+    const addButton = (
+        <ActionButton
+            title={value ? t('medals.roster.addCount', { count }) : t('common.add')}
+            onPress={add}
+        />
+    );
     return (
-        <BottomSheet tall title={t('medals.roster.add')} onClose={() => closeKeeping(text)}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-                <PasteField
-                    label={t('medals.roster.text')}
-                    hint={t('medals.roster.textHint', { full: FULL_STARS })}
-                    placeholder={'Ada 12\nBo 7'}
-                    value={text}
-                    error={showsError ? error : undefined}
-                    onChangeText={type}
-                />
-                {value && (
-                    <View role="group" aria-label={t('medals.roster.preview')} style={styles.read}>
-                        {value.members.map(({ name, stars }, index) => (
-                            <FactRow
-                                key={index}
-                                label={name}
-                                value={t('medals.starCount', { count: stars })}
-                            />
-                        ))}
-                    </View>
-                )}
-            </ScrollView>
-            <ActionButton
-                title={value ? t('medals.roster.addCount', { count }) : t('common.add')}
-                onPress={add}
+        <BottomSheet
+            tall
+            scroll
+            footer={addButton}
+            title={t('medals.roster.add')}
+            onClose={() => closeKeeping(text)}
+        >
+            <PasteField
+                label={t('medals.roster.text')}
+                hint={t('medals.roster.textHint', { full: FULL_STARS })}
+                placeholder={'Ada 12\nBo 7'}
+                value={text}
+                error={showsError ? error : undefined}
+                onChangeText={type}
             />
+            {value && (
+                <View role="group" aria-label={t('medals.roster.preview')} style={styles.read}>
+                    {value.members.map(({ name, stars }, index) => (
+                        <FactRow
+                            key={index}
+                            label={name}
+                            value={t('medals.starCount', { count: stars })}
+                        />
+                    ))}
+                </View>
+            )}
         </BottomSheet>
     );
 }
 
-const styles = StyleSheet.create({
-    // The padding leaves room for the field's focus ring.
-    form: { gap: GAP.medium, padding: 1 },
-    read: { gap: GAP.tiny },
-});
+const styles = StyleSheet.create({ read: { gap: GAP.tiny } });

@@ -26,7 +26,7 @@ export default function PlanCard({ plan, onOpen, onDelete }) {
                     <View style={styles.words}>
                         <AppText bold>{name}</AppText>
                         <AppText size="small" bold tone={tone}>
-                            {describePlanResult(plan.result, words).replaceAll(' · ', '\n')}
+                            {describePlanResult(plan.result, words, '\n')}
                         </AppText>
                         <AppText size="caption" tone="soft">
                             {`${tool} · ${format.dayMonth(plan.updatedAt)}`}

@@ -12,9 +12,9 @@ import Row from './Row';
 
 /**
  * It is open for as long as it is mounted. `tall` keeps its height steady around a list. A form passes
- * `scroll`, so that its buttons stay within reach above the keyboard.
+ * `scroll`, so that its buttons stay within reach above the keyboard. A `footer` does not scroll.
  */
-export default function BottomSheet({ title, tall, scroll, onClose, children }) {
+export default function BottomSheet({ title, tall, scroll, footer, onClose, children }) {
     const { t } = useWords();
     const styles = useStyles();
     const isWide = useIsWide();
@@ -65,6 +65,7 @@ export default function BottomSheet({ title, tall, scroll, onClose, children }) 
                     ) : (
                         children
                     )}
+                    {footer}
                 </View>
             </KeyboardAvoidingView>
         </Modal>

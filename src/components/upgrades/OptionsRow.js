@@ -1,9 +1,7 @@
 // One line that names the options in force, and opens them.
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { HELPER_ID } from '../../../core/upgrades/vocabulary.js';
-import { GAP } from '../../theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
@@ -35,6 +33,17 @@ export default function OptionsRow({ inputs, plan, moment, onChange }) {
     const { way, options, village } = inputs;
     const title = t('upgrades.options.title');
     const close = () => setOpen(false);
+    const footer = (
+        <>
+            {/* The sheet hides the answer, so it repeats it. */}
+            {plan && (
+                <AppText bold center tone="violet">
+                    {names.finish(plan.finishSeconds - moment)}
+                </AppText>
+            )}
+            <ActionButton title={t('common.done')} onPress={close} />
+        </>
+    );
 
     return (
         <>
@@ -46,37 +55,18 @@ export default function OptionsRow({ inputs, plan, moment, onChange }) {
                 onPress={() => setOpen(true)}
             />
             {isOpen && (
-                <BottomSheet title={title} onClose={close}>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        style={styles.scroller}
-                        contentContainerStyle={styles.form}
-                    >
-                        <BoostOptions
-                            options={options}
-                            helpers={way === 'export' ? village?.helpers : undefined}
-                            onChange={onChange}
-                        />
-                        <SleepOptions sleep={options.sleep} onChange={onChange} />
-                        {way !== 'list' && (
-                            <LeaveOutOptions options={options} plan={plan} onChange={onChange} />
-                        )}
-                    </ScrollView>
-                    {/* The sheet hides the answer, so it repeats it. */}
-                    {plan && (
-                        <AppText bold center tone="violet">
-                            {names.finish(plan.finishSeconds - moment)}
-                        </AppText>
+                <BottomSheet scroll title={title} footer={footer} onClose={close}>
+                    <BoostOptions
+                        options={options}
+                        helpers={way === 'export' ? village?.helpers : undefined}
+                        onChange={onChange}
+                    />
+                    <SleepOptions sleep={options.sleep} onChange={onChange} />
+                    {way !== 'list' && (
+                        <LeaveOutOptions options={options} plan={plan} onChange={onChange} />
                     )}
-                    <ActionButton title={t('common.done')} onPress={close} />
                 </BottomSheet>
             )}
         </>
     );
 }
-
-// The scroller reaches past its controls, to leave room for their focus rings.
-const styles = StyleSheet.create({
-    scroller: { marginHorizontal: -GAP.tiny },
-    form: { gap: GAP.medium, paddingHorizontal: GAP.tiny },
-});
