@@ -1,5 +1,6 @@
 // An army as a player sees it: named units, in groups that each have their own room.
 import { bundledTables } from '../tables/index.js';
+import { wholeArmy } from './armyShape.js';
 import { findUnit } from './units.js';
 
 /** By the name of its capacity. Sieges share a link's section with troops, but not their room. */
@@ -34,10 +35,13 @@ const listHero = ({ id, mode, pet, equipment }, tables) => ({
 });
 
 /** Each group as a list of `{unit, count}` with repeats added up, and `heroes` with their units. */
-export const listContents = (army, tables = bundledTables) => ({
-    ...Object.fromEntries(GROUP_NAMES.map((group) => [group, listGroup(army, group, tables)])),
-    heroes: army.heroes.map((hero) => listHero(hero, tables)),
-});
+export function listContents(given, tables = bundledTables) {
+    const army = wholeArmy(given);
+    return {
+        ...Object.fromEntries(GROUP_NAMES.map((group) => [group, listGroup(army, group, tables)])),
+        heroes: army.heroes.map((hero) => listHero(hero, tables)),
+    };
+}
 
 /** What a card lists and a search finds. Equipment would drown it: Giant Arrow is no Giant. */
 export const mainUnitsIn = (contents) =>

@@ -1,5 +1,5 @@
 // The builder's steps, and what it offers. Each step gives a new army.
-import { EQUIPMENT_SLOTS } from '../links/armyLink.js';
+import { EQUIPMENT_SLOTS } from './armyShape.js';
 import { problemInGroup } from './checkArmy.js';
 import { GROUPS, belongsIn } from './contents.js';
 import { unitsOf } from './units.js';

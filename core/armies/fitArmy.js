@@ -1,5 +1,5 @@
-import { COUNT_LIMIT, emptyArmy } from '../links/armyLink.js';
 import { bundledTables } from '../tables/index.js';
+import { COUNT_LIMIT, emptyArmy } from './armyShape.js';
 import { makeHeroInspector, problemInGroup } from './checkArmy.js';
 import { GROUPS, GROUP_NAMES, listContents, measureStacks, spaceOf } from './contents.js';
 import { capacityOf } from './units.js';

@@ -20,7 +20,8 @@ export const topEquipmentLevel = (id, tables = bundledTables) =>
     Math.max(1, ...(costRows(id, tables) ?? []).map(([level]) => level));
 
 /** The ore that takes one piece from its `current` level to its `target`. */
-export function oreForPiece({ id, current, target }, tables = bundledTables) {
+export function oreForPiece(piece, tables = bundledTables) {
+    const { id, current, target } = piece ?? {};
     const rows = costRows(id, tables);
     if (!rows) throw new RuleError('equipmentUnknown');
 

@@ -1,14 +1,12 @@
 // An army link's code: h<heroes> i<castle troops> d<castle spells> u<troops> s<spells>.
 import { RuleError } from '../RuleError.js';
+import { checkCount, emptyArmy, wholeArmy } from '../armies/armyShape.js';
 import { findGameLinks, writeGameLink } from './gameLinks.js';
 
-export const COUNT_LIMIT = 999;
 export const KINDS_LIMIT = 200;
-export const EQUIPMENT_SLOTS = 2;
 
 /** In the order that the game writes them. */
 const SECTIONS = { h: 'heroes', i: 'castleTroops', d: 'castleSpells', u: 'troops', s: 'spells' };
-const ID_LIMIT = 999_999;
 
 const STACK = /^(\d+)x(\d{1,6})$/;
 const HERO = /^(\d{1,6})(?:m(\d{1,6}))?(?:p(\d{1,6}))?(?:e(\d{1,6})(?:_(\d{1,6}))?)?$/;
@@ -17,14 +15,6 @@ const BARE_CODE = /^(?:army=)?([hidus]\d\S*)$/i;
 const CLOSING_MARKS = /[.:~]{1,2}$|(?<=x\d{1,6})_{1,2}$/;
 // A link that a chat app shortened, or mail wrapped, would otherwise read as a smaller army.
 const CUT_SHORT = /^(?:…|\r?\n[-_\dhidusmpex]{0,40}\dx\d)/;
-
-export const emptyArmy = () =>
-    Object.fromEntries(Object.values(SECTIONS).map((name) => [name, []]));
-
-function checkCount(count) {
-    if (Number.isInteger(count) && count >= 1 && count <= COUNT_LIMIT) return count;
-    throw new RuleError('armyCountInvalid', { limit: COUNT_LIMIT });
-}
 
 function checkVariety({ heroes, ...stacked }) {
     const kinds = Object.values(stacked).reduce(
@@ -90,39 +80,26 @@ function findCode(pasted) {
  */
 export const readArmyLink = (pasted) => readCode(findCode(pasted));
 
-function checkId(id) {
-    if (Number.isInteger(id) && id >= 0 && id <= ID_LIMIT) return id;
-    throw new RuleError('armyMalformed');
+const marked = (letter, id) => (id === null ? '' : letter + id);
+
+const writeStack = ({ id, count }) => `${count}x${id}`;
+
+function writeHero({ id, mode, pet, equipment }) {
+    const pieces = equipment.length > 0 ? `e${equipment.join('_')}` : '';
+    return `${id}${marked('m', mode)}${marked('p', pet)}${pieces}`;
 }
 
-function checkList(list, limit = Infinity) {
-    if (Array.isArray(list) && list.length <= limit) return list;
-    throw new RuleError('armyMalformed');
-}
-
-const marked = (letter, id) => (id === null || id === undefined ? '' : letter + checkId(id));
-
-function writeStack(stack) {
-    const id = checkId(stack?.id);
-    return `${checkCount(stack.count)}x${id}`;
-}
-
-function writeHero(hero) {
-    const id = checkId(hero?.id);
-    const pieces = checkList(hero.equipment ?? [], EQUIPMENT_SLOTS).map(checkId);
-    const equipment = pieces.length > 0 ? `e${pieces.join('_')}` : '';
-    return `${id}${marked('m', hero.mode)}${marked('p', hero.pet)}${equipment}`;
-}
-
-/** The `army=` value of an army's link: empty for an empty army. A missing list counts as empty. */
-export const writeArmyCode = (army) =>
-    Object.entries(SECTIONS)
-        .map(([letter, name]) => {
-            const write = name === 'heroes' ? writeHero : writeStack;
-            const entries = checkList(army?.[name] ?? []).map(write);
-            return entries.length > 0 ? letter + entries.join('-') : '';
-        })
+/** The `army=` value of an army's link: empty for an empty army. */
+export function writeArmyCode(given) {
+    const army = wholeArmy(given);
+    return Object.entries(SECTIONS)
+        .filter(([, name]) => army[name].length > 0)
+        .map(
+            ([letter, name]) =>
+                letter + army[name].map(name === 'heroes' ? writeHero : writeStack).join('-'),
+        )
         .join('');
+}
 
 export function writeArmyLink(army) {
     const code = writeArmyCode(army);

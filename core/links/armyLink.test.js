@@ -76,7 +76,7 @@ test('only a sound army is written', () => {
     assert.equal(writeArmyLink({ troops: [{ id: 0, count: 5 }] }), linkTo('u5x0'));
     const refusals = [
         ['armyEmpty', {}],
-        ['armyEmpty', null],
+        ['armyMalformed', null],
         ['textTooLong', { troops: Array(LINK_TEXT_LIMIT / 4).fill({ id: 0, count: 1 }) }],
         ['armyCountInvalid', { troops: [{ id: 1, count: 1.5 }] }],
         ['armyMalformed', { troops: [{ id: '1s2x2', count: 1 }] }],

@@ -12,7 +12,8 @@ const SAVED_PER_POTION = WORK_PER_POTION - HOUR_SECONDS;
  * The `seconds` left once each potion has taken its 9 hours off. A potion needs its hour to run, so
  * where the potions outlast the job, `inGame` holds the real wait and the potions that it takes.
  */
-export function applyPotions({ remainingSeconds, potions }) {
+export function applyPotions(job) {
+    const { remainingSeconds, potions } = job ?? {};
     if (!Number.isFinite(remainingSeconds) || remainingSeconds < 0)
         throw new RuleError('potionTimeInvalid', { field: 'remainingSeconds' });
     if (!Number.isInteger(potions) || potions < 0 || potions > POTION_LIMIT)

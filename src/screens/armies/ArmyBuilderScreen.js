@@ -3,8 +3,9 @@ import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
+import { emptyArmy } from '../../../core/armies/armyShape.js';
 import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
-import { emptyArmy, writeArmyLink } from '../../../core/links/armyLink.js';
+import { writeArmyLink } from '../../../core/links/armyLink.js';
 import { shareAddress } from '../../actions/copying';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import SaveArmySheet from '../../components/armies/builder/SaveArmySheet';

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 
 import { RuleError } from '../../../core/RuleError.js';
+import { emptyArmy } from '../../../core/armies/armyShape.js';
 import { lowestHall } from '../../../core/armies/checkArmy.js';
 import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../../../core/armies/vocabulary.js';
 import { libraryLevels } from '../../../core/library/levels.js';
 import { TITLE_LIMIT } from '../../../core/library/vocabulary.js';
-import { emptyArmy, readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
+import { readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import EditorActions from '../../components/console/EditorActions';
 import ChoiceTiles from '../../components/ui/ChoiceTiles';

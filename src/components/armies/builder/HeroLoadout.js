@@ -1,8 +1,8 @@
 // One hero's equipment, pet and mode. `onChange` takes the part that changed.
+import { EQUIPMENT_SLOTS } from '../../../../core/armies/armyShape.js';
 import { unlockedUnits } from '../../../../core/armies/editArmy.js';
 import { AIR_MODE, hasModes } from '../../../../core/armies/units.js';
 import { wholeNumbers } from '../../../../core/library/levels.js';
-import { EQUIPMENT_SLOTS } from '../../../../core/links/armyLink.js';
 import { useArmyWords } from '../../../hooks/useArmy';
 import { useTables } from '../../../hooks/useTables';
 import { useWords } from '../../../hooks/useWords';

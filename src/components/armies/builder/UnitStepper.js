@@ -1,7 +1,7 @@
 // Memoised, so that a tap redraws one row of the many.
 import { memo } from 'react';
 
-import { COUNT_LIMIT } from '../../../../core/links/armyLink.js';
+import { COUNT_LIMIT } from '../../../../core/armies/armyShape.js';
 import { useArmyWords } from '../../../hooks/useArmy';
 import { useWords } from '../../../hooks/useWords';
 import NumberStepper from '../../ui/NumberStepper';
