@@ -1,9 +1,9 @@
 // The reminders that the player has yet to see, over whatever screen is open, until dismissed.
-import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissAlerts } from '../../actions/reminders';
+import { useAnnounced } from '../../hooks/useAnnounced';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -18,9 +18,7 @@ export default function ReminderAlerts({ reminders }) {
     const styles = useStyles();
     const now = useNow();
     const paddingTop = useSafeAreaInsets().top + GAP.small;
-    const spoken = [t('reminders.alerts'), ...reminders.map(reminderTitle)].join('. ');
-
-    useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+    useAnnounced([t('reminders.alerts'), ...reminders.map(reminderTitle)].join('. '));
 
     return (
         <View style={[styles.host, { paddingTop }]}>

@@ -1,6 +1,7 @@
 // A line that stays on the screen: a note, a warning, or with `error` a failure in words.
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnounced } from '../../hooks/useAnnounced';
 import { useTheme } from '../../hooks/useTheme';
 import { describeError } from '../../i18n/describeError';
 import { CORNER, GAP } from '../../theme';
@@ -16,12 +17,15 @@ export default function Notice({ text, error, tone = error ? 'red' : 'blue', ico
     const backgroundColor = useTheme().tones[tone].soft;
     const glyph =
         icon ?? (error?.isOffline ? 'cloud-offline' : ICONS[tone]) ?? 'information-circle';
+    const words = text ?? describeError(error);
+    useAnnounced(error && words);
+
     return (
         <View style={[styles.notice, { backgroundColor }]}>
             <Row style={styles.message} role={error ? 'alert' : undefined}>
                 <Glyph name={glyph} tone={tone} />
                 <AppText size="small" tone={tone} style={styles.text}>
-                    {text ?? describeError(error)}
+                    {words}
                 </AppText>
             </Row>
             {action && <ActionButton compact kind="plain" {...action} />}

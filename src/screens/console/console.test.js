@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { AccessibilityInfo } from 'react-native';
 
 import { useSession } from '../../store/session';
 import { layoutOf } from '../../testing/fixtures';
@@ -51,6 +52,20 @@ test('a layout is published from its link, a screenshot and a category', async (
         category: 'war',
         state: 'published',
     });
+});
+
+test("a screen reader is told of a field's error and of a refused save", async () => {
+    const spoken = AccessibilityInfo.announceForAccessibility;
+    openAsCurator('layout', { 'POST /layouts': refusal(500, 'serverFault') });
+    await press('Publish');
+    await screen.findByText(/^No layout link found/);
+    expect(spoken).toHaveBeenCalledWith(expect.stringMatching(/^No layout link found/));
+
+    fireEvent.changeText(screen.getByLabelText('Layout link'), layout.gameLink);
+    await press('War', 'radio');
+    await press('Publish');
+    await screen.findByText(/^The server had a problem/);
+    expect(spoken).toHaveBeenLastCalledWith(expect.stringMatching(/^The server had a problem/));
 });
 
 test('retiring an unedited layout sends only its state and version', async () => {
