@@ -43,13 +43,7 @@ export function keepInSync() {
         if (before.token) forgetAccount();
         if (token) syncAll();
     });
-    const stopOnReturn = onReturn(() => {
-        syncAll();
-        queryClient.refetchQueries({
-            type: 'active',
-            predicate: ({ state }) => state.status === 'error',
-        });
-    });
+    const stopOnReturn = onReturn(syncAll);
     return () => {
         stopOnSession();
         stopOnReturn();

@@ -20,7 +20,8 @@ export function usePagedList(queryKey, fetchPage, options) {
         initialPageParam: null,
         getNextPageParam: (page) => page.next,
         // A refresh asks for every page again, and could move cards on the return from each Copy.
-        refetchOnWindowFocus: ({ state }) => !(state.data?.pages.length > 1),
+        refetchOnWindowFocus: ({ state }) =>
+            state.status === 'error' || !(state.data?.pages.length > 1),
         ...options,
     });
     const pages = query.data?.pages;
@@ -78,7 +79,8 @@ export function useShelfItem(itemType, id) {
     const findInLists = () =>
         queryClient
             .getQueriesData({ queryKey: [itemType, 'list'] })
-            .flatMap(([, list]) => itemsOf(list?.pages))
+            .flatMap(([, list]) => list?.pages ?? [])
+            .flatMap((page) => page.items)
             .find((item) => item.id === id);
 
     const item = query.data ?? findInLists() ?? favourite?.item;

@@ -68,6 +68,18 @@ test('a return to the app shows what was published meanwhile', async () => {
     expect(await screen.findByText('Ring road')).toBeOnTheScreen();
 });
 
+test('a return to the app asks once more for a list that failed', async () => {
+    const routes = {};
+    const calls = openApp('layouts', routes);
+    await screen.findByText("You're offline.");
+
+    routes['GET /layouts'] = listOf([layout]);
+    calls.length = 0;
+    await moveApp('active');
+    await screen.findByText('Amber Falcon');
+    expect(calls.filter(({ route }) => route === 'GET /layouts')).toHaveLength(1);
+});
+
 test('an answer that breaks off halfway counts as being offline', async () => {
     openApp('layouts');
     globalThis.fetch = async () => ({ status: 200, text: () => new Promise(() => {}) });
