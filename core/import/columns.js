@@ -10,6 +10,7 @@ const NAMES = {
     credit: 'credit builder author creator publisher designer source',
     picture: 'imageurl pictureurl imagelink picturelink image picture screenshot img thumbnail',
     tags: 'traits tags',
+    state: 'state status',
 };
 
 const KNOWN = new Map(

@@ -1,4 +1,4 @@
-// Other people's categories and tags, in our vocabulary.
+// Other people's categories, tags and states, in our vocabulary.
 import { CATEGORIES } from '../library/vocabulary.js';
 import { foldForSearch } from '../text.js';
 import { plainName } from './columns.js';
@@ -26,6 +26,10 @@ const TRAIT_PATTERNS = {
 };
 
 export const categoryNamed = (name) => CATEGORY_BY_NAME.get(plainName(name));
+
+/** 'draft' or 'retired' if the name says so: a file cannot publish what the curator did not. */
+export const hiddenStateNamed = (name) =>
+    ['draft', 'retired'].find((state) => state === plainName(name));
 
 export function traitsNamed(tags) {
     const words = foldForSearch(tags).replace(/[^a-z\d]+/g, ' ');

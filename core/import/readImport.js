@@ -4,7 +4,7 @@ import { suggestTitle } from '../curation/suggestTitle.js';
 import { placeLayout } from '../library/placeLayout.js';
 import { CREDIT_LIMIT, TITLE_LIMIT } from '../library/vocabulary.js';
 import { bundledTables } from '../tables/index.js';
-import { DEFAULT_CATEGORY, categoryNamed, traitsNamed } from './labels.js';
+import { DEFAULT_CATEGORY, categoryNamed, hiddenStateNamed, traitsNamed } from './labels.js';
 import { findJson, readJson } from './readJson.js';
 import { readLines } from './readLines.js';
 
@@ -65,7 +65,8 @@ function readFields(record, tables) {
 
 /**
  * Reads CSV, JSON or a list of links. Each row of the file gives `{row, title, error}`, or
- * `{row, fields, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields` are a layout's.
+ * `{row, fields, hiddenState?, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields`
+ * are a layout's.
  */
 export function readImport(text, { category = DEFAULT_CATEGORY } = {}, tables = bundledTables) {
     const content = text.replace(/^\ufeff/, '').replace(CODE_FENCE, '');
@@ -86,6 +87,7 @@ export function readImport(text, { category = DEFAULT_CATEGORY } = {}, tables = 
         return {
             row: record.row,
             fields: { ...fields, category: ours ?? category },
+            hiddenState: hiddenStateNamed(tidy(record.state)),
             isTitleSupplied: title === '',
             theirCategory,
             isCategoryChosen: !ours,

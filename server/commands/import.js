@@ -17,8 +17,9 @@ async function readWithinLimit(file) {
 }
 
 function printReport({ rows, categories, titlesSupplied, added, duplicate, refused }) {
-    for (const { row, outcome, title, reason } of rows) {
-        printLine([`Row ${row}`, outcome, title, reason?.message].filter(Boolean).join(': '));
+    for (const { row, outcome, title, reason, hiddenState } of rows) {
+        const note = reason?.message ?? (hiddenState && `${hiddenState}, as the file says`);
+        printLine([`Row ${row}`, outcome, title, note].filter(Boolean).join(': '));
     }
     printLine('');
     for (const { name, category, isChosen, count } of categories) {

@@ -68,6 +68,25 @@ test('a preview reports what the import then does, and adds nothing', async (t) 
     assert.equal(pictureSource, 'https://pictures.example/loot.png');
 });
 
+test('rows that the file marks as draft or retired are never published', async (t) => {
+    const { curator, guest } = await startTestServer(t);
+    const file = `Name,Link,Status\nRing,${RING}, DRAFT \nLoot,${LOOT},Retired\nBare,${BARE},Published`;
+    const { rows } = (await send(curator, file)).body;
+    assert.deepEqual(
+        rows.map(({ hiddenState }) => hiddenState),
+        ['draft', 'retired', undefined],
+    );
+
+    const listed = async (client, path) =>
+        (await client.get(path)).body.items.map(({ title, state }) => `${title} ${state}`);
+    assert.deepEqual(await listed(guest, '/layouts'), ['Bare published']);
+    assert.deepEqual(await listed(curator, '/console/layouts'), [
+        'Ring draft',
+        'Loot retired',
+        'Bare published',
+    ]);
+});
+
 test('drafts stay from players, and importing twice adds nothing', async (t) => {
     const { curator, guest } = await startTestServer(t);
     assert.deepEqual(totals((await send(curator, CSV, 'state=draft')).body), [3, 1, 1]);

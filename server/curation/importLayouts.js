@@ -70,7 +70,7 @@ const insertAtOnce = (db, rows) =>
         }
     });
 
-function toLine({ row, title, error, columns, repeatOf }, holders) {
+function toLine({ row, title, error, columns, repeatOf, hiddenState }, holders) {
     const because = (outcome, { code, message, details }) => ({
         row,
         outcome,
@@ -81,7 +81,8 @@ function toLine({ row, title, error, columns, repeatOf }, holders) {
     const holder = holders.get(columns.linkId);
     if (holder) return because('duplicate', new RuleError('layoutDuplicate', holder));
     if (repeatOf) return because('duplicate', new RuleError('importRepeat', { row: repeatOf }));
-    return { row, outcome: 'added', title, village: columns.village, level: columns.level };
+    const { village, level } = columns;
+    return { row, outcome: 'added', title, village, level, hiddenState };
 }
 
 /** Each category that the file names, with ours for it and its count of rows, largest first. */
@@ -102,8 +103,8 @@ export async function importLayouts(db, bytes, { category, state, preview }, now
     const entries = prepare(readImport(legacyHookDecode(bytes), { category }, tables), tables);
     const candidates = entries.filter(({ columns, repeatOf }) => columns && !repeatOf);
     // A millisecond apart, so that "newest" keeps the order of the file.
-    const rows = candidates.map(({ columns }, index) =>
-        newRow(columns, state, isoAfter(now, -index)),
+    const rows = candidates.map(({ columns, hiddenState }, index) =>
+        newRow(columns, hiddenState ?? state, isoAfter(now, -index)),
     );
 
     if (!preview && rows.length > 0) await insertAtOnce(db, rows);

@@ -52,12 +52,16 @@ export default function ImportReport({ report, isDone, fileName, children }) {
             />
         </>
     );
-    const renderLine = ({ row, title, reason, village, level }) => (
+    const describeAdded = ({ village, level, hiddenState }) =>
+        [terms.level(village, level), hiddenState && t(`library.states.${hiddenState}`)]
+            .filter(Boolean)
+            .join(' · ');
+    const renderLine = ({ row, title, reason, ...added }) => (
         <Panel style={styles.line}>
             <ListRow
                 {...OUTCOME_LOOK[outcome]}
                 title={t(title ? 'import.titledRow' : 'import.row', { row, title })}
-                detail={reason ? describeError(reason) : terms.level(village, level)}
+                detail={reason ? describeError(reason) : describeAdded(added)}
             />
         </Panel>
     );
