@@ -9,6 +9,10 @@ export default async function armiesTour({ t, open, stop }) {
     const site = await startSite(t, { starters: true });
     const page = await open(site, { path: '/app/settings', as: site.curator });
     await visitTroubles(page, stop, { name: 'list', path: '/app/armies', calls: '/armies' });
+    const [{ id }] = (await site.guest.get('/armies?level=5')).body.items;
+    const calls = `/armies/${id}`;
+    await visitTroubles(page, stop, { name: 'detail', path: `/app/armies/${id}`, calls });
+    await visitTroubles(page, stop, { name: 'editor', path: `/app/console/army/${id}`, calls });
     await page.goto('/app/armies');
     await tap(page, 'My armies');
     await see(page, 'Build an army');

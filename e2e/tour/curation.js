@@ -7,9 +7,9 @@ import { fill, pick, see, tap } from '../support/page.js';
 import { visitTroubles } from '../support/troubles.js';
 
 const CSV = [
-    'Name,Type,Link',
+    'Name,Type,Link,Status',
     `Ring road,War,${madeUpLayoutLink('ring')}`,
-    `Loot keeper,Farm,${madeUpLayoutLink('loot')}`,
+    `Loot keeper,Farm,${madeUpLayoutLink('loot')},Draft`,
     `,Legend,${madeUpLayoutLink('legend')}`,
     `Cut short,War,${madeUpLayoutLink('cut').slice(0, -9)}`,
 ].join('\n');
@@ -72,6 +72,8 @@ export default async function curationTour({ t, open, stop }) {
     await stop(page, 'import');
     await chooseFile(page, 'Choose a file', 'layouts.csv', 'text/csv', CSV);
     await see(page, '2 to add');
+    await pick(page, /^New/);
+    await see(page, 'Town Hall 12 · Draft');
     await stop(page, 'import-preview');
     await tap(page, 'Import');
     await see(page, '2 added');
@@ -81,6 +83,11 @@ export default async function curationTour({ t, open, stop }) {
         name: 'shelf',
         path: '/app/console/shelf/layout',
         calls: '/console/layouts',
+    });
+    await visitTroubles(page, stop, {
+        name: 'editor',
+        path: `/app/console/layout/${ring.id}`,
+        calls: `/layouts/${ring.id}`,
     });
     await visitTroubles(page, stop, {
         name: 'attention',
