@@ -13,6 +13,13 @@ const schemas = {
     change: {
         summary: 'Adds and removes favourites, and answers the new list',
         access: 'player',
+        querystring: object({
+            list: {
+                type: 'boolean',
+                default: true,
+                description: 'With `false`, the answer is a 204.',
+            },
+        }),
         body: object({ add: entries, remove: entries }),
     },
     lookUp: {
@@ -27,9 +34,9 @@ export async function favouriteRoutes(app) {
 
     app.get('/favourites', { schema: schemas.list }, ({ user }) => listFavourites(db, user.id));
 
-    app.put('/favourites', { schema: schemas.change }, async ({ user, body }) => {
+    app.put('/favourites', { schema: schemas.change }, async ({ user, query, body }, reply) => {
         await changeFavourites(db, user.id, body, now());
-        return listFavourites(db, user.id);
+        return query.list ? listFavourites(db, user.id) : reply.code(204).send();
     });
 
     app.post('/favourites/lookup', { schema: schemas.lookUp }, ({ body }) =>

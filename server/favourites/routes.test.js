@@ -21,6 +21,15 @@ test('two devices changing different favourites at once lose none', async (t) =>
     assert.deepEqual(items.map(({ item }) => item.title).sort(), ['B', 'C']);
 });
 
+test('a change answers the new list, unless it is asked not to', async (t) => {
+    const { signUp, addLayout } = await startTestServer(t);
+    const player = await signUp();
+    const [a, b] = [entryOf(await addLayout()), entryOf(await addLayout())];
+
+    assert.equal((await player.put('/favourites?list=false', { add: [a] })).status, 204);
+    assert.equal((await player.put('/favourites', { add: [b] })).body.items.length, 2);
+});
+
 test('a retired favourite stays listed without its item, and returns when published again', async (t) => {
     const { curator, signUp, addLayout } = await startTestServer(t);
     const player = await signUp();

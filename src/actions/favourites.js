@@ -99,7 +99,7 @@ function lackingIn(items, entries) {
 async function syncWithAccount(own) {
     let { items } = await own(favouriteCalls.list());
     const add = lackingIn(items, storedEntries()).slice(0, FAVOURITES_LIMIT - items.length);
-    if (add.length > 0) ({ items } = await own(favouriteCalls.change({ add })));
+    if (add.length > 0) ({ items } = await own(favouriteCalls.addAndList(add)));
 
     // The answer knows nothing of taps made since it was asked for.
     const isSettled = ({ itemId }) => !unanswered.has(itemId);
