@@ -1,10 +1,10 @@
-import PROBLEMS from './problems.json' with { type: 'json' };
+import { PROBLEMS } from './problems/index.js';
 
 const fillIn = (template, details) =>
     template.replace(/{{(\w+)[^}]*}}/g, (_, name) => String(details[name]));
 
 /**
- * Bad input, named by a `code` from `problems.json`. The message is English; the app shows the same
+ * Bad input, named by a `code` from `problems/`. The message is English; the app shows the same
  * code and details in the player's language. `details.field` names the input at fault.
  */
 export class RuleError extends Error {

@@ -10,6 +10,13 @@ export const SCREEN = {
     layoutDetail: 'LayoutDetail',
     favourites: 'Favourites',
 
+    addBase: 'AddBase',
+    ownBase: 'OwnBase',
+    shareSet: 'ShareSet',
+    sharedSet: 'SharedSet',
+    submit: 'Submit',
+    submissions: 'Submissions',
+
     armyDetail: 'ArmyDetail',
     armyCheck: 'ArmyCheck',
     armyBuilder: 'ArmyBuilder',
@@ -25,8 +32,16 @@ export const SCREEN = {
     potions: 'Potions',
     translate: 'Translate',
     plans: 'Plans',
+    villages: 'Villages',
+    village: 'Village',
+    leagueWeek: 'LeagueWeek',
+    upgradePlan: 'UpgradePlan',
 
     signIn: 'SignIn',
+    changePassword: 'ChangePassword',
+    privacy: 'Privacy',
+    credits: 'Credits',
+    becomeCurator: 'BecomeCurator',
 
     console: 'Console',
     consoleShelf: 'ConsoleShelf',
@@ -34,6 +49,9 @@ export const SCREEN = {
     armyEditor: 'ArmyEditor',
     importLayouts: 'ImportLayouts',
     attention: 'Attention',
+    reviewQueue: 'ReviewQueue',
+    coverage: 'Coverage',
+    pictureDownloads: 'PictureDownloads',
     tables: 'Tables',
     tableRow: 'TableRow',
 };

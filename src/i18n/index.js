@@ -19,7 +19,14 @@ const LOADERS = {
     tr: () => import('./locales/tr'),
 };
 
-const bundleOf = ({ texts, errors, terms }) => ({ ...texts, errors, terms });
+/** A language has a file for each area, and several add to `screens` and `errors`. */
+function bundleOf({ parts }) {
+    const bundle = {};
+    for (const [section, texts] of parts.flatMap(Object.entries)) {
+        bundle[section] = { ...bundle[section], ...texts };
+    }
+    return bundle;
+}
 
 const dateLocales = { en: english.dates };
 

@@ -2,7 +2,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { LANGUAGE_NAMES } from '../../core/accounts/preferences.js';
-import PROBLEMS from '../../core/problems.json';
+import { PROBLEMS } from '../../core/problems/index.js';
 import { applyLanguage, i18next } from './index';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;

@@ -1,5 +1,33 @@
+import account from './account.json';
+import armies from './armies.json';
+import bases from './bases.json';
+import common from './common.json';
+import console from './console.json';
+import layouts from './layouts.json';
+import medals from './medals.json';
+import records from './records.json';
+import reminders from './reminders.json';
+import settings from './settings.json';
+import setup from './setup.json';
+import stats from './stats.json';
+import terms from './terms.json';
+import upgrades from './upgrades.json';
+
 export { ptBR as dates } from 'date-fns/locale/pt-BR';
 
-export { default as errors } from './errors.json';
-export { default as terms } from './terms.json';
-export { default as texts } from './texts.json';
+export const parts = [
+    account,
+    armies,
+    bases,
+    common,
+    console,
+    layouts,
+    medals,
+    records,
+    reminders,
+    settings,
+    setup,
+    stats,
+    upgrades,
+    { terms },
+];

@@ -1,0 +1,7 @@
+import { SCREEN } from '../../constants/screens';
+import { onDemand } from './entries';
+
+export const SETTINGS_SCREENS = [
+    onDemand(SCREEN.signIn, 'sign-in', () => import('../../screens/settings/SignInScreen')),
+    onDemand(SCREEN.reminders, 'reminders', () => import('../../screens/stats/RemindersScreen')),
+];
