@@ -8,7 +8,12 @@ import { ROOT } from './shell.js';
 
 const FILE = join(ROOT, 'docs/api.md');
 const PLACES = { params: 'path', querystring: 'query', headers: 'header', body: 'body' };
-const WHO = { public: 'Anyone', anyone: 'Anyone', player: 'Signed in', curator: 'Curators' };
+const WHO = {
+    anonymous: 'Anyone',
+    guestOrPlayer: 'Anyone',
+    player: 'Signed in',
+    curator: 'Curators',
+};
 
 const INTRODUCTION = `# API reference
 

@@ -12,8 +12,8 @@ const nameOf = ({ method, url }) => `${method} ${url}`;
 
 // The status that each visitor is stopped with. Anyone not named gets through.
 const STOPPED = {
-    public: {},
-    anyone: {},
+    anonymous: {},
+    guestOrPlayer: {},
     player: { guest: 401, expired: 401 },
     curator: { guest: 403, expired: 401, player: 403, 'another player': 403 },
 };
@@ -46,7 +46,8 @@ test('every route lets in exactly the visitors that it states', async (t) => {
 
 test('only these routes take writes from guests', () => {
     const open = routes.filter(
-        ({ method, schema }) => method !== 'GET' && ['public', 'anyone'].includes(schema.access),
+        ({ method, schema }) =>
+            method !== 'GET' && ['anonymous', 'guestOrPlayer'].includes(schema.access),
     );
     assert.deepEqual(open.map(nameOf).sort(), [
         'POST /armies/:id/copy',

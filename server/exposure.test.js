@@ -21,7 +21,7 @@ test('every answer forbids sniffing, holds HTTPS, and keeps private data out of 
 
         assert.equal(headers['x-content-type-options'], 'nosniff', url);
         assert.match(headers['strict-transport-security'], /max-age/, url);
-        if (route.schema.access !== 'public')
+        if (route.schema.access !== 'anonymous')
             assert.equal(headers['cache-control'], 'no-store', url);
     }
 });

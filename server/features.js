@@ -1,31 +1,11 @@
-import { accountRoutes } from './accounts/routes.js';
-import { armyRoutes } from './armies/routes.js';
-import { billingRoutes } from './billing/routes.js';
-import { curationRoutes } from './curation/routes.js';
-import { favouriteRoutes } from './favourites/routes.js';
-import { healthRoutes } from './health/routes.js';
-import { layoutRoutes } from './layouts/routes.js';
-import { leagueRoutes } from './leagues/routes.js';
-import { pictureRoutes } from './pictures/routes.js';
-import { planRoutes } from './plans/routes.js';
-import { reminderRoutes } from './reminders/routes.js';
-import { statsRoutes } from './stats/routes.js';
-import { tableRoutes } from './tables/routes.js';
-import { translationRoutes } from './translation/routes.js';
+import { existsSync, readdirSync } from 'node:fs';
 
-export const FEATURES = [
-    healthRoutes,
-    accountRoutes,
-    billingRoutes,
-    layoutRoutes,
-    armyRoutes,
-    pictureRoutes,
-    curationRoutes,
-    favouriteRoutes,
-    planRoutes,
-    tableRoutes,
-    leagueRoutes,
-    statsRoutes,
-    reminderRoutes,
-    translationRoutes,
-];
+const SERVER = new URL('./', import.meta.url);
+
+/** Every `<feature>/routes.js` beside this file. Its default export is a Fastify plugin. */
+export const FEATURES = await Promise.all(
+    readdirSync(SERVER)
+        .map((name) => new URL(`${name}/routes.js`, SERVER))
+        .filter(existsSync)
+        .map(async (file) => (await import(file)).default),
+);

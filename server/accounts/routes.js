@@ -15,7 +15,7 @@ const preferences = { language: oneOf(LANGUAGE_CHOICES), theme: oneOf(THEMES) };
 const schemas = {
     register: {
         summary: 'Creates an account and answers `{token, profile}`',
-        access: 'public',
+        access: 'anonymous',
         body: object({ ...credentials, ...preferences, displayName: text(DISPLAY_NAME_LIMIT) }, [
             'email',
             'password',
@@ -23,7 +23,7 @@ const schemas = {
     },
     login: {
         summary: 'Signs in and answers `{token, profile}`',
-        access: 'public',
+        access: 'anonymous',
         body: object(credentials, ['email', 'password']),
     },
     logout: { summary: 'Revokes the token', access: 'player' },
@@ -36,7 +36,7 @@ const schemas = {
     remove: { summary: 'Deletes the account and all that belongs to it', access: 'player' },
 };
 
-export async function accountRoutes(app) {
+export default async function accountRoutes(app) {
     const { db, now } = app;
     const admit = createSignInLimiter(now);
     const signIn = async (user) => ({

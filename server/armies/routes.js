@@ -1,6 +1,6 @@
-import { addShelfRoutes } from '../library/routes.js';
+import { addShelfRoutes } from '../library/shelfRoutes.js';
 import { armyShelf } from './shelf.js';
 
-export async function armyRoutes(app) {
+export default async function armyRoutes(app) {
     addShelfRoutes(app, armyShelf);
 }

@@ -5,7 +5,7 @@ const schema = {
     access: 'player',
 };
 
-export async function billingRoutes(app) {
+export default async function billingRoutes(app) {
     app.put('/purchases/remove-ads', { schema }, async ({ user }) =>
         toProfile(await updateUser(app.db, user.id, { adFree: 1 })),
     );

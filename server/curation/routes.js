@@ -2,23 +2,15 @@ import { ATTENTION_REASONS } from '../../core/curation/attention.js';
 import { IMPORT_LIMIT_MB, SELECTION_LIMIT } from '../../core/curation/limits.js';
 import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
-import { idParams, listOf, object, oneOf, paging, text } from '../http/schemas.js';
+import { listOf, object, oneOf, paging, text } from '../http/schemas.js';
 import { acceptUploads, withUpload } from '../http/uploads.js';
-import { markChecked, reportLink } from '../layouts/linkChecks.js';
-import { visitorOf } from '../library/copies.js';
-import { visitorHeaders } from '../library/schemas.js';
+import { markChecked } from '../layouts/linkChecks.js';
 import { countNeedingAttention, listNeedingAttention, retireLayouts } from './attention.js';
 import { importAside } from './importAside.js';
 
 const selection = object({ ids: { ...listOf(text(64), SELECTION_LIMIT), minItems: 1 } }, ['ids']);
 
 const schemas = {
-    report: {
-        summary: "Reports that a layout's link did not work, once for each user",
-        access: 'anyone',
-        params: idParams,
-        headers: visitorHeaders,
-    },
     attention: {
         summary: 'Lists the published layouts that need a curator for one reason',
         access: 'curator',
@@ -49,13 +41,9 @@ const schemas = {
     },
 };
 
-export async function curationRoutes(app) {
+export default async function curationRoutes(app) {
     const { db, now, answers } = app;
     await acceptUploads(app);
-
-    app.post('/layouts/:id/report', { schema: schemas.report }, async (request) => ({
-        counted: await reportLink(db, request.params.id, visitorOf(request)),
-    }));
 
     app.get('/console/attention', { schema: schemas.attention }, ({ query }) =>
         listNeedingAttention(db, query, now()),

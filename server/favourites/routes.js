@@ -24,12 +24,12 @@ const schemas = {
     },
     lookUp: {
         summary: "Answers the current `item` of favourites kept on a guest's device",
-        access: 'public',
+        access: 'anonymous',
         body: object({ items: entries }, ['items']),
     },
 };
 
-export async function favouriteRoutes(app) {
+export default async function favouriteRoutes(app) {
     const { db, now } = app;
 
     app.get('/favourites', { schema: schemas.list }, ({ user }) => listFavourites(db, user.id));

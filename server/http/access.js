@@ -18,9 +18,9 @@ function refuseStranger(request, status, code) {
 
 const GUARDS = {
     /** The same answer for everyone, so no session is looked up. */
-    public: null,
+    anonymous: null,
     /** Open to all; `request.user` is set for those signed in. */
-    anyone: identify,
+    guestOrPlayer: identify,
     async player(request) {
         await identify(request);
         if (!request.user) refuseStranger(request, 401, 'signInRequired');

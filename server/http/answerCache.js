@@ -6,8 +6,8 @@ const ANSWERS_KEPT = 300;
 // How long another server's write on the same database can go unseen.
 const FRESH_MS = 1000;
 
-function prepare(value) {
-    const plain = Buffer.from(JSON.stringify(value));
+function prepare(json) {
+    const plain = Buffer.from(json);
     return { plain, etag: `W/"${hash('sha1', plain, 'base64url')}"`, gzipped: null };
 }
 
@@ -29,10 +29,11 @@ export function createAnswerCache() {
     const entries = new LRUCache({ max: ANSWERS_KEPT, ttl: FRESH_MS });
 
     // An entry is kept from the start, so a read that began before a write is cleared with the rest.
-    function entryFor(request, produce) {
+    function entryFor(request, reply, produce) {
         let entry = entries.get(request.url);
         if (!entry) {
-            entry = { coming: produce(request).then((value) => (entry.ready = prepare(value))) };
+            const keep = (value) => (entry.ready = prepare(reply.serialize(value)));
+            entry = { coming: produce(request).then(keep) };
             entries.set(request.url, entry);
         }
         return entry;
@@ -50,7 +51,7 @@ export function createAnswerCache() {
                 else done();
             },
             handler(request, reply) {
-                entryFor(request, produce).coming.then(
+                entryFor(request, reply, produce).coming.then(
                     (answer) => void sendPrepared(request, reply, answer),
                     (error) => void reply.send(error),
                 );

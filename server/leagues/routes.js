@@ -9,11 +9,11 @@ const SEASON_KEPT_MS = 90 * DAY_MS;
 
 const schema = {
     summary: "Reads a clan's war league: standings, members' stars, and its least and most medals",
-    access: 'public',
+    access: 'anonymous',
     params: object({ tag: text(TAG_TEXT_LIMIT) }, ['tag']),
 };
 
-export async function leagueRoutes(app) {
+export default async function leagueRoutes(app) {
     app.get('/clans/:tag/league', { schema }, async ({ params }) =>
         withinPatience(readClanLeague(app, readTag(params.tag))),
     );

@@ -17,18 +17,18 @@ export function shelfSchemas({ table, itemType, filters, fields, requiredFields 
     return {
         list: {
             summary: `Lists published ${table}`,
-            access: 'public',
+            access: 'anonymous',
             querystring: object({ ...search, sort: oneOf(SORTS, { default: 'newest' }) }),
         },
-        counts: { summary: `Counts published ${table} under each filter`, access: 'public' },
+        counts: { summary: `Counts published ${table} under each filter`, access: 'anonymous' },
         read: {
             summary: `Answers one ${itemType}; a draft or retired one only to curators`,
-            access: 'anyone',
+            access: 'guestOrPlayer',
             params: idParams,
         },
         copy: {
             summary: 'Counts a copy, once for each user and UTC day',
-            access: 'anyone',
+            access: 'guestOrPlayer',
             params: idParams,
             headers: visitorHeaders,
             querystring: object({

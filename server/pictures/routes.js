@@ -13,7 +13,7 @@ const schemas = {
     read: {
         summary:
             'Answers a picture as WebP. The address names its content, so it is cached for good',
-        access: 'public',
+        access: 'anonymous',
         params: object({ id: text(32), size: oneOf(['thumb', 'large']) }, ['id', 'size']),
     },
     upload: {
@@ -23,7 +23,7 @@ const schemas = {
     },
 };
 
-export async function pictureRoutes(app) {
+export default async function pictureRoutes(app) {
     await acceptUploads(app);
 
     app.post('/pictures', { schema: schemas.upload }, async (request, reply) => {

@@ -26,7 +26,7 @@ const schemas = {
     remove: { summary: 'Deletes a plan', access: 'player', params: idParams },
 };
 
-export async function planRoutes(app) {
+export default async function planRoutes(app) {
     const { db, now } = app;
 
     app.get('/plans', { schema: schemas.list }, ({ user }) => listPlans(db, user.id));

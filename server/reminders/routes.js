@@ -43,7 +43,7 @@ const schemas = {
     },
 };
 
-export async function reminderRoutes(app) {
+export default async function reminderRoutes(app) {
     const { db, now } = app;
 
     async function completed(fields) {

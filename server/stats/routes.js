@@ -13,7 +13,7 @@ import { takeDueSnapshots, takeFirstSnapshot } from './tracking.js';
 
 const tag = text(TAG_TEXT_LIMIT);
 const kind = oneOf(TAG_KINDS);
-const byTag = (summary) => ({ summary, access: 'public', params: object({ tag }, ['tag']) });
+const byTag = (summary) => ({ summary, access: 'anonymous', params: object({ tag }, ['tag']) });
 
 const schemas = {
     player: byTag('Answers a player, or if the game fails, the last snapshot marked `stale`'),
@@ -21,7 +21,7 @@ const schemas = {
     war: byTag('Answers `{war}`: the ordinary or league war that a clan is in, or null'),
     snapshots: {
         summary: "Lists a tag's daily snapshots, oldest first",
-        access: 'public',
+        access: 'anonymous',
         querystring: object(
             {
                 tag,
@@ -47,7 +47,7 @@ const schemas = {
 
 const subjectOf = (given) => ({ tag: readTag(given.tag), kind: given.kind });
 
-export async function statsRoutes(app) {
+export default async function statsRoutes(app) {
     const { db, now } = app;
 
     async function liveOrLast(subject) {

@@ -6,10 +6,10 @@ const name = oneOf(TABLE_NAMES);
 const rowParams = object({ name, key: text(20) }, ['name', 'key']);
 
 const schemas = {
-    versions: { summary: "Lists the game tables with each one's version", access: 'public' },
+    versions: { summary: "Lists the game tables with each one's version", access: 'anonymous' },
     read: {
         summary: "Answers a table's `version` and its rows, each `{key, value, version}`",
-        access: 'public',
+        access: 'anonymous',
         params: object({ name }, ['name']),
         querystring: object({ edited: { type: 'boolean', description: "Only curators' rows." } }),
     },
@@ -27,7 +27,7 @@ const schemas = {
     },
 };
 
-export async function tableRoutes(app) {
+export default async function tableRoutes(app) {
     const { db, answers } = app;
 
     app.get('/tables', { schema: schemas.versions, ...answers.serve(() => listVersions(db)) });

@@ -14,17 +14,17 @@ const locale = oneOf(Object.keys(LANGUAGE_NAMES), {
 const schemas = {
     languages: {
         summary: 'Lists the target languages that work; none if translation is not set up',
-        access: 'public',
+        access: 'anonymous',
         querystring: object({ locale }),
     },
     translate: {
         summary: 'Translates the first 1,000 characters and answers `{result, source, isCut}`',
-        access: 'public',
+        access: 'anonymous',
         body: object({ text: text(CHAT_SIZE_LIMIT), target: text(16), locale }, ['text', 'target']),
     },
 };
 
-export async function translationRoutes(app) {
+export default async function translationRoutes(app) {
     const translator = createTranslator({ settings: app.settings, log: app.log });
     const rateLimit = { max: Math.min(TRANSLATIONS_A_MINUTE, app.settings.rateLimit) };
 

@@ -1,20 +1,10 @@
-import * as accounts from './001-accounts.js';
-import * as library from './002-library.js';
-import * as curation from './003-curation.js';
-import * as armies from './004-armies.js';
-import * as leagues from './005-leagues.js';
-import * as stats from './006-stats.js';
-import * as tallies from './007-tallies.js';
-import * as consoleIndexes from './008-console-indexes.js';
+import { readdirSync } from 'node:fs';
 
-/** In the order they run. A released migration never changes: add another. */
-export const migrations = {
-    '001-accounts': accounts,
-    '002-library': library,
-    '003-curation': curation,
-    '004-armies': armies,
-    '005-leagues': leagues,
-    '006-stats': stats,
-    '007-tallies': tallies,
-    '008-console-indexes': consoleIndexes,
-};
+const HERE = new URL('./', import.meta.url);
+const files = readdirSync(HERE).filter((name) => /^\d{3}-[\w-]+\.js$/.test(name));
+
+/** By name, which is the order they run in. A released migration never changes: add another. */
+export const migrations = {};
+for (const file of files.sort()) {
+    migrations[file.replace(/\.js$/, '')] = await import(new URL(file, HERE));
+}
