@@ -1,7 +1,8 @@
-// Reads the game's village export into a form small enough to save with a plan. It knows no
-// tables, so a saved village gains from an item that a curator adds later.
-import { RuleError } from '../RuleError.js';
+// Reads the game's village export into a form small enough to keep with a village. It knows no
+// tables, so a kept export gains from an item that a curator adds later.
+import { RuleError, attempt } from '../RuleError.js';
 import { DURATION_DAY_LIMIT } from '../durations.js';
+import { readTag } from '../tags.js';
 import { readPasted } from '../text.js';
 import { DAY_SECONDS } from '../time.js';
 import { HALL_ID, HELPER_ID, JOB_LIMIT } from './vocabulary.js';
@@ -10,6 +11,7 @@ export const EXPORT_TEXT_LIMIT = 500_000;
 
 const LEVEL_LIMIT = 1000;
 const RUNNING_LIMIT = 200;
+const PIECE_LIMIT = 300;
 const TIMER_LIMIT = DURATION_DAY_LIMIT * DAY_SECONDS;
 const LAST_TIMESTAMP = Date.UTC(2200, 0) / 1000;
 
@@ -31,6 +33,15 @@ const LISTS = {
         heroes2: 'builders',
         units2: 'laboratory',
     },
+};
+
+const BOOST_NAMES = {
+    builder_boost: 'builderPotion',
+    builder_consumable: 'builderSnack',
+    lab_boost: 'researchPotion',
+    lab_consumable: 'researchSnack',
+    pet_boost: 'petPotion',
+    clocktower_boost: 'clockTower',
 };
 
 const refusal = (code, details) => new RuleError(code, { ...details, field: 'export' });
@@ -58,13 +69,16 @@ function parse(text) {
     }
 }
 
-function timerOf({ timer, extra }, queue, task) {
+function timerOf(row, queue, task) {
+    const { timer, extra, helper_timer: helped, helper_recurrent: keepsHelper } = row;
     if (timer === undefined || timer === null) return undefined;
     return {
         seconds: whole(timer, TIMER_LIMIT),
         queue,
         ...(task && { task }),
         ...(extra && { isExtra: true }),
+        ...(helped && { helperSeconds: whole(helped, TIMER_LIMIT) }),
+        ...(keepsHelper && { keepsHelper: true }),
     };
 }
 
@@ -91,8 +105,8 @@ function readRow(row, queue) {
     return [copies, ...modules.filter((module) => module.timer)];
 }
 
-function readBase(raw, base) {
-    const rows = Object.entries(LISTS[base]).flatMap(([list, queue]) =>
+function readRealm(raw, realm) {
+    const rows = Object.entries(LISTS[realm]).flatMap(([list, queue]) =>
         objectsIn(raw[list]).flatMap((row) => readRow(row, queue)),
     );
     if (rows.reduce((sum, { count }) => sum + count, 0) > JOB_LIMIT)
@@ -119,23 +133,44 @@ function readHelpers(raw) {
     return helpers;
 }
 
-/** The hall level of one base of a village, or 0 if it has none. */
-export const hallOf = (village, base) =>
-    village[base].find(({ id, count }) => id === HALL_ID[base] && count > 0)?.level ?? 0;
+function readEquipment(raw) {
+    const rows = objectsIn(raw.equipment);
+    if (rows.length > PIECE_LIMIT) throw refusal('exportDamaged');
+    const levels = {};
+    for (const { data, lvl } of rows)
+        levels[whole(data, Number.MAX_SAFE_INTEGER)] = whole(lvl ?? 0, LEVEL_LIMIT);
+    return levels;
+}
+
+function readBoosts(raw) {
+    const boosts = {};
+    for (const [key, name] of Object.entries(BOOST_NAMES))
+        if (raw.boosts?.[key]) boosts[name] = whole(raw.boosts[key], TIMER_LIMIT);
+    return boosts;
+}
+
+/** The hall level of one realm of an export, or 0 if it has none. */
+export const hallOf = (exported, realm) =>
+    exported[realm].find(({ id, count }) => id === HALL_ID[realm] && count > 0)?.level ?? 0;
 
 /**
- * Gives `{takenAt, home, builder, helpers}`. `takenAt` is in milliseconds, and each base is a list
- * of `{id, level, count, isGeared?, timer?}`.
+ * Gives `{tag, takenAt, home, builder, helpers, equipment, boosts}`. `tag` is null if the export
+ * has no readable one, `takenAt` is in milliseconds, each realm is a list of `{id, level, count,
+ * isGeared?, timer?}`, `equipment` holds levels by game id, and `boosts` the seconds left of each.
+ * An export that the first release stored has no `tag`, `equipment` or `boosts`.
  */
 export function readExport(text) {
     const raw = parse(text);
     if (!raw?.buildings) throw refusal('exportMissing');
-    const village = {
+    const exported = {
+        tag: attempt(() => readTag(raw.tag)).value ?? null,
         takenAt: whole(raw.timestamp, LAST_TIMESTAMP) * 1000,
-        home: readBase(raw, 'home'),
-        builder: readBase(raw, 'builder'),
+        home: readRealm(raw, 'home'),
+        builder: readRealm(raw, 'builder'),
         helpers: readHelpers(raw),
+        equipment: readEquipment(raw),
+        boosts: readBoosts(raw),
     };
-    if (hallOf(village, 'home') === 0) throw refusal('exportDamaged');
-    return village;
+    if (hallOf(exported, 'home') === 0) throw refusal('exportDamaged');
+    return exported;
 }

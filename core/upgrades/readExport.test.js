@@ -26,6 +26,13 @@ test('an export reads the same however it was carried', () => {
     for (const other of carried) assert.deepEqual(readExport(other), readExport(text));
 });
 
+test('an export tells whose village it is, and the level of each piece', () => {
+    const equipment = [{ data: 90000001, lvl: 12 }];
+    const exported = readExport(exportOf({ ...lists, tag: '2ppo', equipment }));
+    assert.deepEqual([exported.tag, exported.equipment], ['#2PP0', { 90000001: 12 }]);
+    assert.equal(readExport(exportOf({ ...lists, tag: 'hidden' })).tag, null);
+});
+
 test('wrong or cut-off text gets a message that says where the export is', () => {
     const refusals = [
         ['', 'exportMissing'],
