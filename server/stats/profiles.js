@@ -1,6 +1,8 @@
 // Players and clans as the app shows them, read live from the game.
 import { latestGames, readClanGames } from '../../core/stats/clanGames.js';
+import { readLevels } from '../game/levels.js';
 import { withinPatience } from '../game/patience.js';
+import { loadTables } from '../tables/queries.js';
 import { readCurrentWar, readOwnLeague } from './currentWar.js';
 import { isFollowed } from './follows.js';
 import { settled, toProblem } from './outcomes.js';
@@ -8,7 +10,7 @@ import { findGamesReadings } from './snapshots.js';
 
 const leagueOf = (league) => (league ? { id: league.id, name: league.name } : null);
 
-async function readPlayer({ game }, tag, options) {
+async function readPlayer({ db, game }, tag, options) {
     const player = await game.player(tag, options);
     return {
         name: player.name,
@@ -21,6 +23,7 @@ async function readPlayer({ game }, tag, options) {
         warStars: player.warStars,
         donations: player.donations,
         donationsReceived: player.donationsReceived,
+        levels: readLevels(player, await loadTables(db)),
     };
 }
 

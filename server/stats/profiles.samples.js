@@ -16,7 +16,8 @@ test('a real player gives every figure', async (t) => {
     game.addPlayer(player);
 
     const { stale, ...profile } = (await guest.get(addressOf('player', player.tag))).body;
-    assert.equal(Object.keys(profile).length, 13);
+    assert.equal(Object.keys(profile).length, 14);
+    assert.equal(Object.keys(profile.levels).length, 110);
     assert.ok(isComplete(profile), JSON.stringify(profile));
 });
 

@@ -36,6 +36,33 @@ test('a player is found by a loosely typed tag, with a hall and league newer tha
     }
 });
 
+test("a player's levels come by game id, for the home village only", async (t) => {
+    const { game, guest } = await startStatsWorld(t);
+    const home = (name, level) => ({ name, level, village: 'home' });
+    const troops = [
+        home('Baby Dragon', 9),
+        { name: 'Baby Dragon', level: 20, village: 'builderBase' },
+        home('Super Barbarian', 1),
+        home('Meteor Golem', 2),
+        home('Unicorn', 7),
+        home('Newer Than Our Tables', 3),
+    ];
+    const others = {
+        spells: [],
+        heroes: [home('Archer Queen', 80)],
+        heroEquipment: [home('Fireball', 21)],
+    };
+    game.addPlayer(inventPlayer({ tag: '#2PP0', troops, ...others }));
+
+    assert.deepEqual((await guest.get('/players/2PP0')).body.levels, {
+        4000023: 9,
+        4000177: 2,
+        73000003: 7,
+        28000001: 80,
+        90000022: 21,
+    });
+});
+
 test('an invalid tag never reaches the game, and an unknown one is not found', async (t) => {
     const { game, guest } = await startStatsWorld(t);
     for (const path of ['/players/abc!', '/clans/abc!', '/clans/abc!/war', '/snapshots?tag=abc!']) {
