@@ -21,3 +21,16 @@ export const PART_MEASURED = {
 };
 
 export const OWN_METERS = ['troops', 'spells', 'sieges', 'heroSlots'];
+
+/** The colour of a glyph's tile. Buildings, and units that the tables lack, are slate. */
+export const KIND_TONE = {
+    troop: 'blue',
+    super: 'red',
+    squad: 'teal',
+    siege: 'amber',
+    spell: 'pink',
+    hero: 'violet',
+    guardian: 'violet',
+    pet: 'green',
+    equipment: 'teal',
+};

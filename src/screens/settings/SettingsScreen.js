@@ -21,6 +21,7 @@ import { usePreferences } from '../../store/preferences';
 import { useProfile } from '../../store/session';
 
 const FAN_CONTENT_POLICY = 'www.supercell.com/fan-content-policy';
+const GLYPH_SOURCE = 'game-icons.net';
 
 export default function SettingsScreen({ navigation }) {
     const { t } = useWords();
@@ -74,6 +75,14 @@ export default function SettingsScreen({ navigation }) {
                     title={t('settings.policy')}
                     detail={FAN_CONTENT_POLICY}
                     onPress={() => openAddress(`https://${FAN_CONTENT_POLICY}`)}
+                />
+                <ListRow
+                    role="link"
+                    icon="open-outline"
+                    tone="violet"
+                    title={t('armies.glyphCredit')}
+                    detail={`${GLYPH_SOURCE}, CC BY 3.0`}
+                    onPress={() => openAddress(`https://${GLYPH_SOURCE}/about.html`)}
                 />
             </Panel>
             {profile && <DeleteAccountButton />}
