@@ -7,7 +7,23 @@ export const control = (page, role, name) =>
         .filter({ visible: true })
         .first();
 
-export const tap = (page, name, role = 'button') => control(page, role, name).click();
+const DOUBLE_TAP_MS = 420;
+const lastTaps = new WeakMap();
+
+/** No player taps two controls in one place as fast as a test, and the app would ignore the second. */
+export async function tapOn(target) {
+    await target.click({ trial: true });
+    const box = await target.boundingBox();
+    const place = box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : {};
+    const last = lastTaps.get(target.page());
+    if (last && !(Math.hypot(place.x - last.x, place.y - last.y) > 25)) {
+        await sleep(Math.max(0, last.at + DOUBLE_TAP_MS - performance.now()));
+    }
+    await target.click();
+    lastTaps.set(target.page(), { ...place, at: performance.now() });
+}
+
+export const tap = (page, name, role = 'button') => tapOn(control(page, role, name));
 export const pick = (page, name) => tap(page, name, 'radio');
 export const openTab = (page, name) => tap(page, new RegExp(`${name}$`), 'tab');
 

@@ -33,6 +33,7 @@ export default function ActionButton({
     return (
         <Tappable
             label={label}
+            meaning={label}
             aria-busy={busy}
             disabled={disabled || busy}
             onPress={() => onPress()}
