@@ -7,6 +7,7 @@ export { oreForPiece } from './equipment/ore.js';
 export { readArmyLink, writeArmyLink } from './links/armyLink.js';
 export { readLayoutLink } from './links/layoutLink.js';
 export { forecastMedals } from './medals/forecast.js';
+export { readRoster } from './medals/roster.js';
 export { applyPotions } from './potions/builderPotions.js';
 export { bundledTables } from './tables/index.js';
 export { readTag } from './tags.js';
