@@ -8,15 +8,20 @@ import { createGameClient } from './game/client.js';
 import { HttpProblem } from './http/HttpProblem.js';
 import { enforceAccess } from './http/access.js';
 import { createAnswerCache } from './http/answerCache.js';
+import { limitBulk } from './http/bulkLimit.js';
 import { answerError } from './http/errors.js';
 import { BODY_LIMIT, guardInput } from './http/input.js';
+import { networkOf } from './http/network.js';
 import { webApp } from './http/webApp.js';
+import { addSettledClock } from './settledClock.js';
+import { finishRequestsOnClose } from './shutdown.js';
 
-async function api(app) {
+async function api(app, { uptimeMs }) {
     if (app.settings.rateLimit > 0) {
         await app.register(rateLimit, {
             max: app.settings.rateLimit,
             timeWindow: '1 minute',
+            keyGenerator: networkOf,
             addHeadersOnExceeding: {
                 'x-ratelimit-limit': false,
                 'x-ratelimit-remaining': false,
@@ -24,6 +29,7 @@ async function api(app) {
             },
             errorResponseBuilder: () => new HttpProblem(429, 'rateLimited'),
         });
+        limitBulk(app, uptimeMs);
     }
     await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
     guardInput(app);
@@ -33,9 +39,16 @@ async function api(app) {
 
 /**
  * Builds the server without listening or starting timers. Features find what they share on the
- * app: `db`, `settings`, `now()`, the `answers` cache, the `game` API, and `jobs` to run on a timer.
+ * app: `db`, `settings`, `now()`, `settledNow()` for whatever expires, the `answers` cache, the
+ * `game` API, and `jobs` to run on a timer.
  */
-export function buildApp({ db, settings, now = () => new Date(), logger = false }) {
+export function buildApp({
+    db,
+    settings,
+    now = () => new Date(),
+    uptimeMs = () => performance.now(),
+    logger = false,
+}) {
     const app = Fastify({
         logger,
         // Only faults are logged, so a logger and an id for each request would be wasted work.
@@ -53,6 +66,8 @@ export function buildApp({ db, settings, now = () => new Date(), logger = false 
     app.decorate('answers', createAnswerCache());
     app.decorate('game', createGameClient({ settings, now }));
     app.decorate('jobs', []);
+    addSettledClock(app, uptimeMs);
+    finishRequestsOnClose(app);
 
     app.setErrorHandler(answerError);
     app.setNotFoundHandler(async () => {
@@ -68,7 +83,7 @@ export function buildApp({ db, settings, now = () => new Date(), logger = false 
     // Any origin is safe: sessions travel in a header, never in a cookie.
     app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
 
-    app.register(api);
+    app.register(api, { uptimeMs });
     app.register(webApp);
     return app;
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { rememberPlace } from './accounts/places.js';
 import { readEveryTable } from './testing/database.js';
 import { listRoutes } from './testing/routeList.js';
 import { sampleRequest } from './testing/sampleRequest.js';
@@ -12,11 +13,13 @@ import { CLAN_TAG, startStatsWorld } from './testing/statsWorld.js';
 const NOBODYS_TABLES = [
     'armies',
     'armiesTallies',
+    'clocks',
     'kysely_migration',
     'kysely_migration_lock',
     'layouts',
     'layoutsTallies',
     'leagueSeasons',
+    'orphanedSessions',
     'pictures',
     'seeds',
     'snapshots',
@@ -26,7 +29,7 @@ const NOBODYS_TABLES = [
 const PRIVATE = 'Private name';
 
 /** Has the user do all that leaves a row, and gives the ids that those rows go by. */
-async function useEverything({ user, addLayout, setWar, players }) {
+async function useEverything({ db, now, user, addLayout, setWar, players }) {
     const layout = await addLayout();
     setWar(5);
     const answers = [
@@ -37,6 +40,7 @@ async function useEverything({ user, addLayout, setWar, players }) {
         await user.post(`/layouts/${layout.id}/copy`),
         await user.post(`/layouts/${layout.id}/report`),
     ];
+    await rememberPlace(db, user.id, '192.0.2.1', now());
     await user.patch('/account', { displayName: PRIVATE });
     return [layout.id, ...answers.flatMap(({ body }) => body.id ?? [])];
 }

@@ -44,6 +44,8 @@ export function readSettings(env = process.env) {
         gameApiKey: env.GAME_API_KEY?.replace(/\s/g, '') || undefined,
         translateUrl: webAddress(env, 'TRANSLATE_URL'),
         translateKey: env.TRANSLATE_KEY?.trim() || undefined,
+        publicUrl: webAddress(env, 'PUBLIC_URL'),
+        operatorContact: env.OPERATOR_CONTACT?.trim() || undefined,
         trustProxy: trustedProxies(env.TRUST_PROXY),
         rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1_000_000_000),
     };

@@ -4,6 +4,7 @@ import { openDatabase } from './db/open.js';
 import { runJobs } from './jobs.js';
 import { seedShelf } from './library/editing.js';
 import { SHELVES } from './shelves.js';
+import { closeOnSignal } from './shutdown.js';
 
 export async function seedStarters(db, now) {
     for (const shelf of Object.values(SHELVES)) await seedShelf(db, shelf, now);
@@ -36,7 +37,7 @@ export async function listen(app) {
         if (error.code !== 'EADDRINUSE') throw error;
         throw new Error(`Port ${port} is in use. Choose another with PORT=${port + 1}.`);
     }
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+    closeOnSignal(app);
 
     const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
     const name = reachable.includes(':') ? `[${reachable}]` : reachable;

@@ -19,11 +19,11 @@ export function readEmail(text) {
 export const fitsPasswordLimit = (password) =>
     new TextEncoder().encode(password).length <= PASSWORD_BYTE_LIMIT;
 
-export function checkNewPassword(password) {
+export function checkNewPassword(password, field = 'password') {
     if (password.length < PASSWORD_MINIMUM) {
-        throw new RuleError('passwordTooShort', { limit: PASSWORD_MINIMUM, field: 'password' });
+        throw new RuleError('passwordTooShort', { limit: PASSWORD_MINIMUM, field });
     }
     if (!fitsPasswordLimit(password)) {
-        throw new RuleError('passwordTooLong', { limit: PASSWORD_BYTE_LIMIT, field: 'password' });
+        throw new RuleError('passwordTooLong', { limit: PASSWORD_BYTE_LIMIT, field });
     }
 }

@@ -1,38 +1,74 @@
+// Limits on guessing passwords and on making accounts. Tries count as they start, so a burst cannot
+// outrun the count.
 import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
 
-import { MINUTE_MS } from '../../core/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../core/time.js';
 import { HttpProblem } from '../http/HttpProblem.js';
+import { createTallies } from '../http/tally.js';
+import { passwordMatches } from './passwords.js';
+import { isKnownPlace } from './places.js';
 
-const WINDOW_MINUTES = 15;
-// The tight limit is by address too, so that one stranger cannot lock a player out.
-const PER_EMAIL_AND_ADDRESS = 10;
-const PER_EMAIL = 100;
+const GUESS_MINUTES = 15;
+const GUESSES_FROM_ONE_NETWORK = 10;
+const GUESSES_FROM_UNKNOWN_NETWORKS = 100;
+export const NEW_ACCOUNTS_AN_HOUR = 30;
+const WAITING_FROM_ONE_NETWORK = 50;
 
-/** Counts sign-in attempts as they start, so a burst cannot outrun the count. */
-export function createSignInLimiter(now) {
-    const tallies = new LRUCache({ max: 50_000 });
+export function createDoorkeeper({ db, now, settings }) {
+    const takeGuess = createTallies(now, GUESS_MINUTES * MINUTE_MS);
+    const takeNewAccount = createTallies(now, HOUR_MS);
+    const queues = new LRUCache({ max: 1000, memoMethod: () => new PQueue({ concurrency: 2 }) });
 
-    function count(key, limit) {
-        const time = now().getTime();
-        let tally = tallies.get(key);
-        if (!tally || tally.until <= time) {
-            tally = { attempts: 0, until: time + WINDOW_MINUTES * MINUTE_MS };
-            tallies.set(key, tally);
-        }
-        if (tally.attempts >= limit) {
-            throw new HttpProblem(429, 'tooManySignIns', { minutes: WINDOW_MINUTES });
-        }
-        tally.attempts += 1;
-        return tally;
+    /** Hashing is slow, so one network's flood must wait behind itself, not ahead of everyone. */
+    function inTurn(network, hashing) {
+        const queue = queues.memo(network);
+        if (queue.size >= WAITING_FROM_ONE_NETWORK) throw new HttpProblem(429, 'serverBusy');
+        return queue.add(hashing);
     }
 
-    /** Counts one attempt, and gives the function to call if it succeeds. */
-    return function admit(email, address) {
-        const fromHere = count(`${email} ${address}`, PER_EMAIL_AND_ADDRESS);
-        const overall = count(email, PER_EMAIL);
-        return () => {
-            fromHere.attempts = 0;
-            overall.attempts -= 1;
-        };
-    };
+    /** Counts a guess against each `[key, limit]`, or against none. */
+    function countGuess(limits) {
+        const tallies = limits.map(([key, limit]) => takeGuess(key, limit));
+        const giveBack = () => tallies.filter(Boolean).forEach((tally) => (tally.count -= 1));
+        if (tallies.every(Boolean)) return { fromHere: tallies[0], giveBack };
+        giveBack();
+        throw new HttpProblem(429, 'tooManySignIns', { minutes: GUESS_MINUTES });
+    }
+
+    /** Tells whether `password` is the user's; `user` is missing if no account has the email. */
+    async function checkPassword({ email, user, password, network }) {
+        // Guesses are at one password, so a new one, from any process, lifts the lock.
+        const target = `${email} ${user?.passwordHash}`;
+        const limits = [[`${target} ${network}`, GUESSES_FROM_ONE_NETWORK]];
+        if (!(await isKnownPlace(db, user?.id, network))) {
+            limits.push([target, GUESSES_FROM_UNKNOWN_NETWORKS]);
+        }
+        const { fromHere, giveBack } = countGuess(limits);
+
+        let isRight;
+        try {
+            isRight = await inTurn(network, () => passwordMatches(password, user?.passwordHash));
+        } finally {
+            // Only a wrong password counts. A fault of ours is no guess.
+            if (isRight !== false) giveBack();
+        }
+        if (isRight) fromHere.count = 0;
+        return isRight;
+    }
+
+    /** Runs `create`, which makes an account, unless the network has made its share. */
+    async function admitNewAccount(network, create) {
+        const limit = settings.rateLimit > 0 ? NEW_ACCOUNTS_AN_HOUR : Infinity;
+        const tally = takeNewAccount(network, limit);
+        if (!tally) throw new HttpProblem(429, 'tooManyAccounts');
+        try {
+            return await inTurn(network, create);
+        } catch (error) {
+            tally.count -= 1;
+            throw error;
+        }
+    }
+
+    return { checkPassword, admitNewAccount };
 }

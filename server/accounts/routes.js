@@ -1,63 +1,104 @@
-import { DISPLAY_NAME_LIMIT, EMAIL_LIMIT, readEmail } from '../../core/accounts/credentials.js';
+import {
+    DISPLAY_NAME_LIMIT,
+    EMAIL_LIMIT,
+    checkNewPassword,
+    readEmail,
+} from '../../core/accounts/credentials.js';
 import { LANGUAGE_CHOICES, THEMES } from '../../core/accounts/preferences.js';
-import { DAY_MS } from '../../core/time.js';
+import { DAY_MS, HOUR_MS } from '../../core/time.js';
+import { eraseDeleted } from '../db/erase.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { bearerToken } from '../http/access.js';
+import { NO_CONTENT, TEXT, shape } from '../http/answers.js';
+import { networkOf } from '../http/network.js';
 import { filledText, object, oneOf, text } from '../http/schemas.js';
-import { passwordMatches } from './passwords.js';
+import { NEW_ACCOUNTS_AN_HOUR, createDoorkeeper } from './doorkeeper.js';
+import { rememberPlace } from './places.js';
 import { deleteExpiredSessions, endSession, extendSession, startSession } from './sessions.js';
-import { createSignInLimiter } from './signInLimiter.js';
-import { createUser, deleteUser, findUserByEmail, toProfile, updateUser } from './users.js';
+import {
+    PROFILE,
+    createUser,
+    deleteUser,
+    findUserByEmail,
+    replacePassword,
+    toProfile,
+    updateUser,
+} from './users.js';
 
-const credentials = { email: text(EMAIL_LIMIT), password: text(200) };
+const password = text(200);
+const credentials = { email: text(EMAIL_LIMIT), password };
 const preferences = { language: oneOf(LANGUAGE_CHOICES), theme: oneOf(THEMES) };
+const SESSION = shape({ token: TEXT, profile: PROFILE });
 
 const schemas = {
     register: {
-        summary: 'Creates an account and answers `{token, profile}`',
+        summary: 'Creates an account and signs in',
+        description: `One address may create ${NEW_ACCOUNTS_AN_HOUR} an hour.`,
         access: 'anonymous',
         body: object({ ...credentials, ...preferences, displayName: text(DISPLAY_NAME_LIMIT) }, [
             'email',
             'password',
         ]),
+        response: { 201: SESSION },
     },
     login: {
-        summary: 'Signs in and answers `{token, profile}`',
+        summary: 'Signs in',
         access: 'anonymous',
         body: object(credentials, ['email', 'password']),
+        response: { 200: SESSION },
     },
-    logout: { summary: 'Revokes the token', access: 'player' },
-    read: { summary: 'Answers the profile, and keeps the session alive', access: 'player' },
+    logout: { summary: 'Revokes the token', access: 'player', response: NO_CONTENT },
+    read: {
+        summary: 'Answers the profile, and keeps the session alive',
+        access: 'player',
+        response: { 200: PROFILE },
+    },
     change: {
         summary: 'Changes the name, language or theme',
         access: 'player',
         body: object({ ...preferences, displayName: filledText(DISPLAY_NAME_LIMIT) }),
+        response: { 200: PROFILE },
     },
-    remove: { summary: 'Deletes the account and all that belongs to it', access: 'player' },
+    password: {
+        summary: "Changes the password, and ends the account's other sessions",
+        description: 'Sent again after a lost answer, it succeeds again.',
+        access: 'player',
+        body: object({ password, newPassword: password }, ['password', 'newPassword']),
+        response: NO_CONTENT,
+    },
+    remove: {
+        summary: 'Deletes the account and all that belongs to it',
+        access: 'player',
+        response: NO_CONTENT,
+    },
 };
+
+const wrongPassword = (code) => new HttpProblem(401, code, { field: 'password' });
 
 export default async function accountRoutes(app) {
     const { db, now } = app;
-    const admit = createSignInLimiter(now);
-    const signIn = async (user) => ({
-        token: await startSession(db, user.id, now()),
-        profile: toProfile(user),
-    });
+    const doorkeeper = createDoorkeeper(app);
 
-    app.post('/auth/register', { schema: schemas.register }, async ({ body }, reply) => {
+    async function signIn(user, network) {
+        await rememberPlace(db, user.id, network, now());
+        return { token: await startSession(db, user.id, now()), profile: toProfile(user) };
+    }
+
+    app.post('/auth/register', { schema: schemas.register }, async (request, reply) => {
+        const network = networkOf(request);
+        const user = await doorkeeper.admitNewAccount(network, () =>
+            createUser(db, request.body, now()),
+        );
         reply.code(201);
-        return signIn(await createUser(db, body, now()));
+        return signIn(user, network);
     });
 
-    app.post('/auth/login', { schema: schemas.login }, async ({ body, ip }) => {
-        const email = readEmail(body.email);
-        const succeeded = admit(email, ip);
+    app.post('/auth/login', { schema: schemas.login }, async (request) => {
+        const [email, network] = [readEmail(request.body.email), networkOf(request)];
         const user = await findUserByEmail(db, email);
-        if (!(await passwordMatches(body.password, user?.passwordHash))) {
-            throw new HttpProblem(401, 'wrongPassword', { field: 'password' });
-        }
-        succeeded();
-        return signIn(user);
+        const guess = { email, user, network, password: request.body.password };
+        if (!(await doorkeeper.checkPassword(guess))) throw wrongPassword('wrongPassword');
+        return signIn(user, network);
     });
 
     app.post('/auth/logout', { schema: schemas.logout }, async (request, reply) => {
@@ -74,14 +115,37 @@ export default async function accountRoutes(app) {
         toProfile(await updateUser(db, user.id, body)),
     );
 
-    app.delete('/account', { schema: schemas.remove }, async ({ user }, reply) => {
-        await deleteUser(db, user.id);
+    app.put('/account/password', { schema: schemas.password }, async (request, reply) => {
+        const { user, body } = request;
+        checkNewPassword(body.newPassword, 'newPassword');
+        const isCurrent = (typed) =>
+            doorkeeper.checkPassword({
+                email: user.email,
+                user,
+                network: networkOf(request),
+                password: typed,
+            });
+        // On a retry after a lost answer, the new password is the current one.
+        if (!(await isCurrent(body.password)) && !(await isCurrent(body.newPassword))) {
+            throw wrongPassword('wrongCurrentPassword');
+        }
+        await replacePassword(db, user.id, body.newPassword, bearerToken(request));
         return reply.code(204).send();
     });
 
-    app.jobs.push({
-        name: 'sessions',
-        everyMs: DAY_MS,
-        run: () => deleteExpiredSessions(db, now()),
+    app.delete('/account', { schema: schemas.remove }, async ({ user }, reply) => {
+        await deleteUser(db, user.id);
+        // Cached lists may credit the player by name.
+        app.answers.clear();
+        return reply.code(204).send();
     });
+
+    app.jobs.push(
+        {
+            name: 'sessions',
+            everyMs: DAY_MS,
+            run: () => deleteExpiredSessions(db, app.settledNow()),
+        },
+        { name: 'erasing', everyMs: HOUR_MS, run: () => eraseDeleted(db) },
+    );
 }

@@ -2,7 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { DAY_MS, isoAfter } from '../../core/time.js';
 
-const SESSION_MS = 90 * DAY_MS;
+export const SESSION_DAYS = 90;
+const SESSION_MS = SESSION_DAYS * DAY_MS;
 
 // Only hashes are stored, so a copy of the database signs nobody in.
 const hashToken = (token) => hash('sha256', token);
@@ -39,8 +40,39 @@ export const extendSession = (db, token, now) =>
 export const endSession = (db, token) =>
     db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
 
-export const endSessionsOf = (db, userId) =>
-    db.deleteFrom('sessions').where('userId', '=', userId).execute();
+/** Ends every session of the user's, but for that of `keptToken`. */
+export const endSessionsOf = (db, userId, keptToken = '') =>
+    db
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('tokenHash', '!=', hashToken(keptToken))
+        .execute();
 
-export const deleteExpiredSessions = (db, now) =>
-    db.deleteFrom('sessions').where('expiresAt', '<=', now.toISOString()).execute();
+/** Keeps a deleted account's token hashes, and nothing else, to tell its other devices why. */
+export const orphanSessionsOf = (db, userId) =>
+    db
+        .insertInto('orphanedSessions')
+        .columns(['tokenHash', 'expiresAt'])
+        .expression(
+            db
+                .selectFrom('sessions')
+                .select(['tokenHash', 'expiresAt'])
+                .where('userId', '=', userId),
+        )
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+
+export const isOrphaned = async (db, token) =>
+    Boolean(
+        await db
+            .selectFrom('orphanedSessions')
+            .select('expiresAt')
+            .where('tokenHash', '=', hashToken(token))
+            .executeTakeFirst(),
+    );
+
+export async function deleteExpiredSessions(db, now) {
+    for (const table of ['sessions', 'orphanedSessions']) {
+        await db.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute();
+    }
+}

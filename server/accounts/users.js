@@ -1,9 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 import { DISPLAY_NAME_LIMIT, readEmail } from '../../core/accounts/credentials.js';
+import { eraseDeleted } from '../db/erase.js';
 import { insertIfNew } from '../db/helpers.js';
 import { HttpProblem } from '../http/HttpProblem.js';
+import { FLAG, TEXT, TIME, shape } from '../http/answers.js';
 import { hashPassword } from './passwords.js';
+import { endSessionsOf, orphanSessionsOf } from './sessions.js';
+
+export const PROFILE = shape({
+    id: TEXT,
+    email: TEXT,
+    displayName: TEXT,
+    role: TEXT,
+    language: TEXT,
+    theme: TEXT,
+    adFree: FLAG,
+    createdAt: TIME,
+});
 
 export const toProfile = ({
     id,
@@ -65,6 +79,15 @@ export async function updateUser(db, id, changes) {
     return user;
 }
 
+/** Sets a new password, and signs out every device but the one with `keptToken`. */
+export async function replacePassword(db, id, password, keptToken) {
+    const passwordHash = await hashPassword(password);
+    await db.transaction().execute(async (trx) => {
+        await updateUser(trx, id, { passwordHash });
+        await endSessionsOf(trx, id, keptToken);
+    });
+}
+
 /**
  * Runs `work(trx, user)` in a transaction, one at a time for each user. Writing the user's row
  * first is what makes a count-then-insert limit hold when requests race, on both databases.
@@ -73,7 +96,13 @@ export const withUserLock = (db, id, work) =>
     db.transaction().execute(async (trx) => work(trx, await updateUser(trx, id, {})));
 
 /** Everything of the user's goes too: each table that names a user cascades. */
-export const deleteUser = (db, id) => db.deleteFrom('users').where('id', '=', id).execute();
+export async function deleteUser(db, id) {
+    await db.transaction().execute(async (trx) => {
+        await orphanSessionsOf(trx, id);
+        await trx.deleteFrom('users').where('id', '=', id).execute();
+    });
+    await eraseDeleted(db);
+}
 
 export const hasCurator = async (db) =>
     Boolean(

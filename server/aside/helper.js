@@ -17,4 +17,6 @@ async function perform({ name, args }) {
 }
 
 process.on('message', async (task) => process.send(await perform(task), () => {}));
+// A signal to the whole group must not end a task that the closing server is waiting for.
+process.on('SIGINT', () => {}).on('SIGTERM', () => {});
 process.on('disconnect', () => process.exit());

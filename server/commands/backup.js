@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { rename, writeFile } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
@@ -26,10 +26,13 @@ export default async function backup(file) {
     const database = new Sqlite(source);
     try {
         database.prepare('vacuum into ?').run(partial);
+        await rename(partial, file);
+    } catch (error) {
+        await Promise.all([partial, `${partial}-journal`].map((left) => rm(left, { force: true })));
+        throw new Error(`No backup was saved: ${error.message}.`);
     } finally {
         database.close();
     }
-    await rename(partial, file);
     console.log(
         `Saved ${file}. To restore it, stop the server and make this file ` +
             `${sqliteFileIn('<folder>')}, where <folder> is a new, empty DATA_DIR.`,

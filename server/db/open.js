@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import { Kysely, Migrator, sql } from 'kysely';
 
 import { migrations } from './migrations/index.js';
 
@@ -15,22 +15,36 @@ const places = new WeakMap();
 /** What another process gives `openDatabase` to reach `db`. One in memory has no place. */
 export const placeOf = (db) => places.get(db);
 
-async function sqliteDialect(dataDir) {
-    const { PatientSqliteDialect } = await import('./sqlite.js');
-    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return new PatientSqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:');
+/** Gives the names of the migrations that ran. */
+async function migrate(db) {
+    const provider = { getMigrations: async () => migrations };
+    const { error, results } = await new Migrator({ db, provider }).migrateToLatest();
+    if (!error) return results.map(({ migrationName }) => migrationName);
+    await db.destroy();
+    throw /previously executed migration/.test(error.message) ? new Error(TOO_NEW) : error;
 }
 
-async function postgresDialect(connectionString) {
-    const { default: pg } = await import('pg');
-    // Counts and sums arrive as numbers, as they do from SQLite.
-    pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+async function openSqlite(dataDir) {
+    const { PatientSqliteDialect } = await import('./sqlite.js');
+    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    const db = new Kysely({
+        dialect: new PatientSqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:'),
+    });
+    const ran = await migrate(db);
+    // Before this migration, deleted text stayed in the file's free pages.
+    if (ran.includes('015-accounts-and-clock') && !ran.includes('001-accounts')) {
+        await sql`vacuum`.execute(db);
+    }
+    return db;
+}
 
-    const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
-    pool.on('error', (error) => console.error(`PostgreSQL dropped a connection: ${error.message}`));
-    // A connection that drops while in use fails its query; unheard, its event would end the process.
-    pool.on('connect', (client) => client.on('error', () => {}));
-    return new PostgresDialect({ pool });
+async function openPostgres(databaseUrl) {
+    const { postgresDialect } = await import('./postgres.js');
+    // A migration may take longer than any query is allowed to.
+    const patient = new Kysely({ dialect: postgresDialect(databaseUrl, 0) });
+    await migrate(patient);
+    await patient.destroy();
+    return new Kysely({ dialect: postgresDialect(databaseUrl) });
 }
 
 /**
@@ -38,15 +52,7 @@ async function postgresDialect(connectionString) {
  * So that one set of queries serves both, times are ISO text, booleans 0 or 1, and JSON is text.
  */
 export async function openDatabase({ databaseUrl, dataDir } = {}) {
-    const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir));
-    const db = new Kysely({ dialect });
+    const db = await (databaseUrl ? openPostgres(databaseUrl) : openSqlite(dataDir));
     if (databaseUrl || dataDir) places.set(db, { databaseUrl, dataDir });
-
-    const provider = { getMigrations: async () => migrations };
-    const { error } = await new Migrator({ db, provider }).migrateToLatest();
-    if (error) {
-        await db.destroy();
-        throw /previously executed migration/.test(error.message) ? new Error(TOO_NEW) : error;
-    }
     return db;
 }

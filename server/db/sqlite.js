@@ -15,6 +15,8 @@ function openFile(file) {
     // An acknowledged write must outlive a power cut, not only a crash.
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
+    // A deleted account's text must not stay readable in the file.
+    database.pragma('secure_delete = ON');
     // SQLite's own wait for a lock would block the event loop.
     database.pragma('busy_timeout = 0');
     // 4 MB: the system caches the file anyway.

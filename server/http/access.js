@@ -1,4 +1,4 @@
-import { findSessionUser } from '../accounts/sessions.js';
+import { findSessionUser, isOrphaned } from '../accounts/sessions.js';
 import { HttpProblem } from './HttpProblem.js';
 
 export const bearerToken = (request) =>
@@ -6,14 +6,16 @@ export const bearerToken = (request) =>
 
 async function identify(request) {
     const token = bearerToken(request);
-    const { db, now } = request.server;
-    request.user = token ? await findSessionUser(db, token, now()) : null;
+    const { db, settledNow } = request.server;
+    request.user = token ? await findSessionUser(db, token, settledNow()) : null;
 }
 
-function refuseStranger(request, status, code) {
+async function refuseStranger(request, status, code) {
+    const token = bearerToken(request);
+    if (request.user || !token) throw new HttpProblem(status, code);
     // The app signs out on this code, so it is kept for a token that no longer works.
-    if (!request.user && bearerToken(request)) throw new HttpProblem(401, 'sessionEnded');
-    throw new HttpProblem(status, code);
+    const isDeleted = await isOrphaned(request.server.db, token);
+    throw new HttpProblem(401, 'sessionEnded', isDeleted ? { reason: 'accountDeleted' } : {});
 }
 
 const GUARDS = {
@@ -23,11 +25,11 @@ const GUARDS = {
     guestOrPlayer: identify,
     async player(request) {
         await identify(request);
-        if (!request.user) refuseStranger(request, 401, 'signInRequired');
+        if (!request.user) await refuseStranger(request, 401, 'signInRequired');
     },
     async curator(request) {
         await identify(request);
-        if (request.user?.role !== 'curator') refuseStranger(request, 403, 'curatorsOnly');
+        if (request.user?.role !== 'curator') await refuseStranger(request, 403, 'curatorsOnly');
     },
 };
 

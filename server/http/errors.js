@@ -1,5 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { RuleError } from '../../core/RuleError.js';
 import { HttpProblem } from './HttpProblem.js';
+
+// Refused at once, a client that asks in a loop would keep the server as busy as before.
+const REFUSAL_PAUSE_MS = 200;
 
 function asProblem(error, request) {
     if (error instanceof RuleError) return error;
@@ -13,7 +18,8 @@ function asProblem(error, request) {
 }
 
 /** Answers every failure as `{code, message, details}`. */
-export function answerError(error, request, reply) {
+export async function answerError(error, request, reply) {
     const { statusCode = 400, code, message, details } = asProblem(error, request);
+    if (statusCode === 429) await sleep(REFUSAL_PAUSE_MS);
     return reply.code(statusCode).send({ code, message, details });
 }

@@ -41,10 +41,12 @@ export async function startTestServer(t, { env = {}, starters = false, at, logge
     const db = await openDatabase({ databaseUrl, dataDir: env.DATA_DIR });
 
     let skippedMs = 0;
-    const now = () => new Date((at ? Date.parse(at) : Date.now()) + skippedMs);
+    let clockErrorMs = 0;
+    const now = () => new Date((at ? Date.parse(at) : Date.now()) + skippedMs + clockErrorMs);
+    const uptimeMs = () => performance.now() + skippedMs;
     if (starters) await seedStarters(db, now());
 
-    const app = buildApp({ db, settings, now, logger });
+    const app = buildApp({ db, settings, now, uptimeMs, logger });
     app.addHook('onClose', () => db.destroy());
     t.after(() => app.close());
     await app.ready();
@@ -83,6 +85,8 @@ export async function startTestServer(t, { env = {}, starters = false, at, logge
         databaseUrl,
         now,
         skip: (ms) => void (skippedMs += ms),
+        /** Makes the machine's clock wrong by this much, while no time passes. */
+        misSetClock: (ms) => void (clockErrorMs = ms),
         runJob: (name) =>
             app.jobs.find((job) => job.name === name).run(new AbortController().signal),
         guest: newGuest(),
