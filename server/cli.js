@@ -23,6 +23,13 @@ command('import <file>', 'add layouts from CSV, JSON or a list of links')
     .addOption(
         new Option('--category <name>', 'for rows that name none of ours').choices(CATEGORIES),
     )
+    .option('--map <theirs=ours...>', 'our category for one of the file\'s, as "Legend=trophy"')
+    .addOption(
+        new Option('--dates <order>', 'how to read dates such as 01/02/2026').choices([
+            'dayFirst',
+            'monthFirst',
+        ]),
+    )
     .option('--draft', 'add as drafts instead of publishing')
     .option('--preview', 'report what would happen and change nothing');
 command('pictures', "download layouts' pictures from their publishers");

@@ -19,12 +19,12 @@ async function readAll(client, query) {
     return items;
 }
 
-test('the starters are 248 layouts with distinct titles, on every page exactly once', async (t) => {
+test('the starters are 558 layouts with distinct titles, on every page exactly once', async (t) => {
     const { guest } = await startTestServer(t, { starters: true });
     for (const sort of ['newest', 'copies']) {
         const layouts = await readAll(guest, { sort });
-        assert.equal(layouts.length, 248);
-        assert.equal(new Set(layouts.map(({ title }) => title)).size, 248);
+        assert.equal(layouts.length, 558);
+        assert.equal(new Set(layouts.map(({ title }) => title)).size, 558);
         assert.ok(layouts.every(({ copyCount, imageUrl }) => copyCount === 0 && imageUrl === null));
     }
 });
@@ -35,7 +35,7 @@ test('a retired starter does not come back at the next start', async (t) => {
     await curator.patch(`/layouts/${first.id}`, { state: 'retired' });
 
     await seedStarters(db, now());
-    assert.equal((await readAll(guest, {})).length, 247);
+    assert.equal((await readAll(guest, {})).length, 557);
 });
 
 test('filters, counts and search find what was published', async (t) => {
@@ -63,7 +63,7 @@ test('filters, counts and search find what was published', async (t) => {
     const { items } = (await guest.get('/layouts/counts')).body;
     assert.deepEqual(
         items.find(({ village }) => village === 'capital'),
-        { village: 'capital', level: 0, category: 'war', count: 1 },
+        { village: 'capital', level: 0, category: 'war', count: 1, traits: {}, confirmed: 0 },
     );
 });
 

@@ -1,52 +1,47 @@
-import { readFile } from 'node:fs/promises';
-
 import { RuleError } from '../../core/RuleError.js';
 import { placeLayout } from '../../core/library/placeLayout.js';
-import {
-    CATEGORIES,
-    CREDIT_LIMIT,
-    DISTRICTS,
-    TITLE_LIMIT,
-    TRAITS,
-    VILLAGES,
-} from '../../core/library/vocabulary.js';
-import { foldForSearch } from '../../core/text.js';
-import { HttpProblem } from '../http/HttpProblem.js';
-import { filledText, integer, listOf, oneOf, orNull, text } from '../http/schemas.js';
+import { DISTRICTS, TRAITS } from '../../core/library/vocabulary.js';
+import { DAY_MS, isoAfter, utcDay } from '../../core/time.js';
 import { pictureAddress, readPictureAddress } from '../pictures/addresses.js';
 import { pictureExists } from '../pictures/queries.js';
-import { markChecked } from './linkChecks.js';
+import { endReports } from './linkChecks.js';
+import { findDuplicate, recordReplacement } from './links.js';
+import { PICTURED_FIRST, countLayouts, narrowLayouts } from './listing.js';
+import { layoutSchemas } from './schemas.js';
+import { layoutSearchTerms, layoutSearchText } from './search.js';
+import { beforeSeeding, readStarters } from './starters.js';
 
-const filters = { village: oneOf(VILLAGES), level: integer(0, 99), category: oneOf(CATEGORIES) };
+/** A curator's own layout dates from its publishing. Any other has only its publisher's date. */
+const dateOf = ({ listedOn, origin, publishedAt }) =>
+    listedOn ?? (origin === 'curator' && publishedAt ? utcDay(publishedAt) : null);
 
 export const layoutShelf = {
     table: 'layouts',
     itemType: 'layout',
-    filters,
-    fields: {
-        ...filters,
-        title: filledText(TITLE_LIMIT),
-        traits: listOf(oneOf(TRAITS), TRAITS.length),
-        credit: orNull(text(CREDIT_LIMIT)),
-        imageUrl: orNull(
-            text(2000, { description: 'An upload, or a web address kept for `pictures`.' }),
-        ),
-        pictureSource: orNull(
-            text(2000, { description: 'Stands in for a null `imageUrl`, as it does in answers.' }),
-        ),
-    },
-    requiredFields: ['title', 'category'],
+    ...layoutSchemas,
 
-    toColumns({ title, category, traits = [], credit, imageUrl, pictureSource, ...link }, tables) {
-        return {
-            ...placeLayout(link, tables),
-            ...readPictureAddress(imageUrl ?? pictureSource),
-            title: title.trim(),
-            category,
-            traits: JSON.stringify(TRAITS.filter((trait) => traits.includes(trait))),
-            credit: credit?.trim() || null,
-            searchText: foldForSearch([title, ...traits].join(' ')),
+    orders: PICTURED_FIRST,
+    narrow: narrowLayouts,
+    count: countLayouts,
+    searchTerms: layoutSearchTerms,
+    searchTextOf: layoutSearchText,
+    searchEdition: 2,
+    starters: readStarters,
+    starterEditions: 2,
+    beforeSeeding,
+
+    toColumns(fields, tables) {
+        const columns = {
+            ...placeLayout(fields, tables),
+            ...readPictureAddress(fields.imageUrl ?? fields.pictureSource),
+            title: fields.title.trim(),
+            category: fields.category,
+            traits: JSON.stringify(TRAITS.filter((trait) => fields.traits?.includes(trait))),
+            credit: fields.credit?.trim() || null,
+            note: fields.note?.trim() ?? '',
+            listedOn: fields.listedOn ?? null,
         };
+        return { ...columns, searchText: layoutSearchText(columns) };
     },
 
     toFields: (row) => ({
@@ -55,6 +50,8 @@ export const layoutShelf = {
         category: row.category,
         traits: JSON.parse(row.traits),
         credit: row.credit,
+        note: row.note,
+        listedOn: row.listedOn,
         imageUrl: pictureAddress(row.pictureId, 'large') ?? row.pictureSource,
     }),
 
@@ -66,38 +63,41 @@ export const layoutShelf = {
         title: row.title,
         traits: JSON.parse(row.traits),
         credit: row.credit,
+        note: row.note,
+        listedOn: dateOf(row),
+        lastOpenedAt: row.lastOpenedAt,
         imageUrl: pictureAddress(row.pictureId, 'large'),
         thumbUrl: pictureAddress(row.pictureId, 'thumb'),
+        pictureBy: row.pictureBy,
     }),
 
     describeForCurator: ({ pictureSource }) => ({ pictureSource }),
 
-    async checkColumns(db, { pictureId }) {
+    async checkColumns(db, { pictureId, listedOn }, now) {
         if (pictureId && !(await pictureExists(db, pictureId))) {
             throw new RuleError('pictureAddressInvalid', { field: 'imageUrl' });
         }
+        // A day's grace, since it is already tomorrow somewhere.
+        if (listedOn > utcDay(isoAfter(now, DAY_MS))) {
+            throw new RuleError('listedInFuture', { field: 'listedOn' });
+        }
     },
 
-    async explainDuplicate(db, { linkId }) {
-        const holder = await db
-            .selectFrom('layouts')
-            .select(['id', 'title', 'state'])
-            .where('linkId', '=', linkId)
-            .executeTakeFirst();
-        return new HttpProblem(409, 'layoutDuplicate', { ...holder, field: 'gameLink' });
-    },
+    explainDuplicate: (db, { linkId }) => findDuplicate(db, linkId, { forCurator: true }),
 
-    // Reports and idle days were about the old link.
+    /** Gives the row anew if it changed it further. */
     async afterChange(db, before, after) {
-        if (after.linkId !== before.linkId) await markChecked(db, [after.id], after.updatedAt);
-    },
+        const isNewLink = after.linkId !== before.linkId;
+        if (isNewLink || after.state === 'retired') await endReports(db, [after.id]);
+        if (!isNewLink) return after;
 
-    async starters() {
-        const rows = JSON.parse(await readFile(new URL('./starters.json', import.meta.url)));
-        return rows.map(({ id, pictureUrl, ...row }) => ({
-            ...row,
-            gameLink: id,
-            imageUrl: pictureUrl,
-        }));
+        await recordReplacement(db, before, after);
+        // Confirmations and idle days were about the old link.
+        return db
+            .updateTable('layouts')
+            .set({ checkedAt: after.updatedAt, lastOpenedAt: null })
+            .where('id', '=', after.id)
+            .returningAll()
+            .executeTakeFirst();
     },
 };

@@ -1,45 +1,53 @@
-import { DAY_MS, isoAfter, utcDay } from '../../core/time.js';
+import { isoAfter, utcDay } from '../../core/time.js';
 import { insertIfNew } from '../db/helpers.js';
-import { HttpProblem } from '../http/HttpProblem.js';
-import { findRow } from './queries.js';
+import { isWithinAllowance, keepIfCounted, spend } from './allowances.js';
+import { requirePublished } from './queries.js';
+import { LATE_MS, believedTime } from './visitors.js';
 
-// A copy made offline counts for its own day if it arrives within this time.
-const LATE_COPY_MS = 7 * DAY_MS;
+/**
+ * Records a copy under the visitor and under their device, and tells whether it is that person's
+ * first of the day, signed in or not. Another account on the same device is another person.
+ */
+async function recordCopy(db, copy, { name, userId, device }) {
+    const isFirst = await insertIfNew(db, 'copies', { ...copy, visitor: name, userId });
+    if (!userId || !device) return isFirst;
+    if (await insertIfNew(db, 'copies', { ...copy, visitor: device, userId })) return isFirst;
 
-/** Who is asking: the account, or for a guest the random id that the app made at install. */
-export function visitorOf({ user, headers }) {
-    if (user) return { visitor: user.id, userId: user.id };
-    if (!headers['x-install-id']) throw new HttpProblem(400, 'installIdMissing');
-    return { visitor: `guest:${headers['x-install-id']}`, userId: null };
+    const { numUpdatedRows: madeAsGuest } = await db
+        .updateTable('copies')
+        .set({ userId })
+        .where((eb) => eb.and({ ...copy, visitor: device }))
+        .where('userId', 'is', null)
+        .executeTakeFirst();
+    return isFirst && !madeAsGuest;
 }
 
-function dayOfCopy(copiedAt, now) {
-    const age = now - new Date(copiedAt);
-    return utcDay(age >= 0 && age <= LATE_COPY_MS ? copiedAt : now);
-}
-
-/** Counts a copy once for each visitor, item and UTC day. */
+/** Counts a copy once for each person, item and UTC day, within the day's allowances. */
 export async function countCopy(db, shelf, { itemId, visitor, copiedAt }, now) {
-    const row = await findRow(db, shelf, itemId);
-    if (row?.state !== 'published') throw new HttpProblem(404, 'itemNotFound');
+    const row = await requirePublished(db, shelf, itemId);
+    const copy = { itemId: row.id, day: utcDay(believedTime(copiedAt, now)) };
+    const uncounted = { counted: false, copyCount: row.copyCount };
 
-    return db.transaction().execute(async (trx) => {
-        const copy = { ...visitor, itemId, day: dayOfCopy(copiedAt, now) };
-        if (!(await insertIfNew(trx, 'copies', copy))) {
-            return { counted: false, copyCount: row.copyCount };
-        }
+    const outcome = await keepIfCounted(db, async (trx) => {
+        if (!(await recordCopy(trx, copy, visitor))) return uncounted;
+        // Otherwise a week of made-up dates would count seven times at once.
+        const isLate = copy.day !== utcDay(now);
+        if (isLate && !(await spend(trx, [visitor.name, 'late', row.id], 1, now))) return null;
+        if (!(await isWithinAllowance(trx, visitor, ['copy', row.id], now))) return null;
+
         const { copyCount } = await trx
             .updateTable(shelf.table)
             .set((eb) => ({ copyCount: eb('copyCount', '+', 1), lastCopiedAt: now.toISOString() }))
-            .where('id', '=', itemId)
+            .where('id', '=', row.id)
             .returning('copyCount')
             .executeTakeFirst();
         return { counted: true, copyCount };
     });
+    return outcome ?? uncounted;
 }
 
 export const forgetOldCopies = (db, now) =>
     db
         .deleteFrom('copies')
-        .where('day', '<', utcDay(isoAfter(now, -LATE_COPY_MS)))
+        .where('day', '<', utcDay(isoAfter(now, -LATE_MS)))
         .execute();

@@ -1,48 +1,58 @@
 // Writing to a shelf.
 import { randomUUID } from 'node:crypto';
 
-import { isoAfter } from '../../core/time.js';
-import { inBatches, insertIfNew, isUniqueViolation } from '../db/helpers.js';
+import { isUniqueViolation } from '../db/helpers.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { loadTables } from '../tables/queries.js';
-import { findRow } from './queries.js';
+import { findRow, itemNotFound } from './queries.js';
 
-/** A whole new row around a shelf's own `columns`. */
-export const newRow = (columns, state, time) => ({
+/** A whole new row around a shelf's own `columns`. Its `origin` is curator, import or starter. */
+export const newRow = (columns, state, time, origin = 'curator') => ({
     id: randomUUID(),
     ...columns,
     state,
+    origin,
     publishedAt: state === 'published' ? time : null,
     updatedAt: time,
 });
 
-async function writeColumns(db, shelf, fields, write) {
+async function checkedColumns(db, shelf, fields, now) {
     const columns = shelf.toColumns(fields, await loadTables(db));
-    await shelf.checkColumns?.(db, columns);
-    try {
-        return await write(columns);
-    } catch (error) {
-        throw isUniqueViolation(error) ? await shelf.explainDuplicate(db, columns) : error;
-    }
+    await shelf.checkColumns?.(db, columns, now);
+    return columns;
 }
 
-export const createItem = (db, shelf, { state = 'draft', ...fields }, now) =>
-    writeColumns(db, shelf, fields, (columns) =>
-        db
-            .insertInto(shelf.table)
-            .values(newRow(columns, state, now.toISOString()))
-            .returningAll()
-            .executeTakeFirst(),
-    );
+/** Inserts a row, or gives nothing if its id or its link is taken. `db` may be a transaction. */
+const insertIfFree = (db, shelf, row) =>
+    db
+        .insertInto(shelf.table)
+        .values(row)
+        .onConflict((conflict) => conflict.doNothing())
+        .returningAll()
+        .executeTakeFirst();
 
-/** Applies `changes`, unless the item was edited since the `version` that the curator saw. */
-export async function changeItem(db, shelf, id, { version, state, ...changes }, now) {
-    const row = await findRow(db, shelf, id);
-    if (!row) throw new HttpProblem(404, 'itemNotFound');
+/**
+ * Adds an item. Sent again under the same `newId`, as after a lost answer, it adds no twin: the item
+ * takes what was sent last, unless someone has edited it since.
+ */
+export async function createItem(db, shelf, { newId, state = 'draft', ...fields }, now) {
+    const columns = await checkedColumns(db, shelf, fields, now);
+    const row = newRow(columns, state, now.toISOString());
+    if (newId) row.id = newId.toLowerCase();
+    const created = await insertIfFree(db, shelf, row);
+    if (created) return created;
 
+    const earlier = await findRow(db, shelf, row.id);
+    if (!earlier) throw await shelf.explainDuplicate(db, columns);
+    const sent = Object.entries({ ...columns, state });
+    if (sent.every(([name, value]) => earlier[name] === value)) return earlier;
+    return saveOver(db, shelf, earlier, { columns, state, version: 1 }, now);
+}
+
+async function saveOver(db, shelf, row, { columns, state, version }, now) {
     const time = now.toISOString();
-    const update = (columns) =>
-        db
+    async function save(trx) {
+        const changed = await trx
             .updateTable(shelf.table)
             .set({
                 ...columns,
@@ -51,36 +61,31 @@ export async function changeItem(db, shelf, id, { version, state, ...changes }, 
                 updatedAt: time,
                 version: row.version + 1,
             })
-            .where('id', '=', id)
+            .where('id', '=', row.id)
             .where('version', '=', version ?? row.version)
             .returningAll()
             .executeTakeFirst();
+        if (!changed) throw new HttpProblem(409, 'staleEdit');
+        return (await shelf.afterChange?.(trx, row, changed)) ?? changed;
+    }
+    try {
+        return await (db.isTransaction ? save(db) : db.transaction().execute(save));
+    } catch (error) {
+        throw isUniqueViolation(error) ? await shelf.explainDuplicate(db, columns) : error;
+    }
+}
+
+/** Applies `changes`, unless the item was edited since the `version` that the curator saw. */
+export async function changeItem(db, shelf, id, { version, state, ...changes }, now) {
+    const row = await findRow(db, shelf, id);
+    if (!row) throw itemNotFound();
 
     // An item that newer tables have made invalid must still be possible to take down.
     const onlyWithdraws = state !== 'published' && Object.keys(changes).length === 0;
-    const changed = await (onlyWithdraws
-        ? update({})
-        : writeColumns(db, shelf, { ...shelf.toFields(row), ...changes }, update));
-    if (!changed) throw new HttpProblem(409, 'staleEdit');
-
-    await shelf.afterChange?.(db, row, changed);
-    return changed;
+    const columns = onlyWithdraws
+        ? {}
+        : await checkedColumns(db, shelf, { ...shelf.toFields(row), ...changes }, now);
+    return saveOver(db, shelf, row, { columns, state, version }, now);
 }
 
-/** Publishes a shelf's starters, once in a database's life, so a retired one never comes back. */
-export const seedShelf = (db, shelf, now) =>
-    db.transaction().execute(async (trx) => {
-        if (!(await insertIfNew(trx, 'seeds', { name: shelf.table }))) return;
-
-        const rows = (await shelf.starters()).map((fields, index) =>
-            // A millisecond apart, so that "newest" keeps the order of the file.
-            newRow(shelf.toColumns(fields), 'published', isoAfter(now, -index)),
-        );
-        for (const batch of inBatches(rows)) {
-            await trx
-                .insertInto(shelf.table)
-                .values(batch)
-                .onConflict((conflict) => conflict.doNothing())
-                .execute();
-        }
-    });
+export { seedShelf } from './seeding.js';

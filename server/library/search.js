@@ -3,9 +3,8 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 
-import { searchWords } from '../../core/text.js';
 import { MINUTE_MS } from '../../core/time.js';
-import { selectPublished, selectTallies } from './queries.js';
+import { selectPublished, selectTallies, termsOf } from './queries.js';
 import { indexWords } from './wordIndex.js';
 
 const FEW = 100;
@@ -33,16 +32,16 @@ export function createSearch(db, shelf) {
     }
 
     return async function findFew(search) {
-        const parts = searchWords(search.q ?? '');
-        if (parts.length === 0) return null;
+        const terms = termsOf(shelf, search.q);
+        if (terms.length === 0) return null;
 
-        const tallies = await selectTallies(db, shelf, search).select('revision').execute();
+        const tallies = await selectTallies(db, shelf, search).execute();
         if (tallies.reduce((sum, { count }) => sum + count, 0) > ROWS_KEPT) return null;
 
         const ids = [];
         for (const tally of tallies) {
             const findIds = await indexOf(tally);
-            ids.push(...findIds(parts, FEW + 1 - ids.length));
+            ids.push(...findIds(terms, FEW + 1 - ids.length));
             if (ids.length > FEW) return null;
         }
         return ids;

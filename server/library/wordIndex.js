@@ -4,8 +4,9 @@
 const WORDS_PER_PART = 200;
 
 const sizeOf = (lists) => lists.reduce((sum, list) => sum + list.length, 0);
+const longestWordOf = (text) => text.split(' ').reduce((a, b) => (b.length > a.length ? b : a));
 
-/** Gives `findIds(parts, limit)`, for the rows whose `searchText` holds every part of a word. */
+/** Gives `findIds(terms, limit)`, for the rows whose `searchText` holds a text of every term. */
 export function indexWords(rows) {
     const rowsByWord = new Map();
     for (const row of rows) {
@@ -16,8 +17,9 @@ export function indexWords(rows) {
     }
     const vocabulary = ` ${[...rowsByWord.keys()].join(' ')} `;
 
-    /** Lists of rows that together hold every row with `part`. */
-    function listsFor(part) {
+    /** Lists of rows that together hold every row with `text`. */
+    function listsFor(text) {
+        const part = longestWordOf(text);
         const lists = [];
         for (let at = vocabulary.indexOf(part); at >= 0; at = vocabulary.indexOf(part, at)) {
             if (lists.length === WORDS_PER_PART) return [rows];
@@ -28,16 +30,17 @@ export function indexWords(rows) {
         return lists;
     }
 
-    return function findIds(parts, limit) {
-        const [rarest, ...others] = parts
-            .map((part) => ({ part, lists: listsFor(part) }))
+    return function findIds(terms, limit) {
+        const [rarest, ...others] = terms
+            .map((texts) => ({ texts, lists: texts.flatMap(listsFor) }))
             .sort((a, b) => sizeOf(a.lists) - sizeOf(b.lists));
-        // The rows come from the rarest part, so it is the least likely to rule one out.
+        // The rows come from the rarest term, so it is the least likely to rule one out.
         const checks = [...others, rarest];
         const ids = new Set();
         for (const list of rarest.lists) {
             for (const { id, searchText } of list) {
-                if (checks.every(({ part }) => searchText.includes(part))) ids.add(id);
+                const isHeld = (text) => searchText.includes(text);
+                if (checks.every(({ texts }) => texts.some(isHeld))) ids.add(id);
                 if (ids.size === limit) return ids;
             }
         }

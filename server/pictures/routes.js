@@ -1,13 +1,12 @@
 import { PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
 import { DAY_MS } from '../../core/time.js';
-import { runAside } from '../aside/runAside.js';
 import { HttpProblem } from '../http/HttpProblem.js';
+import { TEXT, fileOf, shape } from '../http/answers.js';
 import { object, oneOf, text } from '../http/schemas.js';
 import { acceptUploads, withUpload } from '../http/uploads.js';
 import { pictureAddress } from './addresses.js';
+import { encodeAside } from './encodeAside.js';
 import { forgetUnusedPictures, readPicture, storePicture } from './queries.js';
-
-const run = runAside(new URL('./encode.js', import.meta.url), { waitingLimit: 50, idleMs: 30_000 });
 
 const schemas = {
     read: {
@@ -15,11 +14,13 @@ const schemas = {
             'Answers a picture as WebP. The address names its content, so it is cached for good',
         access: 'anonymous',
         params: object({ id: text(32), size: oneOf(['thumb', 'large']) }, ['id', 'size']),
+        response: fileOf('image/webp'),
     },
     upload: {
         summary: `Stores a form's file of up to ${PICTURE_LIMIT_MB} MB, and answers its \`imageUrl\``,
         access: 'curator',
         consumes: ['multipart/form-data'],
+        response: { 201: shape({ imageUrl: TEXT, thumbUrl: TEXT }) },
     },
 };
 
@@ -27,9 +28,7 @@ export default async function pictureRoutes(app) {
     await acceptUploads(app);
 
     app.post('/pictures', { schema: schemas.upload }, async (request, reply) => {
-        const picture = await withUpload(request, PICTURE_LIMIT_MB, (file) =>
-            run('encodeFile', file),
-        );
+        const picture = await withUpload(request, PICTURE_LIMIT_MB, encodeAside);
         await storePicture(app.db, picture, app.now());
         return reply.code(201).send({
             imageUrl: pictureAddress(picture.id, 'large'),

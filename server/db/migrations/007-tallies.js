@@ -10,7 +10,7 @@ const SHELVES = {
 };
 const SIGNS = { old: '-', new: '+' };
 
-const createTallies = (db, table, filters) =>
+export const createTallies = (db, table, filters) =>
     filters
         .reduce(
             (tallies, name) =>
@@ -22,7 +22,7 @@ const createTallies = (db, table, filters) =>
         .addPrimaryKeyConstraint(`${table}Tallies_key`, filters)
         .execute();
 
-function statementsFor(table, filters, isSqlite) {
+export function statementsFor(table, filters, isSqlite) {
     const tallies = `"${table}Tallies"`;
     const tally = (rows, sign) => `
         insert into ${tallies}

@@ -1,0 +1,79 @@
+// A layout's hall, category and traits are stored as marks, and a search's words are turned into
+// those marks, so every language finds the same layouts and a new translation needs no reindexing.
+import { foldForSearch, searchWords } from '../../core/text.js';
+import { LANGUAGES, readTexts } from '../library/appTexts.js';
+
+// What players type for a hall, besides its name.
+const HALL_SHORTHANDS = ['th', 'rh', 'hdv', 'cv', 'bb', 'bh', 'mh', 'mdo', 'тх', 'дс'];
+const HALL_TERMS = ['townHall', 'builderHall', 'capitalHall', 'districtHall'];
+// In "war base", the second word says nothing more.
+const FILLERS = ['base', 'bases', 'layout', 'layouts', 'база', 'базы'];
+const LONGEST_NAME = 5;
+const SHORTEST_PREFIX = 3;
+
+const markOf = (id) => `<${id.toLowerCase()}>`;
+// A circled number, which folding removes from any typed text, and which "2" does not find in 12.
+const hallMark = (hall) => String.fromCodePoint('①'.codePointAt(0) + hall - 1);
+
+/** The same for "Anti-3-star", "anti 3 stars" and "anti3star,", and for Turkish typed with i. */
+const keyOf = (text) =>
+    text
+        .replaceAll('ı', 'i')
+        .replace(/[^\p{L}\p{N}]/gu, '')
+        .replace(/s$/, '');
+
+const names = [];
+const hallKeys = new Set(HALL_SHORTHANDS);
+for (const language of LANGUAGES) {
+    const { categories, traits } = readTexts(language, 'layouts').layouts;
+    for (const [id, name] of Object.entries({ ...categories, ...traits })) {
+        const key = keyOf(foldForSearch(name));
+        names.push({ mark: markOf(id), key, starts: [key, ...searchWords(name).map(keyOf)] });
+    }
+    const { words } = readTexts(language, 'terms');
+    for (const term of HALL_TERMS) hallKeys.add(keyOf(foldForSearch(words[term])));
+}
+
+const marksOf = (found) => [...new Set(found.map(({ mark }) => mark))];
+
+/** The marks of what `phrase` names in full: a hall, a category or a trait. */
+function marksNamedBy(phrase) {
+    const key = keyOf(phrase);
+    const [, hallName, hall] = /^(\D+)([1-9]\d?)$/.exec(key) ?? [];
+    if (hall && hallKeys.has(keyOf(hallName))) return [hallMark(Number(hall))];
+    return marksOf(names.filter((name) => name.key === key));
+}
+
+/** The marks of the names that `word` begins, or begins a word of. */
+function marksBegunBy(word) {
+    const key = keyOf(word);
+    if (key.length < SHORTEST_PREFIX) return [];
+    return marksOf(names.filter(({ starts }) => starts.some((start) => start.startsWith(key))));
+}
+
+/** The term that `words` start with, and how many of them it takes. */
+function firstTerm(words) {
+    for (let length = Math.min(LONGEST_NAME, words.length); length > 0; length -= 1) {
+        const phrase = words.slice(0, length).join(' ');
+        const marks = marksNamedBy(phrase);
+        // The space keeps "war" from finding a note's "reward".
+        if (marks.length > 0) return { texts: [` ${phrase}`, ...marks], length, isName: true };
+    }
+    return { texts: [words[0], ...marksBegunBy(words[0])], length: 1 };
+}
+
+export function layoutSearchTerms(q) {
+    const words = searchWords(q);
+    const terms = [];
+    while (words.length > 0) {
+        terms.push(firstTerm(words));
+        words.splice(0, terms.at(-1).length);
+    }
+    const hasName = terms.some(({ isName }) => isName);
+    return terms.map(({ texts }) => texts).filter(([text]) => !(hasName && FILLERS.includes(text)));
+}
+
+export function layoutSearchText({ hall, category, traits, title, note }) {
+    const marks = [category, ...JSON.parse(traits)].map(markOf);
+    return [hallMark(hall), ...marks, foldForSearch(`${title} ${note}`)].join(' ');
+}
