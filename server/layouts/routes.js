@@ -58,8 +58,8 @@ export default async function layoutRoutes(app) {
         name: 'copies',
         everyMs: DAY_MS,
         async run() {
-            await forgetOldCopies(db, now());
-            await forgetOldAllowances(db, now());
+            await forgetOldCopies(db, app.settledNow());
+            await forgetOldAllowances(db, app.settledNow());
         },
     });
 }

@@ -1,15 +1,29 @@
 import { RuleError } from '../../core/RuleError.js';
+import {
+    layoutSearchTerms,
+    layoutSearchText,
+    learnLayoutWords,
+} from '../../core/library/layoutSearch.js';
 import { placeLayout } from '../../core/library/placeLayout.js';
 import { DISTRICTS, TRAITS } from '../../core/library/vocabulary.js';
 import { DAY_MS, isoAfter, utcDay } from '../../core/time.js';
+import { LANGUAGES, readTexts } from '../library/appTexts.js';
 import { pictureAddress, readPictureAddress } from '../pictures/addresses.js';
 import { pictureExists } from '../pictures/queries.js';
 import { endReports } from './linkChecks.js';
 import { findDuplicate, recordReplacement } from './links.js';
 import { PICTURED_FIRST, countLayouts, narrowLayouts } from './listing.js';
 import { layoutSchemas } from './schemas.js';
-import { layoutSearchTerms, layoutSearchText } from './search.js';
 import { beforeSeeding, readStarters } from './starters.js';
+
+const SEARCH_WORDS = learnLayoutWords(
+    LANGUAGES.map((language) => ({
+        ...readTexts(language, 'layouts').layouts,
+        words: readTexts(language, 'terms').words,
+    })),
+);
+
+const searchTextOf = (row) => layoutSearchText({ ...row, traits: JSON.parse(row.traits) });
 
 /** A curator's own layout dates from its publishing. Any other has only its publisher's date. */
 const dateOf = ({ listedOn, origin, publishedAt }) =>
@@ -23,8 +37,8 @@ export const layoutShelf = {
     orders: PICTURED_FIRST,
     narrow: narrowLayouts,
     count: countLayouts,
-    searchTerms: layoutSearchTerms,
-    searchTextOf: layoutSearchText,
+    searchTerms: (q) => layoutSearchTerms(q, SEARCH_WORDS),
+    searchTextOf,
     searchEdition: 2,
     starters: readStarters,
     starterEditions: 2,
@@ -41,7 +55,7 @@ export const layoutShelf = {
             note: fields.note?.trim() ?? '',
             listedOn: fields.listedOn ?? null,
         };
-        return { ...columns, searchText: layoutSearchText(columns) };
+        return { ...columns, searchText: searchTextOf(columns) };
     },
 
     toFields: (row) => ({

@@ -54,6 +54,6 @@ export default async function pictureRoutes(app) {
     app.jobs.push({
         name: 'pictures',
         everyMs: DAY_MS,
-        run: () => forgetUnusedPictures(app.db, app.now()),
+        run: () => forgetUnusedPictures(app.db, app.settledNow()),
     });
 }

@@ -1,7 +1,6 @@
 // A layout's hall, category and traits are stored as marks, and a search's words are turned into
 // those marks, so every language finds the same layouts and a new translation needs no reindexing.
-import { foldForSearch, searchWords } from '../../core/text.js';
-import { LANGUAGES, readTexts } from '../library/appTexts.js';
+import { foldForSearch, searchWords } from '../text.js';
 
 // What players type for a hall, besides its name.
 const HALL_SHORTHANDS = ['th', 'rh', 'hdv', 'cv', 'bb', 'bh', 'mh', 'mdo', 'тх', 'дс'];
@@ -22,22 +21,24 @@ const keyOf = (text) =>
         .replace(/[^\p{L}\p{N}]/gu, '')
         .replace(/s$/, '');
 
-const names = [];
-const hallKeys = new Set(HALL_SHORTHANDS);
-for (const language of LANGUAGES) {
-    const { categories, traits } = readTexts(language, 'layouts').layouts;
-    for (const [id, name] of Object.entries({ ...categories, ...traits })) {
-        const key = keyOf(foldForSearch(name));
-        names.push({ mark: markOf(id), key, starts: [key, ...searchWords(name).map(keyOf)] });
+/** `languages` holds, for each, its names of `categories` and `traits`, and the game's `words`. */
+export function learnLayoutWords(languages) {
+    const names = [];
+    const hallKeys = new Set(HALL_SHORTHANDS);
+    for (const { categories, traits, words } of languages) {
+        for (const [id, name] of Object.entries({ ...categories, ...traits })) {
+            const key = keyOf(foldForSearch(name));
+            names.push({ mark: markOf(id), key, starts: [key, ...searchWords(name).map(keyOf)] });
+        }
+        for (const term of HALL_TERMS) hallKeys.add(keyOf(foldForSearch(words[term])));
     }
-    const { words } = readTexts(language, 'terms');
-    for (const term of HALL_TERMS) hallKeys.add(keyOf(foldForSearch(words[term])));
+    return { names, hallKeys };
 }
 
 const marksOf = (found) => [...new Set(found.map(({ mark }) => mark))];
 
 /** The marks of what `phrase` names in full: a hall, a category or a trait. */
-function marksNamedBy(phrase) {
+function marksNamedBy(phrase, { names, hallKeys }) {
     const key = keyOf(phrase);
     const [, hallName, hall] = /^(\D+)([1-9]\d?)$/.exec(key) ?? [];
     if (hall && hallKeys.has(keyOf(hallName))) return [hallMark(Number(hall))];
@@ -45,35 +46,45 @@ function marksNamedBy(phrase) {
 }
 
 /** The marks of the names that `word` begins, or begins a word of. */
-function marksBegunBy(word) {
+function marksBegunBy(word, { names }) {
     const key = keyOf(word);
     if (key.length < SHORTEST_PREFIX) return [];
     return marksOf(names.filter(({ starts }) => starts.some((start) => start.startsWith(key))));
 }
 
 /** The term that `words` start with, and how many of them it takes. */
-function firstTerm(words) {
+function firstTerm(words, known) {
     for (let length = Math.min(LONGEST_NAME, words.length); length > 0; length -= 1) {
         const phrase = words.slice(0, length).join(' ');
-        const marks = marksNamedBy(phrase);
+        const marks = marksNamedBy(phrase, known);
         // The space keeps "war" from finding a note's "reward".
         if (marks.length > 0) return { texts: [` ${phrase}`, ...marks], length, isName: true };
     }
-    return { texts: [words[0], ...marksBegunBy(words[0])], length: 1 };
+    return { texts: [words[0], ...marksBegunBy(words[0], known)], length: 1 };
 }
 
-export function layoutSearchTerms(q) {
+/** A search as terms, of each of which a match holds one text. `known` is from `learnLayoutWords`. */
+export function layoutSearchTerms(q, known) {
     const words = searchWords(q);
     const terms = [];
     while (words.length > 0) {
-        terms.push(firstTerm(words));
+        terms.push(firstTerm(words, known));
         words.splice(0, terms.at(-1).length);
     }
     const hasName = terms.some(({ isName }) => isName);
     return terms.map(({ texts }) => texts).filter(([text]) => !(hasName && FILLERS.includes(text)));
 }
 
-export function layoutSearchText({ hall, category, traits, title, note }) {
-    const marks = [category, ...JSON.parse(traits)].map(markOf);
+export function layoutSearchText({ hall, category, traits, title, note = '' }) {
+    const marks = [category, ...traits].map(markOf);
     return [hallMark(hall), ...marks, foldForSearch(`${title} ${note}`)].join(' ');
+}
+
+/** A test of a layout against a search, as the server applies it. */
+export function layoutMatcher(q, known) {
+    const terms = layoutSearchTerms(q, known);
+    return (layout) => {
+        const searchText = layoutSearchText(layout);
+        return terms.every((texts) => texts.some((text) => searchText.includes(text)));
+    };
 }
