@@ -13,6 +13,7 @@ import { answerError } from './http/errors.js';
 import { BODY_LIMIT, guardInput } from './http/input.js';
 import { networkOf } from './http/network.js';
 import { webApp } from './http/webApp.js';
+import { USUAL_RATE_LIMIT } from './settings.js';
 import { addSettledClock } from './settledClock.js';
 import { finishRequestsOnClose } from './shutdown.js';
 
@@ -29,7 +30,7 @@ async function api(app, { uptimeMs }) {
             },
             errorResponseBuilder: () => new HttpProblem(429, 'rateLimited'),
         });
-        limitBulk(app, uptimeMs);
+        limitBulk(app, uptimeMs, Math.max(1, app.settings.rateLimit / USUAL_RATE_LIMIT));
     }
     await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
     guardInput(app);

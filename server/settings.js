@@ -1,6 +1,8 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+export const USUAL_RATE_LIMIT = 3000;
+
 function wholeNumber(env, name, fallback, highest) {
     const text = env[name]?.trim();
     if (!text) return fallback;
@@ -47,6 +49,6 @@ export function readSettings(env = process.env) {
         publicUrl: webAddress(env, 'PUBLIC_URL'),
         operatorContact: env.OPERATOR_CONTACT?.trim() || undefined,
         trustProxy: trustedProxies(env.TRUST_PROXY),
-        rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1_000_000_000),
+        rateLimit: wholeNumber(env, 'RATE_LIMIT', USUAL_RATE_LIMIT, 1_000_000_000),
     };
 }

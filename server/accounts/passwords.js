@@ -1,11 +1,9 @@
-import { availableParallelism } from 'node:os';
-
 import { checkNewPassword, fitsPasswordLimit } from '../../core/accounts/credentials.js';
 import { runAside } from '../aside/runAside.js';
 
 // bcryptjs is pure JavaScript: on the event loop, a burst of sign-ins would stall all browsing.
 const run = runAside(new URL('./hashing.js', import.meta.url), {
-    atOnce: availableParallelism() > 2 ? 2 : 1,
+    isSmall: true,
     waitingLimit: 200,
     idleMs: 30_000,
 });

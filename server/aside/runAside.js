@@ -5,6 +5,7 @@ import PQueue from 'p-queue';
 
 import { RuleError } from '../../core/RuleError.js';
 import { HttpProblem } from '../http/HttpProblem.js';
+import { inRoom, restInRoom } from './room.js';
 
 const HELPER = new URL('./helper.js', import.meta.url);
 
@@ -34,27 +35,38 @@ const ask = (helper, task) =>
     });
 
 /**
- * Gives `run(name, ...args)`, which calls that export of `module` in another process. At most
- * `atOnce` run and `waitingLimit` wait. A process ends after `idleMs` without work.
+ * Gives `run(name, ...args)`, which calls that export of `module` in another process, one call at a
+ * time. At most `waitingLimit` wait. The process ends after `idleMs` without work, or when another
+ * needs its place in the room, which one that `isSmall` does without.
  */
-export function runAside(module, { atOnce = 1, waitingLimit = Infinity, idleMs }) {
-    const queue = new PQueue({ concurrency: atOnce });
-    const idleTimers = new Map();
+export function runAside(module, { waitingLimit = Infinity, idleMs, isSmall = false }) {
+    const queue = new PQueue({ concurrency: 1 });
+    let idle;
 
     function takeHelper() {
-        for (const [helper, timer] of idleTimers) {
-            idleTimers.delete(helper);
-            clearTimeout(timer);
-            if (helper.connected) return helper;
-        }
-        return startHelper(module);
+        const helper = idle?.wake();
+        idle = undefined;
+        return helper?.connected ? helper : startHelper(module);
     }
 
-    async function perform(task) {
-        const helper = takeHelper();
+    function letRest(helper) {
+        function dismiss() {
+            wake();
+            if (helper.connected) helper.disconnect();
+        }
+        function wake() {
+            clearTimeout(timer);
+            leaveRoom?.();
+            return helper;
+        }
+        const timer = setTimeout(dismiss, idleMs).unref();
+        const leaveRoom = isSmall ? undefined : restInRoom(dismiss);
+        idle = { wake };
+    }
+
+    async function perform(helper, task) {
         const { value, refusal, fault } = await ask(helper, task);
-        const dismiss = () => helper.connected && helper.disconnect();
-        idleTimers.set(helper, setTimeout(dismiss, idleMs).unref());
+        letRest(helper);
 
         if (refusal) throw new RuleError(...refusal);
         if (fault) throw new Error(fault);
@@ -63,6 +75,7 @@ export function runAside(module, { atOnce = 1, waitingLimit = Infinity, idleMs }
 
     return async function run(name, ...args) {
         if (queue.size >= waitingLimit) throw new HttpProblem(429, 'serverBusy');
-        return queue.add(() => perform({ name, args }));
+        const work = (helper) => perform(helper, { name, args });
+        return queue.add(() => (isSmall ? work(takeHelper()) : inRoom(work, takeHelper)));
     };
 }

@@ -35,3 +35,13 @@ test('past the waiting limit, a task is refused at once', async () => {
         [undefined, undefined, 'serverBusy'],
     );
 });
+
+test('a third heavy process takes the place of the one that has rested longest', async () => {
+    const [first, second, third] = [1, 2, 3].map(() => runAside(TASKS, { idleMs: 60_000 }));
+    const small = runAside(TASKS, { idleMs: 60_000, isSmall: true });
+    const before = [await small('pid'), await first('pid'), await second('pid')];
+    await third('pid');
+
+    assert.deepEqual([await small('pid'), await second('pid')], [before[0], before[2]]);
+    assert.notEqual(await first('pid'), before[1]);
+});

@@ -12,12 +12,12 @@ export const ALLOWANCE_BYTES = 8 * 1024 ** 2;
 export const BYTES_A_SECOND = 200 * 1024;
 const LONGEST_WAIT_MS = 3000;
 
-const msFor = (bytes) => (1000 * bytes) / BYTES_A_SECOND;
-
 // Curators are trusted, and an upload waits in a queue of its own.
 const isExempt = ({ schema }) => schema?.access === 'curator' || schema?.consumes;
 
-export function limitBulk(app, uptimeMs) {
+/** `scale` multiplies the allowance and its rate. */
+export function limitBulk(app, uptimeMs, scale = 1) {
+    const msFor = (bytes) => (1000 * bytes) / BYTES_A_SECOND / scale;
     // By network: when its spending will have been made up for, and each route's last large answer.
     const ledgers = new LRUCache({
         max: 10_000,
@@ -39,7 +39,7 @@ export function limitBulk(app, uptimeMs) {
         if (bytes < LARGE_BYTES || isExempt(request.routeOptions)) return done();
 
         const ledger = ledgers.memo(networkOf(request));
-        const waitMs = ledger.paidAt - uptimeMs() - msFor(ALLOWANCE_BYTES);
+        const waitMs = ledger.paidAt - uptimeMs() - msFor(scale * ALLOWANCE_BYTES);
         if (waitMs > LONGEST_WAIT_MS) {
             reply.header('retry-after', Math.ceil(waitMs / 1000));
             return done(new HttpProblem(429, 'rateLimited'));

@@ -2,7 +2,9 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text as readAll } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import PQueue from 'p-queue';
 
+import { inRoom } from '../aside/room.js';
 import { EngineFault } from './failures.js';
 
 // Apertium opens /dev/stdin, which fails on the socket that Node gives a child, so `cat` makes it a
@@ -20,8 +22,8 @@ export async function listModes(signal) {
     }
 }
 
-/** Runs Apertium on a text. It is a pipeline of many programs, so `signal` ends the whole group. */
-export async function runApertium(args, text, signal) {
+/** Apertium is a pipeline of some twenty programs, so `signal` ends the whole group. */
+async function runPipeline(args, text, signal) {
     signal.throwIfAborted();
     const child = spawn('/bin/sh', ['-c', FROM_A_PIPE, 'apertium', ...args], {
         detached: true,
@@ -43,3 +45,9 @@ export async function runApertium(args, text, signal) {
         signal.removeEventListener('abort', stop);
     }
 }
+
+// One at a time, which leaves the detector its place.
+const pipelines = new PQueue({ concurrency: 1 });
+
+export const runApertium = (args, text, signal) =>
+    pipelines.add(() => inRoom(() => runPipeline(args, text, signal)));
