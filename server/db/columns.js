@@ -1,4 +1,4 @@
-// Column shorthands for migrations.
+// Column shorthands for migrations. Released migrations use them, so never change what one does.
 
 export const required = (column) => column.notNull();
 export const primary = (column) => column.notNull().primaryKey();
@@ -14,26 +14,3 @@ export const addIndex = (db, table, columns) =>
         .on(table)
         .columns(columns)
         .execute();
-
-/** The columns that layouts and armies share, and the indexes behind their paged lists. */
-export async function createShelfTable(db, table, addOwnColumns, filterSets) {
-    const shared = db.schema
-        .createTable(table)
-        .addColumn('id', 'text', primary)
-        .addColumn('gameLink', 'text', required)
-        .addColumn('level', 'integer', required)
-        .addColumn('searchText', 'text', required)
-        .addColumn('copyCount', 'integer', startsAt(0))
-        .addColumn('state', 'text', required)
-        .addColumn('version', 'integer', startsAt(1))
-        .addColumn('publishedAt', 'text')
-        .addColumn('lastCopiedAt', 'text')
-        .addColumn('updatedAt', 'text', required);
-    await addOwnColumns(shared).execute();
-
-    await addIndex(db, table, ['updatedAt', 'id']);
-    for (const filters of [[], ...filterSets]) {
-        await addIndex(db, table, ['state', ...filters, 'publishedAt', 'id']);
-        await addIndex(db, table, ['state', ...filters, 'copyCount', 'publishedAt', 'id']);
-    }
-}

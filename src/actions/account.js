@@ -1,28 +1,43 @@
+import { RuleError } from '../../core/RuleError.js';
 import { accountCalls } from '../api/account';
-import { forgetDrafts } from '../store/drafts';
 import { usePreferences } from '../store/preferences';
-import { endLocalSession, useSession } from '../store/session';
+import { endLocalSession, isSignedIn, useSession } from '../store/session';
 import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
 
+const SHARED_CHOICES = ['theme', 'language'];
 const inTurn = makeQueue();
 
-// A profile that was never given a choice does not overrule the device's.
-function adoptPreferences({ theme, language }) {
-    const chosen = Object.entries({ theme, language }).filter(([, value]) => value !== 'system');
-    usePreferences.setState(Object.fromEntries(chosen));
-}
+/** The call may have reached the server, and only its answer have been lost. */
+const isUnanswered = (error) => error.isOffline || error.status >= 500;
 
 export async function signIn({ email, password }) {
     const { token, profile } = await accountCalls.signIn({ email, password });
-    adoptPreferences(profile);
+    // A profile that was never given a choice does not overrule the device's, nor does it take it.
+    for (const name of SHARED_CHOICES) {
+        if (profile[name] !== 'system') usePreferences.setState({ [name]: profile[name] });
+    }
     useSession.setState({ token, profile });
 }
 
+// The email whose Create account went unanswered, and which may therefore exist.
+let unansweredEmail = null;
+
 export async function register(details) {
     const { theme, language } = usePreferences.getState();
-    const { token, profile } = await accountCalls.register({ ...details, theme, language });
-    useSession.setState({ token, profile });
+    try {
+        const { token, profile } = await accountCalls.register({ ...details, theme, language });
+        useSession.setState({ token, profile });
+    } catch (error) {
+        if (isUnanswered(error)) unansweredEmail = details.email;
+        else if (error.code !== 'emailTaken' || unansweredEmail !== details.email) throw error;
+
+        await signIn(details).catch((next) => {
+            const isUnknown = isUnanswered(error) && isUnanswered(next);
+            throw isUnknown ? new RuleError('registerUnanswered') : error;
+        });
+    }
+    unansweredEmail = null;
 }
 
 /** Signs out at once. If the server cannot be told, the token is gone from here and expires there. */
@@ -31,36 +46,44 @@ export function signOut() {
     endLocalSession();
 }
 
+const isGone = (error) => error.details?.reason === 'accountDeleted';
+
 export async function deleteAccount() {
-    await accountCalls.remove();
-    endLocalSession();
-    // A calculator's draft is a copy of the plan last saved from it.
-    forgetDrafts();
+    try {
+        await accountCalls.remove();
+    } catch (error) {
+        if (isGone(error)) return;
+        if (!isUnanswered(error)) throw error;
+        // Asking again is safe, and tells whether the first call arrived.
+        await accountCalls.remove().catch((next) => {
+            if (isGone(next)) return;
+            throw isUnanswered(next) ? new RuleError('deleteUnanswered') : next;
+        });
+    }
+    if (isSignedIn()) endLocalSession({ isDeleted: true });
 }
 
 async function exchangeProfile(own) {
-    const { token, profile: known } = useSession.getState();
+    const { token, profile: known, unsentChoices: sent } = useSession.getState();
     if (!token) return;
-
-    const changes = Object.fromEntries(
-        ['theme', 'language']
-            .map((name) => [name, usePreferences.getState()[name]])
-            .filter(([name, value]) => value !== known[name]),
-    );
     const profile = await own(
-        Object.keys(changes).length > 0 ? accountCalls.change(changes) : accountCalls.read(),
+        Object.keys(sent).length > 0 ? accountCalls.change(sent) : accountCalls.read(),
     );
 
+    const waiting = Object.entries(useSession.getState().unsentChoices);
+    const unsentChoices = Object.fromEntries(
+        waiting.filter(([name, value]) => value !== sent[name]),
+    );
     // Changed on another device since this one last looked.
-    for (const name of ['theme', 'language']) {
-        if (!(name in changes) && profile[name] !== known[name]) {
+    for (const name of SHARED_CHOICES) {
+        if (!(name in unsentChoices) && profile[name] !== known[name]) {
             usePreferences.setState({ [name]: profile[name] });
         }
     }
-    useSession.setState({ profile });
+    useSession.setState({ profile, unsentChoices });
 }
 
-/** Fetches the profile, and sends up a theme or language that was chosen on this device. */
+/** Fetches the profile, and sends up a theme or language that this player chose on this device. */
 export const syncProfile = () => inTurn(forThisPlayer(exchangeProfile));
 
 /** The same where nobody waits for it. The next sync makes up for a server that is away. */
@@ -68,5 +91,9 @@ export const refreshProfile = () => syncProfile().catch(() => {});
 
 export function choosePreference(change) {
     usePreferences.setState(change);
+    if (!isSignedIn()) return;
+    useSession.setState(({ unsentChoices }) => ({
+        unsentChoices: { ...unsentChoices, ...change },
+    }));
     refreshProfile();
 }

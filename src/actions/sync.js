@@ -1,51 +1,44 @@
 // Keeps what the device holds in step with the server and with who is signed in.
-import { queryClient } from '../api/queryClient';
 import { onReturn } from '../lib/shell';
 import { useSession } from '../store/session';
 import { showFailure } from '../store/toasts';
-import { syncProfile } from './account';
-import { sendCopies } from './copying';
-import { forgetAccountFavourites, syncFavourites } from './favourites';
-import { forgetAccountPlans, syncPlans } from './plans';
-import { syncPurchase } from './purchase';
-import { forgetAccountReminders, syncReminders } from './reminders';
-import { syncTables } from './tables';
+import { KEPT } from './kept';
+import { handOverRecords } from './records';
 
-const SYNCS = [
-    sendCopies,
-    syncProfile,
-    syncPurchase,
-    syncFavourites,
-    syncPlans,
-    syncReminders,
-    syncTables,
-];
+const RESEND_MS = 20_000;
 
-function syncAll() {
-    for (const sync of SYNCS) {
-        // Being offline is no news here: the next return tries again.
-        sync().catch((error) => error.isPassing || showFailure(error));
-    }
+/** Starts one step of everything that is kept. One that fails keeps back no other. */
+function runAll(step, ...given) {
+    KEPT.forEach(async (thing) => {
+        try {
+            await thing[step]?.(...given);
+        } catch (error) {
+            // Being offline is no news here: the next return tries again.
+            if (!error.isPassing) showFailure(error);
+        }
+    });
 }
 
-function forgetAccount() {
-    forgetAccountFavourites();
-    forgetAccountPlans();
-    forgetAccountReminders();
-    queryClient.removeQueries({ queryKey: ['account'] });
+function onSession({ token, profile, deletedId }, before) {
+    if (token === before.token) return;
+    handOverRecords();
+    const userId = before.profile?.id;
+    if (before.token && userId !== profile?.id) {
+        runAll('forget', { userId, isDeleted: userId === deletedId });
+    }
+    if (token) runAll('sync');
 }
 
 /** Syncs now, at each sign-in and on each return. Gives the function that stops it. */
 export function keepInSync() {
-    syncAll();
-    const stopOnSession = useSession.subscribe(({ token }, before) => {
-        if (token === before.token) return;
-        if (before.token) forgetAccount();
-        if (token) syncAll();
-    });
-    const stopOnReturn = onReturn(syncAll);
+    handOverRecords();
+    runAll('sync');
+    const stopOnSession = useSession.subscribe(onSession);
+    const stopOnReturn = onReturn(() => runAll('sync'));
+    const timer = setInterval(() => runAll('resend'), RESEND_MS);
     return () => {
         stopOnSession();
         stopOnReturn();
+        clearInterval(timer);
     };
 }

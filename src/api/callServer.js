@@ -55,8 +55,9 @@ export async function callServer(method, path, { query, body, patienceMs = PATIE
 
     // Only the server's own word ends a session, never its silence.
     if (answer?.code === 'sessionEnded' && token === useSession.getState().token) {
-        endLocalSession();
-        showFailure(answer);
+        const isDeleted = answer.details?.reason === 'accountDeleted';
+        endLocalSession({ isDeleted });
+        showFailure(isDeleted ? { code: 'accountDeleted' } : answer);
     }
     throw new CallFailure(reply.status, answer ?? {});
 }

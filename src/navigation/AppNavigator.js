@@ -13,6 +13,7 @@ import ScreenBoundary from '../components/app/ScreenBoundary';
 import ToastHost from '../components/app/ToastHost';
 import ReminderWatch from '../components/reminders/ReminderWatch';
 import Glyph from '../components/ui/Glyph';
+import { villageTitle } from '../components/villages/VillageTitle';
 import { SCREEN } from '../constants/screens';
 import { useIsSideways } from '../hooks/useIsLow';
 import { useTheme } from '../hooks/useTheme';
@@ -28,6 +29,8 @@ const Stack = createNativeStackNavigator();
 const TAB_BAR_HEIGHT = 58;
 // Narrower tabs take smaller labels, which Russian and German need.
 const ROOMY_TAB_WIDTH = 72;
+
+const FOLLOW_VILLAGE = [SCREEN.layouts, SCREEN.armies, SCREEN.tools];
 
 const inBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 const inCuratorBoundary = (props) => <CuratorsOnly>{inBoundary(props)}</CuratorsOnly>;
@@ -51,6 +54,7 @@ function useHeaderOptions() {
             borderBottomWidth: 0,
             ...(height && { height }),
         },
+        ...(FOLLOW_VILLAGE.includes(route.name) && { headerTitle: villageTitle }),
         headerTintColor: theme.onFill,
         headerTitleAlign: 'center',
         headerTitleStyle: { fontFamily: 'System', fontWeight: 'bold' },

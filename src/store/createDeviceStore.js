@@ -4,6 +4,8 @@ import { persist } from 'zustand/middleware';
 import { recordStorage } from '../lib/deviceStorage';
 import { showFailure } from './toasts';
 
+/** Every store that has been made, by its key. */
+export const DEVICE_STORES = new Map();
 const loading = [];
 
 /**
@@ -56,6 +58,7 @@ export function createDeviceStore(name, initial, { version = 1, migrate } = {}) 
             skipHydration: true,
         }),
     );
+    DEVICE_STORES.set(key, useStore);
     loading.push(useStore.persist.rehydrate());
     recordStorage.onOutsideChange(key, useStore.persist.rehydrate);
     return useStore;

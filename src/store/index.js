@@ -2,10 +2,9 @@
 import './copies';
 import './drafts';
 import './favourites';
-import './myArmies';
-import './plans';
 import './preferences';
 import './purchase';
+import './records';
 import './reminders';
 import './session';
 import './tableEdits';

@@ -1,6 +1,29 @@
 import { sql } from 'kysely';
 
-import { addIndex, createShelfTable, primary, required } from '../columns.js';
+import { addIndex, primary, required, startsAt } from '../columns.js';
+
+/** The columns that layouts and armies share, and the indexes behind their paged lists. */
+export async function createShelfTable(db, table, addOwnColumns, filterSets) {
+    const shared = db.schema
+        .createTable(table)
+        .addColumn('id', 'text', primary)
+        .addColumn('gameLink', 'text', required)
+        .addColumn('level', 'integer', required)
+        .addColumn('searchText', 'text', required)
+        .addColumn('copyCount', 'integer', startsAt(0))
+        .addColumn('state', 'text', required)
+        .addColumn('version', 'integer', startsAt(1))
+        .addColumn('publishedAt', 'text')
+        .addColumn('lastCopiedAt', 'text')
+        .addColumn('updatedAt', 'text', required);
+    await addOwnColumns(shared).execute();
+
+    await addIndex(db, table, ['updatedAt', 'id']);
+    for (const filters of [[], ...filterSets]) {
+        await addIndex(db, table, ['state', ...filters, 'publishedAt', 'id']);
+        await addIndex(db, table, ['state', ...filters, 'copyCount', 'publishedAt', 'id']);
+    }
+}
 
 export async function up(db) {
     await db.schema

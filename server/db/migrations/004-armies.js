@@ -1,4 +1,5 @@
-import { createShelfTable, required } from '../columns.js';
+import { required } from '../columns.js';
+import { createShelfTable } from './002-library.js';
 
 export async function up(db) {
     const addArmyColumns = (table) =>

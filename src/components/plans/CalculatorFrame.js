@@ -6,6 +6,7 @@ import { useLeaveGuard } from '../../hooks/useConfirm';
 import { useWords } from '../../hooks/useWords';
 import HeaderAction from '../ui/HeaderAction';
 import ScreenFrame from '../ui/ScreenFrame';
+import { villageTitle } from '../villages/VillageTitle';
 import PlanNotice from './PlanNotice';
 import SavePlanPanel from './SavePlanPanel';
 
@@ -28,7 +29,8 @@ export default function CalculatorFrame({
     const ownRef = useRef(null);
     const scroller = scrollRef ?? ownRef;
 
-    useLeaveGuard(calculator.hasUnsaved);
+    const { hasUnsaved, isOpenedPlan } = calculator;
+    useLeaveGuard(hasUnsaved);
 
     // A village's plan or a full roster puts Save Plan several screens down.
     useLayoutEffect(() => {
@@ -39,8 +41,12 @@ export default function CalculatorFrame({
                 onPress={() => scroller.current.scrollToEnd()}
             />
         );
-        navigation.setOptions({ headerRight: hasInput ? shortcut : undefined });
-    }, [navigation, t, hasInput, scroller]);
+        navigation.setOptions({
+            headerRight: hasInput ? shortcut : undefined,
+            // A saved plan stands on its own inputs, whichever village is active.
+            headerTitle: isOpenedPlan ? undefined : villageTitle,
+        });
+    }, [navigation, t, hasInput, isOpenedPlan, scroller]);
 
     return (
         <ScreenFrame header={header} scrollRef={scroller}>

@@ -1,10 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+// A button that replaces a plan always names it. "Save Plan" only ever adds one.
 import { useState } from 'react';
 
-import { PLAN_NAME_LIMIT } from '../../../core/plans/planRules.js';
-import { savePlan } from '../../actions/plans';
+import { attempt } from '../../../core/RuleError.js';
+import { PLANS, PLAN_NAME_LIMIT } from '../../../core/plans/planKind.js';
+import { isSameResult, unusedName } from '../../../core/plans/savedPlans.js';
+import { useRecords } from '../../hooks/useRecords';
 import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
+import RecordMark from '../records/RecordMark';
 import ActionButton from '../ui/ActionButton';
 import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
@@ -12,42 +15,65 @@ import TextField from '../ui/TextField';
 
 export default function SavePlanPanel({ calculator, result, suggestedName }) {
     const { t } = useWords();
-    const { tool, inputs, plan, isOpenedPlan, onSaved } = calculator;
+    const { inputs, plan, isOpenedPlan, isEdited, isSameSubject, save, onSaved } = calculator;
+    const plans = useRecords(PLANS);
     const [typedName, setTypedName] = useState(null);
-    const name = typedName ?? plan?.name ?? suggestedName.slice(0, PLAN_NAME_LIMIT);
-    // A new name renames a plan that was opened, but after a save it means the next plan.
-    const replacedId = isOpenedPlan || name.trim() === plan?.name ? plan?.id : undefined;
+    const [error, setError] = useState();
 
-    const save = useMutation({
-        mutationFn: (id) => savePlan({ id, tool, name, inputs, result }),
-        onSuccess(saved) {
-            onSaved(saved);
-            showToast(t('plans.saved'), 'green');
-        },
-    });
-    const isNameWrong = save.error?.code === 'planNameMissing';
-    const button = (title, id, kind) => (
-        <ActionButton
-            title={title}
-            kind={kind}
-            busy={save.isPending && save.variables === id}
-            disabled={!result || save.isPending}
-            onPress={() => save.mutate(id)}
-        />
+    const isAsSaved = Boolean(plan) && !isEdited;
+    const isEditing = isAsSaved || (isOpenedPlan && isSameSubject);
+    const name = typedName ?? (isEditing ? plan.name : unusedName(suggestedName, plans));
+    const replace = { replaces: true, name: typedName ?? plan?.name };
+    const add = { name: unusedName(name, plans) };
+
+    function saveAs(choice) {
+        const { value: saved, error: refusal } = attempt(() => save({ ...choice, inputs, result }));
+        setError(refusal);
+        if (refusal) return;
+        setTypedName(null);
+        onSaved(saved);
+        // A conflict has said so itself.
+        if (!saved.copyOf) showToast(t('plans.saved'), 'green');
+    }
+    const button = (title, choice, kind = 'primary') => (
+        <ActionButton title={title} kind={kind} disabled={!result} onPress={() => saveAs(choice)} />
     );
 
+    function renderButtons() {
+        if (!plan) return button(t('plans.save'), add);
+        const named = { name: plan.name || suggestedName };
+        if (isAsSaved && name === plan.name && isSameResult(plan.result, result)) {
+            return <Notice tone="green" text={t('plans.savedAs', named)} />;
+        }
+        if (isEditing && isOpenedPlan) {
+            return (
+                <>
+                    {button(t('plans.saveChanges', named), replace)}
+                    {button(t('plans.saveAsNew'), add, 'plain')}
+                </>
+            );
+        }
+        return (
+            <>
+                {button(t('plans.save'), add)}
+                {isSameSubject && button(t('plans.replace', named), replace, 'plain')}
+            </>
+        );
+    }
+
+    const isNameWrong = error?.code === 'planNameMissing';
     return (
         <Panel>
             <TextField
                 label={t('plans.name')}
                 value={name}
                 maxLength={PLAN_NAME_LIMIT}
-                error={isNameWrong ? save.error : undefined}
+                error={isNameWrong ? error : undefined}
                 onChangeText={setTypedName}
             />
-            {save.error && !isNameWrong && <Notice error={save.error} />}
-            {button(t('plans.save'), replacedId, 'primary')}
-            {replacedId && button(t('plans.saveAsNew'), undefined, 'plain')}
+            {error && !isNameWrong && <Notice error={error} />}
+            {renderButtons()}
+            {isAsSaved && <RecordMark record={plan} />}
         </Panel>
     );
 }

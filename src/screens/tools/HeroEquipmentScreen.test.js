@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { PLANS } from '../../../core/plans/planKind.js';
 import { keepDraft } from '../../store/drafts';
-import { usePlans } from '../../store/plans';
+import { storedRecords } from '../../store/records';
 import { useTableEdits } from '../../store/tableEdits';
 import { openApp } from '../../testing/openApp';
 import { press, type } from '../../testing/player';
@@ -19,7 +20,7 @@ test('a piece is priced, refused while its target is too low, and saved', async 
     await type('Current level of Giant Gauntlet', '26');
     await press('Save Plan');
     await screen.findByText('Plan saved.');
-    expect(usePlans.getState().plans[0].result).toEqual({ shiny: 3600, glowy: 600, starry: 150 });
+    expect(storedRecords(PLANS)[0].result).toEqual({ shiny: 3600, glowy: 600, starry: 150 });
 });
 
 test("a curator's piece is priced, and one whose row is gone can be removed", async () => {

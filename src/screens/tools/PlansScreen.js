@@ -1,23 +1,19 @@
-import { deletePlan, syncPlans } from '../../actions/plans';
+import { PLANS } from '../../../core/plans/planKind.js';
+import { deleteRecord, syncKind } from '../../actions/records';
 import PlanCard from '../../components/plans/PlanCard';
 import CardList from '../../components/ui/CardList';
 import Placeholder from '../../components/ui/Placeholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useFreshRecords } from '../../hooks/useRecords';
 import { useWords } from '../../hooks/useWords';
-import { usePlans } from '../../store/plans';
-import { showFailure } from '../../store/toasts';
+import { offerUndo, showFailure } from '../../store/toasts';
 
 export default function PlansScreen({ navigation }) {
     const { t } = useWords();
-    const ask = useConfirm();
-    const plans = usePlans((stored) => stored.plans);
-
-    async function remove(plan, name) {
-        const question = { title: t('plans.deleteTitle', { name }), yes: t('common.delete') };
-        if (await ask(question)) await deletePlan(plan).catch(showFailure);
-    }
+    const plans = useFreshRecords(PLANS);
+    const remove = ({ id }, name) =>
+        offerUndo(t('records.deleted', { name }), deleteRecord(PLANS, id));
 
     const renderPlan = (plan) => (
         <PlanCard
@@ -41,7 +37,7 @@ export default function PlansScreen({ navigation }) {
                 items={plans}
                 renderCard={renderPlan}
                 empty={empty}
-                onRefresh={() => syncPlans().catch(showFailure)}
+                onRefresh={() => syncKind(PLANS).catch(showFailure)}
             />
         </ScreenFrame>
     );

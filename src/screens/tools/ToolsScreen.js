@@ -1,11 +1,12 @@
+import { PLANS } from '../../../core/plans/planKind.js';
 import ListRow from '../../components/ui/ListRow';
 import MenuTile from '../../components/ui/MenuTile';
 import Panel from '../../components/ui/Panel';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
 import { CALCULATORS } from '../../constants/tools';
+import { useRecords } from '../../hooks/useRecords';
 import { useWords } from '../../hooks/useWords';
-import { usePlans } from '../../store/plans';
 
 const TOOLS = [
     ...Object.values(CALCULATORS),
@@ -14,7 +15,7 @@ const TOOLS = [
 
 export default function ToolsScreen({ navigation }) {
     const { t } = useWords();
-    const count = usePlans(({ plans }) => plans.length);
+    const count = useRecords(PLANS).length;
 
     return (
         <ScreenFrame>

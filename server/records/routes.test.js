@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { PLANS_LIMIT, PLAN_SIZE_LIMIT } from '../../core/plans/planRules.js';
+import { PLANS } from '../../core/plans/planKind.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const planOf = (changes) => ({
@@ -46,13 +46,13 @@ test("knowing a plan's id does not reach it", async (t) => {
 
 test('the limits on size and number hold, also when saves race', async (t) => {
     const player = await (await startTestServer(t)).signUp();
-    const large = planOf({ inputs: { text: 'x'.repeat(PLAN_SIZE_LIMIT) } });
+    const large = planOf({ inputs: { text: 'x'.repeat(PLANS.sizeLimit) } });
     assert.equal((await player.put('/plans', large)).body.code, 'planTooLarge');
 
     await Promise.all(
-        Array.from({ length: PLANS_LIMIT + 5 }, () => player.put('/plans', planOf())),
+        Array.from({ length: PLANS.limit + 5 }, () => player.put('/plans', planOf())),
     );
     const { items } = (await player.get('/plans')).body;
-    assert.equal(items.length, PLANS_LIMIT);
+    assert.equal(items.length, PLANS.limit);
     assert.equal((await player.put('/plans', planOf({ id: items[0].id }))).status, 200);
 });

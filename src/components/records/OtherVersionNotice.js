@@ -1,0 +1,29 @@
+// For kinds that are merged: two devices set the same thing differently, and the player chooses.
+import { deleteRecord, swapVersions } from '../../actions/records';
+import { useOtherVersion } from '../../hooks/useRecords';
+import { useWords } from '../../hooks/useWords';
+import ActionButton from '../ui/ActionButton';
+import Notice from '../ui/Notice';
+import Panel from '../ui/Panel';
+
+export default function OtherVersionNotice({ kind, record }) {
+    const { t } = useWords();
+    const other = useOtherVersion(kind, record?.id);
+    if (!other) return null;
+
+    return (
+        <Panel>
+            <Notice tone="amber" icon="git-branch" text={t('records.clash')} />
+            <ActionButton
+                kind="secondary"
+                title={t('records.showOther')}
+                onPress={() => swapVersions(kind, other)}
+            />
+            <ActionButton
+                kind="plain"
+                title={t('records.keepThis')}
+                onPress={() => deleteRecord(kind, other.id)}
+            />
+        </Panel>
+    );
+}
