@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { callServer } from '../api/callServer';
+import { submissionCalls } from '../api/submissions';
 
 /** How many submissions wait for a curator, or undefined while that is unknown. */
 export const useWaitingCount = () =>
     useQuery({
-        queryKey: ['account', 'console', 'queue', 'count'],
-        queryFn: () => callServer('GET', '/console/submissions/count'),
+        queryKey: ['account', 'console', 'waitingCount'],
+        queryFn: submissionCalls.countWaiting,
     }).data?.count;
