@@ -2,7 +2,8 @@
 import { RuleError } from '../RuleError.js';
 import { bundledTables } from '../tables/index.js';
 import { leagueAbove, leagueRow, movementAt } from './leagues.js';
-import { FULL_STARS, PERCENT_BY_STARS, POSITIONS, checkWhole } from './rules.js';
+import { FULL_STARS, PERCENT_BY_STARS, checkWhole } from './rules.js';
+import { POSITIONS } from '../war/rules.js';
 
 export const MEDALS_LIMIT = 99_999;
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { bundledTables, overlayTables } from '../tables/index.js';
 import { forAll } from '../testing/property.js';
 import { compareResults, explainMedals, forecastMedals, seasonsToSave } from './forecast.js';
-import { leagueLadder, leagueMovedFrom } from './leagues.js';
+import { leagueDoubt, leagueLadder } from './leagues.js';
 
 const BRONZE_III = 48000001;
 const CRYSTAL_I = 48000012;
@@ -84,9 +84,16 @@ test("a curator's new league pays, and becomes the next one up", () => {
 });
 
 test('a finish tells which league a clan may have come from', () => {
-    const from = (position) => leagueMovedFrom(CRYSTAL_I, position)?.name;
-    assert.deepEqual([1, 4, 8].map(from), ['Crystal League II', undefined, 'Master League III']);
-    assert.equal(leagueMovedFrom(BRONZE_III, 1), undefined);
+    function from(leagueId, position, clans = 8) {
+        const season = { leagueId, position, isLeagueReadLate: true, standings: Array(clans) };
+        return leagueDoubt(season)?.movedFrom[0].name;
+    }
+    assert.deepEqual(
+        [1, 4, 8].map((position) => from(CRYSTAL_I, position)),
+        ['Crystal League II', undefined, 'Master League III'],
+    );
+    assert.equal(from(CRYSTAL_I, 6, 6), 'Master League III');
+    assert.equal(from(BRONZE_III, 1), undefined);
 });
 
 test('saving up takes the fewest seasons that reach the goal', () => {

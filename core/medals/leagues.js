@@ -1,6 +1,6 @@
 import { RuleError } from '../RuleError.js';
 import { bundledTables } from '../tables/index.js';
-import { POSITIONS } from './rules.js';
+import { POSITIONS } from '../war/rules.js';
 
 const STEPS = { promoted: 1, demoted: -1 };
 
@@ -25,14 +25,26 @@ export function leagueAbove(league, steps, tables = bundledTables) {
 }
 
 /** 'promoted', 'demoted' or null. */
-export function movementAt({ promoted, demoted }, position) {
+export function movementAt({ promoted, demoted }, position, clanCount = POSITIONS.length) {
     if (position <= promoted) return 'promoted';
-    return position > POSITIONS.length - demoted ? 'demoted' : null;
+    return position > clanCount - demoted ? 'demoted' : null;
 }
 
-/** The other league from which a finish at `position` leads to `league`, if there is one. */
-export function leagueMovedFrom(league, position, tables = bundledTables) {
-    return Object.entries(STEPS)
-        .map(([movement, step]) => ({ movement, row: leagueAbove(league, -step, tables) }))
-        .find(({ movement, row }) => row && movementAt(row, position) === movement)?.row;
+/** The leagues from which the season's finish leads to the one that the game now reports. */
+const leaguesMovedFrom = ({ leagueId, position, standings }, tables) =>
+    Object.entries(STEPS).flatMap(([movement, step]) => {
+        const row = leagueAbove(leagueId, -step, tables);
+        return row && movementAt(row, position, standings.length) === movement ? [row] : [];
+    });
+
+/**
+ * Why a season's or a clan's `leagueId` cannot be paid as it stands, or null. The `reason` is that
+ * it is 'unranked', 'unknown' to the tables, or may have 'moved' there from a row of `movedFrom`.
+ */
+export function leagueDoubt(season, tables = bundledTables) {
+    if (!season.leagueId) return { reason: 'unranked' };
+    if (!isKnownLeague(season.leagueId, tables)) return { reason: 'unknown' };
+    const movedFrom =
+        season.isLeagueReadLate && season.position ? leaguesMovedFrom(season, tables) : [];
+    return movedFrom.length > 0 ? { reason: 'moved', movedFrom } : null;
 }

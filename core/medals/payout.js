@@ -3,10 +3,8 @@ import { RuleError } from '../RuleError.js';
 import { bundledTables } from '../tables/index.js';
 import { forecastMedals } from './forecast.js';
 import { leagueRow } from './leagues.js';
-import { FULL_STARS, MOST_WARS, checkWhole, sumOf } from './rules.js';
-
-/** Most stars first, then whoever needed fewer attacks for them. */
-export const byMerit = (a, b) => b.stars - a.stars || (a.attacks ?? 0) - (b.attacks ?? 0);
+import { FULL_STARS, checkWhole } from './rules.js';
+import { MOST_WARS, byMerit, sumOf } from '../war/rules.js';
 
 export function countBonuses({ league, warSize, warsWon }, tables = bundledTables) {
     const { sizes, guaranteedBonuses, bonusSize } = leagueRow(league, tables);

@@ -2,7 +2,7 @@ import { RuleError } from '../RuleError.js';
 import { foldForSearch, readPasted } from '../text.js';
 import { readFreeLines } from './rosterLines.js';
 import { readTable } from './rosterTable.js';
-import { MOST_STARS } from './rules.js';
+import { MOST_STARS } from '../war/rules.js';
 
 // The game allows 50 members and names of 15 characters.
 const ROSTER_LIMIT = 100;

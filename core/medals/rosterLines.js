@@ -2,7 +2,8 @@
 import { RuleError } from '../RuleError.js';
 import { foldForSearch } from '../text.js';
 import { NAME_WORDS, STAR_WORDS } from './rosterWords.js';
-import { FULL_STARS, MOST_STARS } from './rules.js';
+import { FULL_STARS } from './rules.js';
+import { MOST_STARS } from '../war/rules.js';
 
 const STAR_SIGN = '[⭐★☆🌟]\\uFE0F?';
 const MARK = `(?:${STAR_SIGN}|\\*|${STAR_WORDS})`;

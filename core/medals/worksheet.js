@@ -1,7 +1,7 @@
 // The calculator's inputs, and how a clan read from the game fills them in.
 import { bundledTables } from '../tables/index.js';
 import { explainMedals } from './forecast.js';
-import { isKnownLeague, leagueMovedFrom, leagueRow } from './leagues.js';
+import { isKnownLeague, leagueDoubt, leagueRow } from './leagues.js';
 import { payClan } from './payout.js';
 import { FULL_STARS } from './rules.js';
 
@@ -75,8 +75,7 @@ export function viewReading(reading, worksheet, tables = bundledTables) {
             doubt: reported ? 'unknown' : 'unranked',
         };
     }
-    const movedFrom =
-        season?.isLeagueReadLate && leagueMovedFrom(reported, season.position, tables);
+    const movedFrom = season && leagueDoubt(season, tables)?.movedFrom[0];
     return movedFrom
         ? { season, league: told ?? reported, doubt: 'moved', movedFrom }
         : { season, league: reported };

@@ -16,6 +16,7 @@ const season = {
     leagueId: 48000011,
     position: 1,
     warSize: 30,
+    standings: Array(8),
     warsWon: 4,
     members: [{ tag: '#A', name: 'Ada', stars: 5, attacks: 2, missedAttacks: 1 }],
 };

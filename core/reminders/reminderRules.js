@@ -1,5 +1,6 @@
 import { RuleError } from '../RuleError.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, isoAfter } from '../time.js';
+import { isWarOn } from '../war/rules.js';
 
 export const REMINDER_TYPES = ['war', 'shield'];
 export const REMINDER_STATES = ['scheduled', 'sent', 'cancelled', 'expired'];
@@ -24,9 +25,6 @@ export function startReminder({ state = 'scheduled', ...fields }, now) {
     const reminder = { ...fields, fireAt: fireAt.toISOString(), state };
     return isDue(reminder, now) ? { ...reminder, state: 'expired' } : reminder;
 }
-
-export const isWarOn = (war, now) =>
-    ['preparation', 'inWar'].includes(war?.state) && new Date(war.endTime) > now;
 
 export function warReminder({ clanTag, war, leadMinutes }, now) {
     if (!isWarOn(war, now)) throw new RuleError('noWarToRemind');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS } from '../../core/time.js';
+import { DAY_MS, MINUTE_MS } from '../../core/time.js';
 import { readSettings } from '../settings.js';
 import {
     GAME_PATHS,
@@ -124,6 +124,25 @@ test('silence ends in an error, for one request or a chain of them', async (t) =
     await assert.rejects(withinPatience(new Promise(() => {}), 1), { code: 'gameUnreachable' });
 });
 
+test('a league group that hangs is a search, and a repeat does not wait for it again', async (t) => {
+    const { mock, game, skip } = await setUp(t, { limits: { timeoutMs: 1000 } });
+    const stateOf = async (options) => (await game.leagueGroup('#222', options)).state;
+    mock.fail('silence');
+    assert.deepEqual([await stateOf(), await stateOf()], ['searching', 'searching']);
+    assert.equal(mock.requests.length, 1);
+
+    // The background waits for the request itself, which the live look-up has left behind.
+    skip(5 * MINUTE_MS);
+    const waiting = stateOf({ background: true }).then(() => 'waited');
+    assert.equal(await Promise.race([waiting, stateOf()]), 'searching');
+    await waiting;
+
+    mock.recover();
+    mock.set(GAME_PATHS.leagueGroup('#222'), { state: 'preparation' });
+    skip(5 * MINUTE_MS);
+    assert.equal(await stateOf({ background: true }), 'preparation');
+});
+
 test('with no key it asks nobody', async (t) => {
     const { mock, game } = await setUp(t, { env: { GAME_API_KEY: '' } });
     await assert.rejects(game.player(player.tag), { code: 'gameKeyMissing' });
@@ -132,7 +151,7 @@ test('with no key it asks nobody', async (t) => {
 
 test('a live look-up overtakes waiting background ones, its own tag included', async (t) => {
     const { mock, game } = await setUp(t, {
-        limits: { background: { perSecond: 1, queueLimit: 9 } },
+        limits: { budget: { backgroundPerSecond: 1 } },
     });
     const waiting = ['#222', '#888', '#999'].map((tag) =>
         game.leagueGroup(tag, { background: true }),
@@ -147,7 +166,7 @@ test('a live look-up overtakes waiting background ones, its own tag included', a
 });
 
 test('look-ups past the queue are refused as rate-limited, and the rest are answered', async (t) => {
-    const { mock, game } = await setUp(t, { limits: { live: { perSecond: 2, queueLimit: 2 } } });
+    const { mock, game } = await setUp(t, { limits: { budget: { perSecond: 2, errandLimit: 2 } } });
     const outcomes = await Promise.allSettled(
         [1, 2, 3, 4, 5].map((seed) => game.leagueGroup(inventTag(seed))),
     );

@@ -1,4 +1,4 @@
-import { readWar } from './wars.js';
+import { readWar } from '../../core/war/readWar.js';
 
 const LEAGUE_STATES = ['preparation', 'inWar', 'ended'];
 const NOT_DRAWN = '#0';
@@ -6,28 +6,42 @@ const NOT_DRAWN = '#0';
 /** Each round's war tags, without those not yet drawn, and no war twice. */
 function drawnWarTags(rounds) {
     const seen = new Set([NOT_DRAWN]);
-    return rounds.map(({ warTags }) => warTags.filter((tag) => !seen.has(tag) && seen.add(tag)));
+    return rounds.map(({ warTags }) => {
+        const fresh = [...new Set(warTags)].filter((tag) => !seen.has(tag));
+        for (const tag of fresh) seen.add(tag);
+        return fresh;
+    });
 }
 
 const readClan = ({ tag, name, members = [] }) => ({
     tag,
     name,
-    members: members.map((member) => ({ tag: member.tag, name: member.name })),
+    members: members.map((member) => ({
+        tag: member.tag,
+        name: member.name,
+        hall: member.townHallLevel,
+    })),
 });
 
 /**
- * A clan's war league, or null outside one: `{season, state, roundCount, clans, wars, unreadWars}`.
- * `wars` are `readWar`'s, in order, each with its `tag` and its `round` from 1; `unreadWars` counts
- * those that are drawn but that the game does not show. `ownOnly` reads just the clan's own wars,
- * which takes fewer requests.
+ * `{league, isSearching}`. The league is as `core/war/league.js` describes it, or null outside one;
+ * its `unreadWars` are drawn, but not shown by the game. `ownOnly` reads just the clan's own wars,
+ * which takes fewer requests. `onProgress` is given `{read, total}`, in wars.
  */
-export async function readLeague(game, clanTag, { ownOnly = false, background = false } = {}) {
-    const group = await game.leagueGroup(clanTag, { background });
-    if (!LEAGUE_STATES.includes(group?.state) || !group.rounds?.length) return null;
+export async function readLeague(game, clanTag, { ownOnly, onProgress, ...options } = {}) {
+    const group = await game.leagueGroup(clanTag, options);
+    if (!LEAGUE_STATES.includes(group?.state) || !group.rounds?.length) {
+        return { league: null, isSearching: group?.state === 'searching' };
+    }
+    const tagsByRound = drawnWarTags(group.rounds);
+    const total = tagsByRound.flat().length;
+    let read = 0;
 
     async function fetchWar(tag, round) {
-        const war = readWar(await game.leagueWar(tag, { background }), clanTag);
-        return war && { tag, round, ...war };
+        const war = readWar(await game.leagueWar(tag, options), clanTag);
+        read += 1;
+        onProgress?.({ read, total });
+        return war && { round, ...war };
     }
 
     const wholeRound = (tags, round) => Promise.all(tags.map((tag) => fetchWar(tag, round)));
@@ -42,9 +56,9 @@ export async function readLeague(game, clanTag, { ownOnly = false, background = 
     }
 
     const readRound = ownOnly ? ownWarOfRound : wholeRound;
-    const rounds = drawnWarTags(group.rounds).map((tags, index) => readRound(tags, index + 1));
+    const rounds = tagsByRound.map((tags, index) => readRound(tags, index + 1));
     const wars = (await Promise.all(rounds)).flat();
-    return {
+    const league = {
         season: group.season,
         state: group.state,
         roundCount: group.rounds.length,
@@ -52,4 +66,5 @@ export async function readLeague(game, clanTag, { ownOnly = false, background = 
         wars: wars.filter(Boolean),
         unreadWars: wars.filter((war) => !war).length,
     };
+    return { league, isSearching: false };
 }

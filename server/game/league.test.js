@@ -2,12 +2,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { summariseSeason } from '../../core/medals/season.js';
+import { readGameTime } from '../../core/war/gameTime.js';
+import { summariseSeason } from '../../core/war/season.js';
 import { readSettings } from '../settings.js';
 import { GAME_PATHS, inventClan, inventLeague, startMockGame } from '../testing/mockGame.js';
 import { createGameClient } from './client.js';
 import { readLeague } from './league.js';
-import { readGameTime } from './time.js';
 
 const clan = inventClan({ size: 16 });
 const groupPath = GAME_PATHS.leagueGroup(clan.tag);
@@ -23,13 +23,13 @@ async function setUp(t, options, change = () => {}) {
     const invented = inventLeague({ clan, starsOf, ...options });
     change(invented);
     mock.addLeague(invented);
-    const limits = { live: { perSecond: 100, queueLimit: 100 } };
+    const limits = { budget: { perSecond: 100 } };
     const game = createGameClient({
         settings: readSettings(mock.env),
         now: () => new Date(0),
         limits,
     });
-    const read = (more) => readLeague(game, clan.tag, more);
+    const read = async (more) => (await readLeague(game, clan.tag, more)).league;
     return {
         mock,
         invented,
@@ -86,7 +86,7 @@ test('a league war has one attack a member, and one who never attacked has no st
 
     const { members } = await readSeason();
     const tallyOf = (index) => {
-        const { tag, name, ...tally } = members.find(
+        const { tag, name, hall, ...tally } = members.find(
             (member) => member.tag === clan.memberList[index].tag,
         );
         return tally;

@@ -1,12 +1,14 @@
 import { gameProblem } from './problems.js';
 
 const USUAL_MAX_AGE_SECONDS = 60;
+const SILENCE = { outcome: 'silence', size: 1, maxAgeMs: USUAL_MAX_AGE_SECONDS * 1000 };
 
 function maxAgeMs(response) {
     const stated = /max-age=(\d+)/.exec(response.headers.get('cache-control'))?.[1];
     return Number(stated ?? USUAL_MAX_AGE_SECONDS) * 1000;
 }
 
+/** Gives null if the game does not answer in time. */
 async function send({ url, key, timeoutMs }) {
     try {
         const response = await fetch(url, {
@@ -15,7 +17,8 @@ async function send({ url, key, timeoutMs }) {
             signal: AbortSignal.timeout(timeoutMs),
         });
         return { response, text: await response.text() };
-    } catch {
+    } catch (error) {
+        if (error.name === 'TimeoutError') return null;
         // The cause is dropped: fetch quotes a header that it dislikes, key included.
         throw gameProblem('gameUnreachable');
     }
@@ -41,9 +44,12 @@ function outcomeOf(status, body) {
     throw gameProblem(reason === 'inMaintenance' ? 'gameMaintenance' : 'gameUnreachable');
 }
 
-/** One request. What is worth keeping resolves, as `found`, `missing` or `private`; the rest throws. */
+/** One request. It resolves as `found`, `missing`, `private` or `silence`; any other failure throws. */
 export async function askGame(request) {
-    const { response, text } = await send(request);
+    const reply = await send(request);
+    if (!reply || reply.response.status === 504) return SILENCE;
+
+    const { response, text } = reply;
     const body = parseBody(text);
     return {
         outcome: outcomeOf(response.status, body),

@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sampleJson } from '../../core/testing/samples.js';
-import { readWar } from '../game/wars.js';
+import { HOUR_MS } from '../../core/time.js';
+import { readWar } from '../../core/war/readWar.js';
 import { GAME_PATHS, startMockGame } from '../testing/mockGame.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -74,3 +75,16 @@ for (const [name, id, drawn] of [
         assert.equal(season.members.filter(({ attacks }) => attacks === 1).length, 15);
     });
 }
+
+test('a clan whose group later answers 504 keeps its season, and has no war', async (t) => {
+    const { guest, serve, read, skip } = await setUp(t);
+    for (const answers of Object.values(sampleJson('field/league-504.json'))) {
+        for (const [path, [status, body]] of Object.entries(answers)) {
+            serve(path, { body, response_code: status });
+        }
+        skip(HOUR_MS);
+        await read();
+    }
+    assert.equal((await read()).lastSeason.id, '2026-12-02');
+    assert.equal((await guest.get('/clans/2PP/war')).body.war, null);
+});

@@ -54,17 +54,86 @@ test('wars are fetched side by side, a repeat asks nothing, and finished wars ar
     const [first, second] = await Promise.all([read(), read()]);
     assert.equal(first.season.round, 3);
     assert.deepEqual([second, await read()], [first, first]);
-    assert.equal(mock.requests.length, 2 + 6);
+    assert.equal(mock.requests.length, 3 + 6);
 
     skip(HOUR_MS);
     await read();
-    assert.equal(mock.requests.length, 2 + 6 + 2 + 2);
+    assert.equal(mock.requests.length, 3 + 6 + 3 + 2);
+});
+
+test('a slow reading tells its progress to whoever asks for it, and others wait', async (t) => {
+    let release;
+    const isReleased = new Promise((resolve) => (release = resolve));
+    const { guest, mock, read, play } = await setUp(t, {
+        onRequest: (path) =>
+            path === mock.requests.find((asked) => asked.includes('/wars/')) && isReleased,
+    });
+    play({ battleRound: 1 });
+    const poll = () => guest.get(`${pathOf(clan.tag)}?progress=true`);
+    const plain = read();
+
+    let early = await poll();
+    while (early.body.read < 3) early = await poll();
+    assert.deepEqual([early.status, early.body], [202, { read: 3, total: 4 }]);
+    release();
+    assert.equal((await plain).season.round, 1);
+    assert.deepEqual((await poll()).body, await plain);
+});
+
+test("a war gives both line-ups in map order, and the league's remaining rounds", async (t) => {
+    const { guest, mock, read } = await setUp(t);
+    const league = inventLeague({
+        clan,
+        now: at,
+        clanCount: 4,
+        battleRound: 1,
+        starsOf: ({ index }) => (index === 1 ? null : 2),
+    });
+    for (const { members } of Object.values(league.wars).flatMap((war) => [
+        war.clan,
+        war.opponent,
+    ])) {
+        for (const member of members.reverse()) member.mapPosition *= 3;
+    }
+    mock.addLeague(league);
+
+    const { war } = (await guest.get('/clans/2PP0/war')).body;
+    const [first, second] = clan.memberList.map(({ tag, name, townHallLevel: hall }) => ({
+        tag,
+        name,
+        hall,
+    }));
+    assert.deepEqual(war.clan.members.slice(0, 2), [
+        { ...first, position: 1, stars: 2, attacksLeft: 0 },
+        { ...second, position: 2, stars: 0, attacksLeft: 1 },
+    ]);
+    assert.equal(war.opponent.members.length, 15);
+    assert.deepEqual(war.remainingRounds, [
+        { round: 1, endTime: '2026-06-05T15:00:00.000Z', isExpected: false },
+        { round: 2, endTime: '2026-06-06T15:00:00.000Z', isExpected: false },
+        { round: 3, endTime: '2026-06-07T15:00:00.000Z', isExpected: true },
+    ]);
+    assert.deepEqual((await read()).war, war);
+});
+
+test('a season first read after a promotion has no medals, since its league is in doubt', async (t) => {
+    const { read, play } = await setUp(t);
+    play({ battleRound: 4 });
+    const { position, isLeagueReadLate, medals } = (await read()).season;
+    assert.deepEqual([position, isLeagueReadLate, medals], [1, true, null]);
 });
 
 test('outside a league it gives the league and members', async (t) => {
     const { clan: read, ...rest } = await (await setUp(t)).read();
     assert.deepEqual([read.leagueId, read.members.length], [48000012, 15]);
-    assert.deepEqual(rest, { isWarLogPrivate: false, season: null, lastSeason: null });
+    assert.deepEqual(rest, {
+        isWarLogPrivate: false,
+        isSearching: false,
+        war: null,
+        warProblem: null,
+        season: null,
+        lastSeason: null,
+    });
 });
 
 test("a followed clan's season is kept though nobody looked it up", async (t) => {

@@ -8,6 +8,7 @@ import {
     warReminder,
 } from '../../core/reminders/reminderRules.js';
 import { TAG_TEXT_LIMIT, readTag } from '../../core/tags.js';
+import { askedBy } from '../game/errands.js';
 import { withinPatience } from '../game/patience.js';
 import { integer, isoTime, object, oneOf, orNull, text, uuid } from '../http/schemas.js';
 import { readCurrentWar } from '../stats/currentWar.js';
@@ -46,12 +47,12 @@ const schemas = {
 export default async function reminderRoutes(app) {
     const { db, now } = app;
 
-    async function completed(fields) {
+    async function completed(fields, request) {
         if (fields.type !== 'war') return { ...fields, clanTag: null };
         const clanTag = readTag(fields.clanTag);
         if (fields.fireAt) return { ...fields, clanTag };
 
-        const war = await withinPatience(readCurrentWar(app, clanTag));
+        const { war } = await withinPatience(readCurrentWar(app, clanTag, askedBy(request)));
         return {
             ...fields,
             ...warReminder({ clanTag, war, leadMinutes: fields.leadMinutes }, now()),
@@ -60,8 +61,9 @@ export default async function reminderRoutes(app) {
 
     app.get('/reminders', { schema: schemas.list }, ({ user }) => findReminders(db, user.id));
 
-    app.post('/reminders', { schema: schemas.save }, async ({ user, body }, reply) => {
-        const fields = await completed({ id: randomUUID(), ...body });
+    app.post('/reminders', { schema: schemas.save }, async (request, reply) => {
+        const { user, body } = request;
+        const fields = await completed({ id: randomUUID(), ...body }, request);
         return reply.code(201).send(await saveReminder(db, user.id, fields, now()));
     });
 }

@@ -1,7 +1,9 @@
 // Players and clans as the app shows them, read live from the game.
 import { latestGames, readClanGames } from '../../core/stats/clanGames.js';
+import { tallyMembers } from '../../core/war/season.js';
 import { readLevels } from '../game/levels.js';
 import { withinPatience } from '../game/patience.js';
+import { findSeason } from '../leagues/queries.js';
 import { loadTables } from '../tables/queries.js';
 import { readCurrentWar, readOwnLeague } from './currentWar.js';
 import { isFollowed } from './follows.js';
@@ -27,14 +29,10 @@ async function readPlayer({ db, game }, tag, options) {
     };
 }
 
-/** Stars by member tag. A member of the roster who has not attacked has 0; any other has none. */
-function leagueStarsOf(league, clanTag) {
-    const roster = league?.clans.find(({ tag }) => tag === clanTag)?.members ?? [];
-    const stars = new Map(roster.map(({ tag }) => [tag, 0]));
-    for (const member of league?.wars.flatMap((war) => war.clan.members) ?? []) {
-        stars.set(member.tag, (stars.get(member.tag) ?? 0) + member.stars);
-    }
-    return stars;
+/** The members' records in the running league, else in the last one kept; null if there is none. */
+async function leagueRecords(db, clanTag, { league }) {
+    if (league) return tallyMembers(league, clanTag);
+    return (await findSeason(db, clanTag))?.members ?? null;
 }
 
 /** `newReadings` are snapshots that are being taken, and so are not stored yet. */
@@ -52,11 +50,13 @@ export async function withClanGames({ db, now }, clan, newReadings = []) {
 /** A war or league that cannot be read leaves the rest of the profile standing. */
 async function readClan(app, tag, options) {
     const clan = await app.game.clan(tag, options);
-    const lookUps = [readCurrentWar(app, tag, options), readOwnLeague(app.game, tag, options)];
-    const [war, league] = await Promise.all(
+    const leagueRead = readOwnLeague(app.game, tag, options);
+    const lookUps = [readCurrentWar(app, tag, options, leagueRead), leagueRead];
+    const [current, league] = await Promise.all(
         lookUps.map((lookUp) => settled(options.background ? lookUp : withinPatience(lookUp))),
     );
-    const stars = leagueStarsOf(league.value, tag);
+    const records = league.value && (await leagueRecords(app.db, tag, league.value));
+    const stars = new Map(records?.map((member) => [member.tag, member.stars]));
     const whyNoStars = league.error ? 'unreadable' : 'noLeague';
 
     return withClanGames(app, {
@@ -67,9 +67,10 @@ async function readClan(app, tag, options) {
         memberCount: clan.members,
         trophies: clan.clanPoints ?? null,
         warLeague: leagueOf(clan.warLeague),
-        war: war.value ?? null,
-        warProblem: war.error ? toProblem(war.error) : null,
-        league: { unknown: league.value ? null : whyNoStars },
+        war: current.value?.war ?? null,
+        warProblem: current.error ? toProblem(current.error) : null,
+        isSearching: league.value?.isSearching ?? false,
+        league: { unknown: records ? null : whyNoStars },
         members: (clan.memberList ?? []).map((member) => ({
             tag: member.tag,
             name: member.name,

@@ -16,6 +16,7 @@ const FAILURES = {
     maintenance: refusal(503, 'inMaintenance', 'API is currently in maintenance'),
     fault: refusal(500, 'unknownException'),
     htmlPage: { status: 502, body: '<html><body>Bad Gateway</body></html>' },
+    gatewayTimeout: { status: 504, body: 'timeout' },
     silence: new Promise(() => {}),
 };
 

@@ -68,7 +68,8 @@ async function settle(reminder, state) {
 const readWarOf = async ({ type, clanTag }) =>
     type === 'war'
         ? reminderCalls.war(clanTag).then(
-              ({ war }) => war,
+              // A search looks the same as a league that the game is slow to show.
+              ({ war, isSearching }) => (isSearching ? undefined : war),
               () => undefined,
           )
         : undefined;

@@ -1,5 +1,5 @@
 // My clan: the bonuses that a leader has to hand out, and what each member gets.
-import { MOST_WARS } from '../../../core/medals/rules.js';
+import { MOST_WARS } from '../../../core/war/rules.js';
 import { CALCULATORS } from '../../constants/tools';
 import { useWords } from '../../hooks/useWords';
 import { describeResult } from '../../i18n/describePayout';

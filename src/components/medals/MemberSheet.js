@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import { MEMBER_NAME_LIMIT } from '../../../core/medals/roster.js';
-import { MOST_STARS } from '../../../core/medals/rules.js';
+import { MOST_STARS } from '../../../core/war/rules.js';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
 import BottomSheet from '../ui/BottomSheet';

@@ -1,5 +1,5 @@
 // The league and the position, which a player and their clan share.
-import { POSITIONS } from '../../../core/medals/rules.js';
+import { POSITIONS } from '../../../core/war/rules.js';
 import { useWords } from '../../hooks/useWords';
 import ChoiceTiles from '../ui/ChoiceTiles';
 import LeagueField from './LeagueField';

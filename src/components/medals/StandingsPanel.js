@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { leagueRow, movementAt } from '../../../core/medals/leagues.js';
-import { STARS_PER_WIN } from '../../../core/medals/rules.js';
+import { STARS_PER_WIN } from '../../../core/war/rules.js';
 import { useTables } from '../../hooks/useTables';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';

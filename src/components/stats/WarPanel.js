@@ -1,5 +1,5 @@
 // A clan's current war, ordinary or league, and its reminder.
-import { isWarOn } from '../../../core/reminders/reminderRules.js';
+import { isWarOn } from '../../../core/war/rules.js';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import WarReminderToggle from '../reminders/WarReminderToggle';

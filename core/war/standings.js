@@ -1,34 +1,12 @@
 // A league group's table, and how far the wars still to be fought can move it.
-// A score is `{stars, destruction}`. Wars and leagues are as the server reads them from the game.
+import { countUnknownWars, sidesOf, warsOf } from './league.js';
 import { STARS_PER_ATTACK, STARS_PER_WIN, sumOf } from './rules.js';
+import { FULL_DESTRUCTION, beats, scoreRange } from './scores.js';
 
-const FULL_DESTRUCTION = 100;
 const NOTHING = { stars: 0, destruction: 0 };
 
-const compareScores = (a, b) => a.stars - b.stars || a.destruction - b.destruction;
-const beats = (a, b) => compareScores(a, b) > 0;
-
-/** A side's score as it stands, and the best that its unused attacks allow. */
-function scoreRange({ state, teamSize, attacksPerMember }, side) {
-    const used = sumOf(side.members, ({ attacks }) => attacks);
-    const left = state === 'warEnded' ? 0 : Math.max(0, teamSize * attacksPerMember - used);
-    // The game adds up each base's percentage, which also keeps sums free of rounding errors.
-    const now = { stars: side.stars, destruction: Math.round(side.destruction * teamSize) };
-    const atBest = (have, perBase) => have + Math.min(left * perBase, teamSize * perBase - have);
-    return {
-        now,
-        best: {
-            stars: atBest(now.stars, STARS_PER_ATTACK),
-            destruction: atBest(now.destruction, FULL_DESTRUCTION),
-        },
-    };
-}
-
 function outcomeFor(clanTag, war) {
-    const sides = [war.clan, war.opponent];
-    const [own, other] = (war.clan.tag === clanTag ? sides : sides.reverse()).map((side) =>
-        scoreRange(war, side),
-    );
+    const [own, other] = sidesOf(war, clanTag).map((side) => scoreRange(war, side));
     return {
         now: { ...own.now, wins: war.state === 'warEnded' && beats(own.now, other.now) },
         least: { ...own.now, wins: beats(own.now, other.best) },
@@ -45,20 +23,6 @@ const unknownOutcome = (teamSize) => ({
         wins: true,
     },
 });
-
-export const warsOf = ({ wars }, clanTag) =>
-    wars.filter(({ clan, opponent }) => clan.tag === clanTag || opponent.tag === clanTag);
-
-/** The clan's wars that are not drawn or not read. Missing from a full round, it sits that one out. */
-export function countUnknownWars(league, clanTag) {
-    const warsInRound = Math.floor(league.clans.length / 2);
-    const ownRounds = warsOf(league, clanTag).map(({ round }) => round);
-    const isFull = (round) =>
-        league.wars.filter((war) => war.round === round).length >= warsInRound;
-    return Array.from({ length: league.roundCount }, (_, index) => index + 1).filter(
-        (round) => !ownRounds.includes(round) && !isFull(round),
-    ).length;
-}
 
 function tally(league, { tag, name }) {
     // Before the first draw every clan is level, and any size leaves every position open.

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { forAll } from '../testing/property.js';
-import { forecastMedals, medalRange } from './forecast.js';
+import { forecastMedals, medalRange } from '../medals/forecast.js';
 import { sumOf } from './rules.js';
 import { summariseSeason } from './season.js';
 
@@ -20,6 +20,7 @@ const sideOf = (clan, attacks) => ({
         tag: `#${clan}-${index}`,
         stars: attack?.[0] ?? 0,
         attacks: attack ? 1 : 0,
+        attacksLeft: attack ? 0 : 1,
     })),
 });
 

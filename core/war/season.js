@@ -1,8 +1,10 @@
-import { byMerit } from './payout.js';
-import { STARS_PER_ATTACK, sumOf } from './rules.js';
-import { countUnknownWars, leagueStandings, warsOf } from './standings.js';
+import { countUnknownWars, warsOf } from './league.js';
+import { roundNeeds } from './needs.js';
+import { STARS_PER_ATTACK, byMerit, sumOf } from './rules.js';
+import { leagueStandings } from './standings.js';
 
-function tallyMembers(league, clanTag) {
+/** The record of everyone whom the clan signed up or fielded, best first. */
+export function tallyMembers(league, clanTag) {
     const wars = warsOf(league, clanTag);
     const fought = wars.filter(({ state }) => state !== 'preparation');
     // A line-up can change until its battle day, so anyone may yet attack in these.
@@ -10,20 +12,19 @@ function tallyMembers(league, clanTag) {
 
     const signedUp = league.clans.find(({ tag }) => tag === clanTag)?.members ?? [];
     const everyone = [...signedUp, ...wars.flatMap(({ clan }) => clan.members)];
-    const names = new Map(everyone.map(({ tag, name }) => [tag, name]));
+    const lastSeen = new Map(everyone.map((member) => [member.tag, member]));
 
-    const members = [...names].map(([tag, name]) => {
-        const turns = fought.flatMap(({ clan, state, attacksPerMember }) =>
-            clan.members
-                .filter((member) => member.tag === tag)
-                .map((member) => ({ ...member, state, unused: attacksPerMember - member.attacks })),
+    const members = [...lastSeen.values()].map(({ tag, name, hall }) => {
+        const turns = fought.flatMap(({ clan, state }) =>
+            clan.members.filter((member) => member.tag === tag).map((turn) => ({ ...turn, state })),
         );
         const unusedIn = (state) =>
-            sumOf(turns, (turn) => (turn.state === state ? turn.unused : 0));
+            sumOf(turns, (turn) => (turn.state === state ? turn.attacksLeft : 0));
         const stars = sumOf(turns, (turn) => turn.stars);
         return {
             tag,
             name,
+            hall,
             stars,
             attacks: sumOf(turns, (turn) => turn.attacks),
             missedAttacks: unusedIn('warEnded'),
@@ -32,6 +33,12 @@ function tallyMembers(league, clanTag) {
     });
     return members.sort(byMerit);
 }
+
+const lineUpOf = ({ round, state, clan }) => ({
+    round,
+    state,
+    members: clan.members.map(({ tag, stars, attacksLeft }) => ({ tag, stars, attacksLeft })),
+});
 
 /**
  * One clan's season, from a league in which it stands as `clan` in each of its wars. `position` is
@@ -56,7 +63,9 @@ export function summariseSeason(league, clanTag) {
         bestPosition: own.bestPosition,
         worstPosition: own.worstPosition,
         warsWon: own.warsWon,
+        needs: roundNeeds(league, clanTag, own.position),
         standings,
         members: tallyMembers(league, clanTag),
+        lineUps: warsOf(league, clanTag).map(lineUpOf),
     };
 }
