@@ -6,12 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import LaunchGate from './src/components/app/LaunchGate';
 import AppNavigator from './src/navigation/AppNavigator';
+import { preloadTabs } from './src/navigation/screenTable';
 
 export default function App() {
     return (
         <SafeAreaProvider>
             <QueryClientProvider client={queryClient}>
-                <LaunchGate>
+                <LaunchGate onSettled={preloadTabs}>
                     <StatusBar style="light" />
                     <AppNavigator />
                 </LaunchGate>

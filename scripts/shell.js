@@ -18,9 +18,10 @@ export function run(program, args, env = {}) {
 }
 
 /** Exports the app. This needs neither the network nor a native SDK. */
-export const exportApp = (args) =>
+export const exportApp = (args, env) =>
     run(process.execPath, [EXPO_CLI, 'export', ...args], {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DEPENDENCY_VALIDATION: '1',
+        ...env,
     });

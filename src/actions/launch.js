@@ -25,9 +25,11 @@ export async function prepareLaunch() {
 }
 
 /** Chores that would hold up the first cards, once those are up. Gives the function that stops it. */
-export function tidyAfterLaunch() {
-    const timer = setTimeout(() => {
+export function tidyAfterLaunch(preload) {
+    const timer = setTimeout(async () => {
         dropExpiredAnswers();
+        // The worker fetches the same files, and must find these in the browser's cache.
+        await preload();
         keepAppForOffline();
     }, CHORES_WAIT_MS);
     return () => clearTimeout(timer);

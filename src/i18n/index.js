@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
+import '../lib/pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

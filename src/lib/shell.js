@@ -47,3 +47,8 @@ export function keepAppForOffline() {
     if (Platform.OS !== 'web' || __DEV__) return;
     navigator.serviceWorker?.register('/offline-worker.js').catch(console.warn);
 }
+
+/** A phone keeps an app's storage anyway. */
+export function askToKeepStorage() {
+    if (Platform.OS === 'web') navigator.storage?.persist().catch(console.warn);
+}

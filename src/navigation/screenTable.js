@@ -1,9 +1,6 @@
 // Every screen with its address. Those above the tabs are listed by area, in screens/.
 import { SCREEN } from '../constants/screens';
-import ArmiesScreen from '../screens/armies/ArmiesScreen';
 import LayoutsScreen from '../screens/layouts/LayoutsScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
-import ToolsScreen from '../screens/tools/ToolsScreen';
 import { ARMY_SCREENS } from './screens/armies';
 import { BASE_SCREENS } from './screens/bases';
 import { CONSOLE_SCREENS } from './screens/console';
@@ -16,15 +13,39 @@ import { STATS_SCREENS } from './screens/stats';
 import { UPGRADE_SCREENS } from './screens/upgrades';
 import { onDemand, upFront } from './screens/entries';
 
+const icons = (icon, restingIcon) => ({ icon, restingIcon });
+
 export const TAB_SCREENS = [
-    upFront(SCREEN.layouts, 'layouts', LayoutsScreen, { icon: 'grid' }),
-    upFront(SCREEN.armies, 'armies', ArmiesScreen, { icon: 'flag' }),
-    onDemand(SCREEN.stats, 'stats', () => import('../screens/stats/StatsScreen'), {
-        icon: 'stats-chart',
-    }),
-    upFront(SCREEN.tools, 'tools', ToolsScreen, { icon: 'calculator' }),
-    upFront(SCREEN.settings, 'settings', SettingsScreen, { icon: 'settings' }),
+    upFront(SCREEN.layouts, 'layouts', LayoutsScreen, icons('grid', 'grid-outline')),
+    onDemand(
+        SCREEN.armies,
+        'armies',
+        () => import('../screens/armies/ArmiesScreen'),
+        icons('flag', 'flag-outline'),
+    ),
+    onDemand(
+        SCREEN.stats,
+        'stats',
+        () => import('../screens/stats/StatsScreen'),
+        icons('stats-chart', 'stats-chart-outline'),
+    ),
+    onDemand(
+        SCREEN.tools,
+        'tools',
+        () => import('../screens/tools/ToolsScreen'),
+        icons('calculator', 'calculator-outline'),
+    ),
+    onDemand(
+        SCREEN.settings,
+        'settings',
+        () => import('../screens/settings/SettingsScreen'),
+        icons('settings', 'settings-outline'),
+    ),
 ];
+
+/** Readies the other tabs, so that they open at once. One that fails is tried again when opened. */
+export const preloadTabs = () =>
+    Promise.allSettled(TAB_SCREENS.map(({ component }) => component.preload?.()));
 
 export const STACK_SCREENS = [
     ...ARMY_SCREENS,

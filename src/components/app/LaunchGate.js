@@ -1,13 +1,14 @@
 // Holds the first screen until the device's stores are read, then keeps the app in sync.
 import { useEffect, useState } from 'react';
 
+import { makeStorageLast } from '../../actions/lasting';
 import { applyChosenLanguage, prepareLaunch, tidyAfterLaunch } from '../../actions/launch';
 import { keepInSync } from '../../actions/sync';
 import { useTheme } from '../../hooks/useTheme';
 import { matchShellToTheme } from '../../lib/shell';
 import { usePreferences } from '../../store/preferences';
 
-export default function LaunchGate({ children }) {
+export default function LaunchGate({ onSettled, children }) {
     const [isReady, setReady] = useState(false);
     const theme = useTheme();
     const themeChoice = usePreferences((preferences) => preferences.theme);
@@ -17,7 +18,8 @@ export default function LaunchGate({ children }) {
         prepareLaunch().finally(() => setReady(true));
     }, []);
     useEffect(() => (isReady ? keepInSync() : undefined), [isReady]);
-    useEffect(() => (isReady ? tidyAfterLaunch() : undefined), [isReady]);
+    useEffect(() => (isReady ? tidyAfterLaunch(onSettled) : undefined), [isReady, onSettled]);
+    useEffect(() => (isReady ? makeStorageLast() : undefined), [isReady]);
     useEffect(() => matchShellToTheme(themeChoice, theme), [themeChoice, theme]);
     useEffect(() => {
         if (isReady) applyChosenLanguage();

@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so the web app is spared the polyfill.
+export {};
