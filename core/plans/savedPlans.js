@@ -1,4 +1,11 @@
+import { RuleError } from '../RuleError.js';
 import { PLAN_NAME_LIMIT } from './planKind.js';
+
+/** The API takes a plan without a name, but a player must give one. */
+export function readPlanName(typed) {
+    if (!typed.trim()) throw new RuleError('planNameMissing');
+    return typed.trim();
+}
 
 /** `wanted`, with a number after it if a plan has that name already. */
 export function unusedName(wanted, plans) {

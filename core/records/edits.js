@@ -15,6 +15,12 @@ export const isDeleted = (record) => Boolean(record.pending?.isDeletion);
 export const findById = (records, id) => records.find((record) => record.id === id);
 export const withoutId = (records, id) => records.filter((record) => record.id !== id);
 
+export const livingAmong = (records) => records.filter((record) => !isDeleted(record));
+
+// Records that an account has refused do not count against it.
+const checkRoomAmong = (kind, records) =>
+    checkRoom(kind, livingAmong(records).filter(({ pending }) => !pending?.refusal).length);
+
 /** The first `pending` of a record that grows from the account's `from`, or from nothing. */
 export const newPending = (kind, from, newId) => ({
     run: newId(),
@@ -57,14 +63,12 @@ function withFields(kind, records, id, fields, { newId, now }) {
  */
 export function putRecord(kind, records, { given, opened }, device) {
     const id = given.id ?? kind.idOf?.(given) ?? device.newId();
-    const living = records.filter((record) => !isDeleted(record));
-    const stored = findById(living, id);
+    const stored = findById(livingAmong(records), id);
     const from = opened?.id === id ? opened : stored;
     // As JSON, which is all that a store or an account can give back.
     const mine = readRecord(kind, JSON.parse(JSON.stringify({ ...from, ...given })));
 
-    // Records that an account has refused do not count against it.
-    if (!stored) checkRoom(kind, living.filter(({ pending }) => !pending?.refusal).length);
+    if (!stored) checkRoomAmong(kind, records);
     const { kept, other } =
         stored && !hasSameFields(kind, from, stored)
             ? resolveConflict(kind, { base: from, mine, theirs: stored })
@@ -85,6 +89,14 @@ export function removeRecord(kind, records, id, { newId }) {
         pending: { ...nextPending(kind, record, newId), isDeletion: true },
     });
     return records.map((record) => (record.id === id ? deleted(record) : record));
+}
+
+/** Brings back a deleted record as it was, unless one has taken its id since. */
+export function restoreRecord(kind, records, record, device) {
+    const { id, copyOf } = record;
+    if (findById(livingAmong(records), id)) return records;
+    checkRoomAmong(kind, records);
+    return withFields(kind, records, id, { ...fieldsOf(kind, record), copyOf }, device);
 }
 
 export function withVersionsSwapped(kind, records, other, device) {

@@ -1,6 +1,6 @@
 // One kind's conversation with the account. `link` is all that it knows of the world: `read()` and
-// `write(change)` for the device's list, the calls `list()`, `save(body)` and `remove(id, version)`,
-// and `newId()` and `now()`. Run one at a time for each kind.
+// `write(change)` for the device's list, the calls `list()`, `versions()`, `save(body)` and
+// `remove(id, version)`, and `newId()` and `now()`. Run one at a time for each kind.
 import { editIdOf, findById, isDeleted, withoutId } from './edits.js';
 import { fieldsOf } from './readRecord.js';
 import { rebased, reconcile } from './reconcile.js';
@@ -83,9 +83,21 @@ export async function sendChanges(kind, link) {
     }
 }
 
+/** Whether the account holds just what the device does, asked without downloading it all. */
+async function isUpToDate(link) {
+    if (link.read().length === 0) return false;
+    const { items } = await link.versions();
+    const known = link.read().filter(({ version }) => version > 0);
+    return (
+        known.length === items.length &&
+        items.every(({ id, version }) => findById(known, id)?.version === version) &&
+        link.read().every(({ version, pending }) => version > 0 || pending?.refusal)
+    );
+}
+
 /** Takes the account's changes, then sends the device's, refused ones too. */
 export async function exchangeChanges(kind, link) {
-    await fetchChanges(kind, link);
+    if (!(await isUpToDate(link))) await fetchChanges(kind, link);
     forgiveRefusals(link);
     await sendChanges(kind, link);
 }

@@ -1,5 +1,6 @@
 // Every kind of record that a player keeps. A line here gives a kind its routes, its store on the
 // device, its sync and its clean-up at sign-out. The app loads this at launch, so keep it light.
+import { OWN_BASES } from '../bases/ownBaseKind.js';
 import { PLANS } from '../plans/planKind.js';
 import { VILLAGES } from '../villages/villageKind.js';
 import { OWN_ARMIES } from './ownArmyKind.js';
@@ -13,4 +14,4 @@ import { OWN_ARMIES } from './ownArmyKind.js';
  * - `prefer(field, mine, theirs)`, the side that wins a field which both have changed, if one does.
  * - `isSpare(record, accountRecords)`, true for a guest's record that would add nothing.
  */
-export const RECORD_KINDS = [PLANS, VILLAGES, OWN_ARMIES];
+export const RECORD_KINDS = [PLANS, VILLAGES, OWN_ARMIES, OWN_BASES];

@@ -1,5 +1,6 @@
 // Which village an export or a profile belongs to, and what it changes there.
 import { RuleError } from '../RuleError.js';
+import { isSame } from '../records/merge.js';
 import { isBare, seenAt } from './villageKind.js';
 
 /**
@@ -32,14 +33,16 @@ export function withExport(village, exported, halls, { evenIfOlder } = {}) {
     };
 }
 
-/** The fields that a player's profile changes, as it was read at `at`. A chosen name stays. */
-export function withProfile(village, { tag, name, hall, clanTag, levels }, at) {
+/** The fields that a player's profile changes, as it was read `at` a time. A chosen name stays. */
+export function withProfile(village, { tag, name, hall, clanTag, levels, at }) {
+    if (at < village?.levelsAt) return {};
     const isNewest = !village || at >= seenAt(village);
+    const hasNewLevels = levels && !isSame(levels, village?.levels);
     return {
         tag,
         name: village?.name || name,
         hall: isNewest ? hall : village.hall,
         clanTag,
-        ...(levels && { levels, levelsAt: at }),
+        ...(hasNewLevels && { levels, levelsAt: at }),
     };
 }

@@ -28,13 +28,14 @@ function checkVersion(version, row) {
     }
 }
 
-export async function listRecords(db, kind, userId) {
-    const rows = await ofKind(db.selectFrom('records'), kind, userId)
-        .selectAll()
+export async function listRecords(db, kind, userId, { versionsOnly }) {
+    const query = ofKind(db.selectFrom('records'), kind, userId)
         .orderBy('updatedAt', 'desc')
-        .orderBy('id')
-        .execute();
-    return { items: rows.map(toRecord), next: null };
+        .orderBy('id');
+    const items = versionsOnly
+        ? await query.select(['id', 'version']).execute()
+        : (await query.selectAll().execute()).map(toRecord);
+    return { items, next: null };
 }
 
 export function saveRecord(db, kind, userId, body, now) {

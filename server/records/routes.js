@@ -9,7 +9,9 @@ export default async function recordRoutes(app) {
     for (const kind of RECORD_KINDS) {
         const { list, save, remove } = schemasOf(kind);
 
-        app.get(kind.path, { schema: list }, ({ user }) => listRecords(db, kind, user.id));
+        app.get(kind.path, { schema: list }, ({ user, query }) =>
+            listRecords(db, kind, user.id, query),
+        );
 
         app.put(kind.path, { schema: save }, ({ user, body }) =>
             saveRecord(db, kind, user.id, body, now()),

@@ -49,6 +49,9 @@ export function schemasOf(kind) {
         list: {
             summary: `Lists the player's ${noun}, last changed first`,
             access: 'player',
+            querystring: object({
+                versionsOnly: { type: 'boolean', description: 'Gives only `id` and `version`.' },
+            }),
             response: { 200: pageOf(record) },
         },
         save: {

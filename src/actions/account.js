@@ -33,7 +33,7 @@ export async function register(details) {
         else if (error.code !== 'emailTaken' || unansweredEmail !== details.email) throw error;
 
         await signIn(details).catch((next) => {
-            const isUnknown = isUnanswered(error) && isUnanswered(next);
+            const isUnknown = error.isOffline && isUnanswered(next);
             throw isUnknown ? new RuleError('registerUnanswered') : error;
         });
     }
@@ -57,7 +57,7 @@ export async function deleteAccount() {
         // Asking again is safe, and tells whether the first call arrived.
         await accountCalls.remove().catch((next) => {
             if (isGone(next)) return;
-            throw isUnanswered(next) ? new RuleError('deleteUnanswered') : next;
+            throw next.isOffline ? new RuleError('deleteUnanswered') : next;
         });
     }
     if (isSignedIn()) endLocalSession({ isDeleted: true });

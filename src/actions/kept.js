@@ -7,19 +7,21 @@ import { forgetDrafts } from '../store/drafts';
 import { syncProfile } from './account';
 import { sendCopies } from './copying';
 import { forgetAccountFavourites, syncFavourites } from './favourites';
-import { syncPurchase } from './purchase';
+import { forgetPurchase, syncPurchase } from './purchase';
 import { forgetRecords, resendRecords, syncRecords } from './records';
 import { forgetAccountReminders, syncReminders } from './reminders';
+import { discardSetAside, reportSetAside } from './setAside';
 import { syncTables } from './tables';
 
 export const KEPT = [
     { sync: sendCopies, resend: sendCopies },
     { sync: syncProfile },
-    { sync: syncPurchase },
+    { sync: syncPurchase, forget: forgetPurchase },
     { sync: syncFavourites, forget: forgetAccountFavourites },
     { sync: syncRecords, resend: resendRecords, forget: forgetRecords },
     { sync: syncReminders, forget: forgetAccountReminders },
     { sync: syncTables },
+    { sync: reportSetAside, forget: ({ isDeleted }) => isDeleted && discardSetAside() },
     { forget: forgetDrafts },
     { forget: () => queryClient.removeQueries({ queryKey: ['account'] }) },
 ];

@@ -20,6 +20,11 @@ export async function syncPurchase() {
     if (isSignedIn() && holdsPurchase()) await recordOnAccount();
 }
 
+export function forgetPurchase({ userId, isDeleted }) {
+    if (isDeleted && usePurchase.getState().holder === userId)
+        usePurchase.setState({ holder: null });
+}
+
 /** The local version of billing, which takes no money. A store release replaces this object. */
 export const billing = {
     isAdFree,

@@ -1,6 +1,8 @@
 // Saving is the same for every kind: on the device at once, and to the account when it can be reached.
 import {
     findById,
+    isDeleted,
+    restoreRecord,
     putRecord,
     removeRecord,
     withVersionsSwapped,
@@ -9,7 +11,6 @@ import {
 import { exchangeChanges, hasWaiting, sendChanges } from '../../core/records/exchange.js';
 import { handOver, withoutParked } from '../../core/records/handOver.js';
 import { RECORD_KINDS } from '../../core/records/kinds.js';
-import { fieldsOf } from '../../core/records/readRecord.js';
 import { recordCalls } from '../api/records';
 import { i18next } from '../i18n';
 import { newId } from '../lib/ids';
@@ -49,6 +50,7 @@ function talkToAccount(kind, exchange) {
             read: () => recordsOf(kind),
             write: (change) => write(kind, change),
             list: () => own(recordCalls.list(kind)),
+            versions: () => own(recordCalls.versions(kind)),
             save: (body) => own(recordCalls.save(kind, body)),
             remove: (id, version) => own(recordCalls.remove(kind, id, version)),
         });
@@ -76,22 +78,23 @@ export function saveRecord(kind, fields, opened) {
     return saved;
 }
 
-function discard(kind, id) {
-    write(kind, (records) =>
-        isInAccount(kind) ? removeRecord(kind, records, id, DEVICE) : withoutId(records, id),
-    );
-}
-
-/** Deletes a record with its hidden other versions, and gives the function that brings it back. */
+/** Deletes a record with its hidden other versions, and gives the function that brings them back. */
 export function deleteRecord(kind, id) {
-    const record = findById(recordsOf(kind), id);
     const owner = signedInId();
-    const hidden = kind.idOf ? recordsOf(kind).filter(({ copyOf }) => copyOf === id) : [];
-    for (const gone of [id, ...hidden.map((other) => other.id)]) discard(kind, gone);
+    const gone = recordsOf(kind).filter(
+        (record) => !isDeleted(record) && (record.id === id || (kind.idOf && record.copyOf === id)),
+    );
+    const remove = isInAccount(kind)
+        ? (records, record) => removeRecord(kind, records, record.id, DEVICE)
+        : (records, record) => withoutId(records, record.id);
+    write(kind, (records) => gone.reduce(remove, records));
     sendSoon(kind);
 
     return function undo() {
-        if (record && owner === signedInId()) saveRecord(kind, { ...fieldsOf(kind, record), id });
+        if (owner !== signedInId()) return;
+        const restore = (records, record) => restoreRecord(kind, records, record, DEVICE);
+        write(kind, (records) => gone.reduce(restore, records));
+        sendSoon(kind);
     };
 }
 
@@ -112,9 +115,11 @@ export function handOverRecords() {
     }
 }
 
-export function forgetRecords({ userId, isDeleted }) {
-    if (!isDeleted) return;
-    for (const kind of RECORD_KINDS) storeOf(kind).setState((kept) => withoutParked(kept, userId));
+export function forgetRecords(account) {
+    if (!account.isDeleted) return;
+    for (const kind of RECORD_KINDS) {
+        storeOf(kind).setState((kept) => withoutParked(kept, account.userId));
+    }
 }
 
 export const syncRecords = () => Promise.all(RECORD_KINDS.map(syncKind));

@@ -46,8 +46,20 @@ export function fileUnderTag({ tag, hall }, changeOf) {
     return addVillage(tagged);
 }
 
-/** "This is me": makes a looked-up player one of the villages, as of the look-up `at`. */
-export function claimPlayer({ tag, name, townHallLevel: hall, clan, levels }, at = Date.now()) {
-    const profile = { tag, name, hall, clanTag: clan?.tag ?? null, levels };
-    return fileUnderTag(profile, (village) => withProfile(village, profile, at));
+const profileOf = ({ tag, name, townHallLevel, clan, levels, takenAt }) => ({
+    tag,
+    name,
+    hall: townHallLevel,
+    clanTag: clan?.tag ?? null,
+    levels,
+    at: Date.parse(takenAt),
+});
+
+/** "This is me": makes a looked-up player one of the villages. */
+export function claimPlayer(player) {
+    const profile = profileOf(player);
+    return fileUnderTag(profile, (village) => withProfile(village, profile));
 }
+
+export const refreshVillage = (id, player) =>
+    changeVillage(id, (village) => withProfile(village, profileOf(player)));

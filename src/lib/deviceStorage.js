@@ -66,20 +66,22 @@ async function writeRecord(key, text) {
     await save().catch(() => clearCache().then(save));
 }
 
-/** Storage for what cannot be fetched again, as JSON. */
-export const recordStorage = {
-    async read(key) {
-        const text = await AsyncStorage.getItem(key);
-        try {
-            return JSON.parse(text);
-        } catch {
-            // Set aside, not overwritten: it may be the only copy of someone's plans.
-            await writeRecord(`${key}.unreadable`, text);
-            return null;
-        }
-    },
+const SET_ASIDE = '.unreadable';
 
+/** Storage for what cannot be fetched again. It is written as JSON, and read as text. */
+export const recordStorage = {
+    read: (key) => AsyncStorage.getItem(key),
     write: (key, value) => writeRecord(key, JSON.stringify(value)),
+    remove: (keys) => AsyncStorage.multiRemove(keys),
+
+    /** Keeps damaged text beside its key, after any that is there already. */
+    async setAside(key, text) {
+        const earlier = await AsyncStorage.getItem(key + SET_ASIDE);
+        if (earlier?.includes(text)) return;
+        await writeRecord(key + SET_ASIDE, earlier ? `${earlier}\n${text}` : text);
+    },
+    keysSetAside: async () =>
+        (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(SET_ASIDE)),
 
     /** On web, another tab may write a record; without this, the next write here would undo it. */
     onOutsideChange(key, listener) {

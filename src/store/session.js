@@ -5,13 +5,17 @@ import { createDeviceStore } from './createDeviceStore';
  * theme or language that this player chose and the account has yet to hear of. `deletedId` is the
  * account that last left the device, if it left because it was deleted.
  */
-export const useSession = createDeviceStore('session', {
-    token: null,
-    profile: null,
-    installId: null,
-    unsentChoices: {},
-    deletedId: null,
-});
+export const useSession = createDeviceStore(
+    'session',
+    {
+        token: null,
+        profile: null,
+        installId: null,
+        unsentChoices: {},
+        deletedId: null,
+    },
+    { isSecret: true },
+);
 
 export const isSignedIn = () => useSession.getState().token !== null;
 export const useProfile = () => useSession((session) => session.profile);

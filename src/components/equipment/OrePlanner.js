@@ -1,7 +1,7 @@
 // The pieces being upgraded, under what they cost together.
 import { useCallback, useState } from 'react';
 
-import { topEquipmentLevel } from '../../../core/equipment/ore.js';
+import { pieceToPlan, unplannedPieces } from '../../../core/equipment/fromVillage.js';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
@@ -11,16 +11,23 @@ import OreTotal from './OreTotal';
 import PieceCard from './PieceCard';
 import { describePiece } from './describePiece';
 
-/** `ore` is planOre's answer for `pieces`, and `change` is useCalculator's. */
-export default function OrePlanner({ pieces, ore, change }) {
+// In a longer list, such as a whole village's, a piece's steppers wait for a tap.
+const OPEN_UP_TO = 4;
+
+/** `ore` is planOre's answer for `pieces`, `owned` the village's levels, and `change` useCalculator's. */
+export default function OrePlanner({ pieces, ore, owned, change }) {
     const words = useWords();
     const { t } = words;
     const tables = useTables();
     const [isPicking, setPicking] = useState(false);
+    const [openId, setOpenId] = useState();
 
     const addAction = { title: t('equipment.add'), icon: 'add', onPress: () => setPicking(true) };
-    const add = (id) =>
-        change({ pieces: [...pieces, { id, current: 1, target: topEquipmentLevel(id, tables) }] });
+    function add(id) {
+        change({ pieces: [...pieces, pieceToPlan(id, owned, tables)] });
+        setOpenId(id);
+    }
+    const unplanned = unplannedPieces(pieces, owned, tables);
     const replace = useCallback(
         ({ id }, ...replacements) =>
             change((inputs) => ({
@@ -47,9 +54,22 @@ export default function OrePlanner({ pieces, ore, change }) {
                 <OreTotal total={ore.total} isPartial={ore.costs.some(({ error }) => error)} />
             )}
             {pieces.map((piece) => (
-                <PieceCard key={piece.id} piece={piece} onReplace={replace} />
+                <PieceCard
+                    key={piece.id}
+                    piece={piece}
+                    isOpen={pieces.length <= OPEN_UP_TO || piece.id === openId}
+                    onOpen={setOpenId}
+                    onReplace={replace}
+                />
             ))}
             {pieces.length > 0 && <ActionButton kind="secondary" {...addAction} />}
+            {unplanned.length > 0 && (
+                <ActionButton
+                    kind="plain"
+                    title={t('equipment.addOwned')}
+                    onPress={() => change({ pieces: [...pieces, ...unplanned] })}
+                />
+            )}
             {isPicking && (
                 <PickerSheet
                     title={t('equipment.add')}

@@ -5,10 +5,13 @@ import { attempt } from '../../../core/RuleError.js';
 import { ORES, oreForPiece, topEquipmentLevel } from '../../../core/equipment/ore.js';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
+import { GAP } from '../../theme';
+import UnitGlyph from '../armies/UnitGlyph';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import IconAction from '../ui/IconAction';
 import Labelled from '../ui/Labelled';
+import ListRow from '../ui/ListRow';
 import NumberStepper from '../ui/NumberStepper';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
@@ -17,7 +20,7 @@ import { describePiece } from './describePiece';
 const ORE_TONES = { shiny: 'blue', glowy: 'violet', starry: 'amber' };
 
 /** `onReplace(piece, ...replacements)` gets the changed piece, or none to remove it. */
-function PieceCard({ piece, onReplace }) {
+function PieceCard({ piece, isOpen, onOpen, onReplace }) {
     const words = useWords();
     const { t, terms, format } = words;
     const tables = useTables();
@@ -40,9 +43,34 @@ function PieceCard({ piece, onReplace }) {
         </Row>
     );
 
+    const glyph = <UnitGlyph id={piece.id} kind="equipment" size={40} />;
+    const remove = (
+        <IconAction
+            icon="trash-outline"
+            label={t('common.removeNamed', { name })}
+            onPress={() => onReplace(piece)}
+        />
+    );
+    if (!isOpen && cost.value) {
+        const ore = `${format.number(cost.value.shiny)} ${terms.resource('shinyOre')}`;
+        return (
+            <Panel style={styles.closed}>
+                <ListRow
+                    aria-expanded={false}
+                    leading={glyph}
+                    title={name}
+                    detail={`${piece.current} → ${piece.target} · ${ore}`}
+                    trailing={remove}
+                    onPress={() => onOpen(piece.id)}
+                />
+            </Panel>
+        );
+    }
+
     return (
         <Panel>
-            <Row>
+            <Row gap={GAP.small + GAP.tiny}>
+                {glyph}
                 <View style={styles.words}>
                     <AppText bold role="heading" aria-level={2}>
                         {name}
@@ -53,11 +81,7 @@ function PieceCard({ piece, onReplace }) {
                         </AppText>
                     )}
                 </View>
-                <IconAction
-                    icon="trash-outline"
-                    label={t('common.removeNamed', { name })}
-                    onPress={() => onReplace(piece)}
-                />
+                {remove}
             </Row>
             {levelRow('current')}
             <Labelled error={cost.error}>{levelRow('target')}</Labelled>
@@ -79,4 +103,4 @@ function PieceCard({ piece, onReplace }) {
 // A plan can hold every piece, and a step changes only one.
 export default memo(PieceCard);
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1 }, closed: { paddingVertical: GAP.small } });

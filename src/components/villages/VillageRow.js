@@ -7,12 +7,17 @@ import { CORNER } from '../../theme';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 
-/** A village's hall, name and tag. Other props are ListRow's. */
-export default function VillageRow({ village, isActive, ...props }) {
-    const { terms } = useWords();
+/** A village's hall, name and tag, and with `showsAge` its export's age. Other props are ListRow's. */
+export default function VillageRow({ village, isActive, showsAge, ...props }) {
+    const { t, terms, format } = useWords();
     const { violet } = useTheme().tones;
     const name = useVillageName()(village);
     const facts = [terms.level('main', village.hall), village.tag];
+    const takenAt = showsAge && village.exported?.takenAt;
+    const lines = [
+        facts.filter((fact) => fact && fact !== name).join(' · '),
+        takenAt && t('villages.exported', { age: format.relative(takenAt) }),
+    ];
 
     const hall = (
         <View
@@ -28,7 +33,7 @@ export default function VillageRow({ village, isActive, ...props }) {
         <ListRow
             leading={hall}
             title={name}
-            detail={facts.filter((fact) => fact && fact !== name).join(' · ') || undefined}
+            detail={lines.filter(Boolean).join('\n') || undefined}
             aria-current={isActive}
             {...props}
         />

@@ -8,4 +8,5 @@ export const RECORD_SCREENS = [
         () => import('../../screens/tools/HeroEquipmentScreen'),
     ),
     onDemand(SCREEN.plans, 'plans', () => import('../../screens/tools/PlansScreen')),
+    onDemand(SCREEN.villages, 'villages', () => import('../../screens/tools/VillagesScreen')),
 ];

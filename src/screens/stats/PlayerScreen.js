@@ -4,6 +4,7 @@ import ProfileFrame from '../../components/stats/ProfileFrame';
 import ProfileHead from '../../components/stats/ProfileHead';
 import TagRow from '../../components/stats/TagRow';
 import Panel from '../../components/ui/Panel';
+import ThisIsMe from '../../components/villages/ThisIsMe';
 import { useWords } from '../../hooks/useWords';
 
 export default function PlayerScreen({ route }) {
@@ -20,6 +21,7 @@ export default function PlayerScreen({ route }) {
                 <>
                     <ProfileHead profile={player} facts={factsOf(player)} />
                     <PlayerFigures player={player} />
+                    <ThisIsMe player={player} />
                     <HistoryPanel profile={player} />
                     {player.clan && (
                         <Panel>

@@ -3,29 +3,28 @@ import { useState } from 'react';
 import { planOre } from '../../../core/equipment/ore.js';
 import HeroMilestones from '../../components/equipment/HeroMilestones';
 import OrePlanner from '../../components/equipment/OrePlanner';
+import { useEquipmentInputs } from '../../components/equipment/useEquipmentInputs';
 import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import Notice from '../../components/ui/Notice';
 import SectionTabs from '../../components/ui/SectionTabs';
-import { useCalculator } from '../../hooks/useCalculator';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 
 const SECTIONS = ['pieces', 'heroes'];
-// Each piece is `{id, current, target}`; `heroLevels` holds a level by hero id.
-const DEFAULTS = { pieces: [], heroLevels: {} };
 
 export default function HeroEquipmentScreen() {
     const { t, terms } = useWords();
     const tables = useTables();
-    const calculator = useCalculator('heroEquip', DEFAULTS);
-    const {
-        inputs: { pieces, heroLevels },
-        change,
-    } = calculator;
-    const [section, setSection] = useState(SECTIONS[0]);
+    const { calculator, owned } = useEquipmentInputs();
+    const { inputs, change } = calculator;
+    const { pieces, heroLevels } = inputs;
+    const hasHeroes = Object.keys(heroLevels).length > 0;
+    // A plan of heroes alone opens on them, whichever tab it was saved from.
+    const [pickedSection, setSection] = useState();
+    const isOfHeroes = calculator.isOpenedPlan && calculator.plan?.inputs.pieces?.length === 0;
+    const section = pickedSection ?? (isOfHeroes ? 'heroes' : 'pieces');
 
     const ore = planOre(pieces, tables);
-    const hasInput = pieces.length > 0 || Object.keys(heroLevels).length > 0;
     const result = ore.costs.every(({ value }) => value) ? ore.total : null;
 
     const tabs = (
@@ -40,12 +39,12 @@ export default function HeroEquipmentScreen() {
         <CalculatorFrame
             calculator={calculator}
             result={result}
-            hasInput={hasInput}
+            hasInput={pieces.length > 0 || hasHeroes}
             suggestedName={terms.word('heroEquipment')}
             header={tabs}
         >
             {section === 'pieces' ? (
-                <OrePlanner pieces={pieces} ore={ore} change={change} />
+                <OrePlanner pieces={pieces} ore={ore} owned={owned} change={change} />
             ) : (
                 <HeroMilestones
                     levels={heroLevels}

@@ -1,23 +1,29 @@
 import { PLANS } from '../../../core/plans/planKind.js';
 import { deleteRecord, syncKind } from '../../actions/records';
 import PlanCard from '../../components/plans/PlanCard';
+import SetAsideNotice from '../../components/records/SetAsideNotice';
 import CardList from '../../components/ui/CardList';
 import Placeholder from '../../components/ui/Placeholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
+import { useNow } from '../../hooks/useNow';
 import { useFreshRecords } from '../../hooks/useRecords';
 import { useWords } from '../../hooks/useWords';
+import { useSetAside } from '../../store/setAside';
 import { offerUndo, showFailure } from '../../store/toasts';
 
 export default function PlansScreen({ navigation }) {
     const { t } = useWords();
     const plans = useFreshRecords(PLANS);
+    const hasSetAside = useSetAside(({ keys }) => keys.length > 0);
+    const now = useNow();
     const remove = ({ id }, name) =>
         offerUndo(t('records.deleted', { name }), deleteRecord(PLANS, id));
 
     const renderPlan = (plan) => (
         <PlanCard
             plan={plan}
+            now={now}
             onOpen={(screen) => navigation.navigate(screen, { planId: plan.id })}
             onDelete={(name) => remove(plan, name)}
         />
@@ -36,6 +42,7 @@ export default function PlansScreen({ navigation }) {
             <CardList
                 items={plans}
                 renderCard={renderPlan}
+                header={hasSetAside ? <SetAsideNotice /> : undefined}
                 empty={empty}
                 onRefresh={() => syncKind(PLANS).catch(showFailure)}
             />

@@ -6,6 +6,7 @@ import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
 import { CALCULATORS } from '../../constants/tools';
 import { useRecords } from '../../hooks/useRecords';
+import { useVillages } from '../../hooks/useVillages';
 import { useWords } from '../../hooks/useWords';
 
 const TOOLS = [
@@ -16,6 +17,7 @@ const TOOLS = [
 export default function ToolsScreen({ navigation }) {
     const { t } = useWords();
     const count = useRecords(PLANS).length;
+    const villageCount = useVillages().length;
 
     return (
         <ScreenFrame>
@@ -30,6 +32,17 @@ export default function ToolsScreen({ navigation }) {
                 />
             ))}
             <Panel>
+                <ListRow
+                    icon="home"
+                    tone="violet"
+                    title={t('screens.Villages')}
+                    detail={
+                        villageCount > 0
+                            ? t('villages.count', { count: villageCount })
+                            : t('villages.add')
+                    }
+                    onPress={() => navigation.navigate(SCREEN.villages)}
+                />
                 <ListRow
                     icon="bookmarks"
                     tone="violet"

@@ -1,0 +1,23 @@
+// Stored text that could not be read is kept aside, until the player has had the chance to take it.
+import { recordStorage } from '../lib/deviceStorage';
+import { useSetAside } from '../store/setAside';
+import { showFailure } from '../store/toasts';
+
+/** Tells the player once what this launch could not read, and finds the copies of any launch. */
+export async function reportSetAside() {
+    const { problem } = useSetAside.getState();
+    if (problem) showFailure({ code: problem });
+    useSetAside.setState({ problem: null });
+    useSetAside.setState({ keys: await recordStorage.keysSetAside() });
+}
+
+export async function readSetAside() {
+    const { keys } = useSetAside.getState();
+    const texts = await Promise.all(keys.map(recordStorage.read));
+    return keys.map((key, index) => `${key}\n${texts[index]}`).join('\n\n');
+}
+
+export async function discardSetAside() {
+    await recordStorage.remove(useSetAside.getState().keys);
+    useSetAside.setState({ keys: [] });
+}
