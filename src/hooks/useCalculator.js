@@ -36,8 +36,8 @@ export function useCalculator(tool, defaults, options = {}) {
         [defaults, changeTyped],
     );
 
-    /** Saves `fields` as a new plan, or with `replaces` over `plan`. */
-    function save({ replaces, name, ...fields }) {
+    /** Saves `fields` as a new plan, or with `replaces` over `plan`, which may keep its name. */
+    function save({ replaces, name = (source.opened ?? plan).name, ...fields }) {
         const id = replaces ? plan.id : undefined;
         return saveRecord(PLANS, { ...fields, id, tool, name: readPlanName(name) }, source.opened);
     }

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { cacheStorage } from '../lib/deviceStorage';
 import { createDeviceStore, whenStoresLoaded } from './createDeviceStore';
+import { useSetAside } from './setAside';
 import { useToast } from './toasts';
 
 const KEY = 'companion.sample';
@@ -31,6 +32,18 @@ test('an unreadable record does not stop the app, and is set aside instead of ov
 test('a field of the wrong kind gives way to its default, and the rest is kept', async () => {
     const store = await openStore({ version: 1, state: { plans: null, name: 'kept' } });
     expect(store.getState()).toEqual({ plans: [], name: 'kept' });
+});
+
+test.each([
+    ['no store at all', '"text"', {}],
+    ['a broken entry', '{"version":1,"state":{"plans":[null,"kept"]}}', { plans: ['kept'] }],
+    ['a shape that no migration takes', '{"version":0,"state":{}}', {}],
+])('%s is set aside too, and reported', async (_name, text, usable) => {
+    useSetAside.setState({ problem: null });
+    const store = await openStore(text);
+    expect(store.getState()).toEqual({ plans: [], name: 'none', ...usable });
+    expect(await AsyncStorage.getItem(`${KEY}.unreadable`)).toBe(text);
+    expect(useSetAside.getState().problem).toBe('deviceDamaged');
 });
 
 test('an older version is migrated', async () => {

@@ -23,7 +23,7 @@ export default function SavePlanPanel({ calculator, result, suggestedName }) {
     const isAsSaved = Boolean(plan) && !isEdited;
     const isEditing = isAsSaved || (isOpenedPlan && isSameSubject);
     const name = typedName ?? (isEditing ? plan.name : unusedName(suggestedName, plans));
-    const replace = { replaces: true, name: typedName ?? plan?.name };
+    const replace = { replaces: true, name: typedName ?? undefined };
     const add = { name: unusedName(name, plans) };
 
     function saveAs(choice) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PLANS } from '../../../core/plans/planKind.js';
+import { saveRecord } from '../../actions/records';
 import { keepDraft } from '../../store/drafts';
 import { storedRecords } from '../../store/records';
 import { useTableEdits } from '../../store/tableEdits';
@@ -45,4 +46,11 @@ test("a hero's level gives its next milestone", async () => {
 
     expect(screen.getByText('The cap at Town Hall 13')).toBeOnTheScreen();
     expect(screen.getByText('10 levels to go')).toBeOnTheScreen();
+});
+
+test('a saved plan of heroes opens on them', async () => {
+    const inputs = { pieces: [], heroLevels: { 28000001: 65 } };
+    const { id } = saveRecord(PLANS, { tool: 'heroEquip', name: 'Queen', inputs });
+    openApp(`tools/equipment?planId=${id}`);
+    await screen.findByText('10 levels to go');
 });
