@@ -37,12 +37,14 @@ export function learnLayoutWords(languages) {
 
 const marksOf = (found) => [...new Set(found.map(({ mark }) => mark))];
 
-/** The marks of what `phrase` names in full: a hall, a category or a trait. */
-function marksNamedBy(phrase, { names, hallKeys }) {
+/** What `phrase` names in full: the `marks` of a category or trait, or a `hall` with its mark. */
+function namedBy(phrase, { names, hallKeys }) {
     const key = keyOf(phrase);
-    const [, hallName, hall] = /^(\D+)([1-9]\d?)$/.exec(key) ?? [];
-    if (hall && hallKeys.has(keyOf(hallName))) return [hallMark(Number(hall))];
-    return marksOf(names.filter((name) => name.key === key));
+    const [, hallName, digits] = /^(\D+)([1-9]\d?)$/.exec(key) ?? [];
+    if (digits && hallKeys.has(keyOf(hallName))) {
+        return { hall: Number(digits), marks: [hallMark(Number(digits))] };
+    }
+    return { marks: marksOf(names.filter((name) => name.key === key)) };
 }
 
 /** The marks of the names that `word` begins, or begins a word of. */
@@ -56,21 +58,30 @@ function marksBegunBy(word, { names }) {
 function firstTerm(words, known) {
     for (let length = Math.min(LONGEST_NAME, words.length); length > 0; length -= 1) {
         const phrase = words.slice(0, length).join(' ');
-        const marks = marksNamedBy(phrase, known);
+        const { hall, marks } = namedBy(phrase, known);
         // The space keeps "war" from finding a note's "reward".
-        if (marks.length > 0) return { texts: [` ${phrase}`, ...marks], length, isName: true };
+        if (marks.length > 0)
+            return { texts: [` ${phrase}`, ...marks], length, hall, isName: true };
     }
     return { texts: [words[0], ...marksBegunBy(words[0], known)], length: 1 };
 }
 
-/** A search as terms, of each of which a match holds one text. `known` is from `learnLayoutWords`. */
-export function layoutSearchTerms(q, known) {
+function readTerms(q, known) {
     const words = searchWords(q);
     const terms = [];
     while (words.length > 0) {
         terms.push(firstTerm(words, known));
         words.splice(0, terms.at(-1).length);
     }
+    return terms;
+}
+
+/** The hall that a search names, as "TH17" and "Rathaus 17" do, if any. */
+export const hallNamedIn = (q, known) => readTerms(q, known).find(({ hall }) => hall)?.hall;
+
+/** A search as terms, of each of which a match holds one text. `known` is from `learnLayoutWords`. */
+export function layoutSearchTerms(q, known) {
+    const terms = readTerms(q, known);
     const hasName = terms.some(({ isName }) => isName);
     return terms.map(({ texts }) => texts).filter(([text]) => !(hasName && FILLERS.includes(text)));
 }

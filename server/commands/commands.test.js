@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { copyFile, stat } from 'node:fs/promises';
+import { copyFile, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { madeUpLayoutLink } from '../../core/testing/links.js';
 import { sqliteFileIn } from '../db/open.js';
 import {
     freshInstall,
@@ -37,6 +38,26 @@ test('a first start tells how to become curator, and its commands work as printe
 
     await server.stop();
     assert.doesNotMatch((await spawnServer(t, env)).output(), /no curator/);
+});
+
+test('a mistyped DATA_DIR is said to hold no database, and only import makes one', async (t) => {
+    const folder = await scratchFolder(t);
+    const env = { DATA_DIR: join(folder, 'mistyped') };
+    const commands = [
+        ['curator', ADA.email],
+        ['password', ADA.email],
+        ['backup', join(folder, 'x')],
+    ];
+    for (const { code, stderr } of await Promise.all(commands.map((args) => runCli(args, env)))) {
+        assert.equal(code, 1);
+        assert.match(stderr, /no database in .*mistyped/);
+    }
+    assert.deepEqual(await readdir(folder), []);
+
+    const file = join(folder, 'links.txt');
+    await writeFile(file, madeUpLayoutLink('new'));
+    assert.match((await runCli(['import', file], env)).stdout, /mistyped, so a new one was made/);
+    assert.doesNotMatch((await runCli(['import', file], env)).stdout, /new one/);
 });
 
 test('a password reset signs the account out, and the new password works', async (t) => {

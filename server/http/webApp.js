@@ -1,7 +1,12 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 
+import { SHARED_PAGES } from '../sharing/pages.js';
+import { writeSharedPage } from '../sharing/writePage.js';
+
 const WEB_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const SHELL = join(WEB_BUILD, 'index.html');
 const NAMED_BY_CONTENT = /[/\\](_expo|assets)[/\\]/;
 
 // The browser itself holds the app to our own host. Skia's chart needs WebAssembly.
@@ -38,5 +43,19 @@ export async function webApp(app) {
 
     for (const address of ['/', '/app', '/app/*']) {
         app.get(address, (_, reply) => reply.sendFile('index.html'));
+    }
+
+    for (const [address, describe] of Object.entries(SHARED_PAGES)) {
+        app.get(address, async (request, reply) => {
+            const page = await writeSharedPage(request, describe, SHELL).catch((error) => {
+                // The app can still open, and say for itself what is wrong.
+                request.log.error({ route: address, stack: error.stack }, 'shared page failed');
+            });
+            if (!page) return reply.sendFile('index.html');
+            return reply
+                .headers({ 'cache-control': 'no-cache', vary: 'accept-language' })
+                .type('text/html; charset=utf-8')
+                .send(page);
+        });
     }
 }

@@ -8,6 +8,7 @@ import { requirePublished } from '../library/queries.js';
 import { visitorHeaders } from '../library/schemas.js';
 import { addShelfRoutes } from '../library/shelfRoutes.js';
 import { visitorOf } from '../library/visitors.js';
+import { downloaderOf } from '../pictures/downloader.js';
 import { confirmLink, reportLink } from './linkChecks.js';
 import { layoutShelf } from './shelf.js';
 
@@ -36,7 +37,7 @@ const schemas = {
 
 export default async function layoutRoutes(app) {
     const { db, now, answers } = app;
-    addShelfRoutes(app, layoutShelf);
+    addShelfRoutes(app, layoutShelf, { onListed: downloaderOf(app).noteOpened });
 
     async function tell(record, request) {
         const answer = { ...request.query, visitor: visitorOf(request) };

@@ -52,11 +52,11 @@ async function follow(address, signal) {
 }
 
 /** The bytes at a picture's address, within the limits of size and time. */
-export async function download(address, patienceMs = PATIENCE_MS) {
-    const signal = AbortSignal.timeout(patienceMs);
+export async function download(address, { patienceMs = PATIENCE_MS, signal } = {}) {
+    const timeout = AbortSignal.timeout(patienceMs);
     try {
-        return await follow(address, signal);
+        return await follow(address, signal ? AbortSignal.any([signal, timeout]) : timeout);
     } catch (error) {
-        throw signal.aborted ? new Error(`It took over ${patienceMs / 1000} seconds.`) : error;
+        throw timeout.aborted ? new Error(`It took over ${patienceMs / 1000} seconds.`) : error;
     }
 }

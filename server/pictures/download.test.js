@@ -1,13 +1,12 @@
 // Every address that is requested here is the test's own mock, and no database holds the starters.
 import assert from 'node:assert/strict';
 import dns from 'node:dns';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { test } from 'node:test';
 
 import { MB, PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
 import { madeUpLayoutLink } from '../../core/testing/links.js';
 import { freshInstall, runCli } from '../testing/cli.js';
+import { startPublisher } from '../testing/publisher.js';
 import { startTestServer } from '../testing/testServer.js';
 import { asForm, plainPicture } from '../testing/uploads.js';
 import { download } from './download.js';
@@ -16,20 +15,6 @@ import { isPublicAddress, publicOnly } from './publicHosts.js';
 const PICTURE = await plainPicture(640, 360).png().toBuffer();
 const picture = (response) => response.end(PICTURE);
 const redirect = (location) => (response) => response.writeHead(302, { location }).end();
-
-/** A publisher whose `routes` map paths to handlers. `asked` lists the paths requested. */
-async function startPublisher(t, routes) {
-    const asked = [];
-    const server = createServer(({ url }, response) => {
-        asked.push(url);
-        if (routes[url]) routes[url](response);
-        else response.writeHead(404).end();
-    });
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    t.after(() => server.close().closeAllConnections());
-    const { port } = server.address();
-    return { asked, port, origin: `http://127.0.0.1:${port}` };
-}
 
 test('the command saves what it can, says why the rest failed, and resumes', async (t) => {
     const routes = {
@@ -97,7 +82,7 @@ test("a curator's change during a download is kept", async (t) => {
 
 test('a download that never ends is given up', async (t) => {
     const { origin } = await startPublisher(t, { '/drip': (response) => response.write('x') });
-    await assert.rejects(download(`${origin}/drip`, 200), /took over 0.2 seconds/);
+    await assert.rejects(download(`${origin}/drip`, { patienceMs: 200 }), /took over 0.2 seconds/);
 });
 
 test('a name that resolves to loopback is refused, also after a redirect', async (t) => {

@@ -4,3 +4,5 @@ const run = runAside(new URL('./encode.js', import.meta.url), { waitingLimit: 50
 
 /** `encodePicture` of a file, in the one child process that all pictures share. */
 export const encodeAside = (file) => run('encodeFile', file);
+
+export const encodeBytesAside = (bytes) => run('encodePicture', bytes);

@@ -47,8 +47,8 @@ export const forgetUnusedPictures = (db, now) =>
 
 export const listUnfetched = (db) =>
     selectUnfetched(db)
-        .select(['id', 'title', 'pictureSource'])
-        .orderBy('updatedAt', 'desc')
+        .select(['id', 'title', 'village', 'level', 'pictureSource'])
+        .orderBy('datedAt', 'desc')
         .execute();
 
 /** Gives a layout its fetched picture, unless a curator has chosen another meanwhile. */
@@ -58,4 +58,5 @@ export const attachFetched = (db, { id, pictureSource }, pictureId) =>
         .set((eb) => ({ pictureId, version: eb('version', '+', 1) }))
         .where('id', '=', id)
         .where('pictureSource', '=', pictureSource)
+        .where('pictureId', 'is', null)
         .execute();

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { shellWord } from '../commands/terminal.js';
 import { POSTGRES_URL, newPostgresDatabase } from './database.js';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
@@ -41,15 +42,25 @@ export const runLine = (line, env) =>
 
 /** The commands that a server suggested as it started. */
 export const printedHints = ({ output }) => ({
-    curator: /Run: (.+ curator) <your email>/.exec(output())[1],
+    curator: /^ +(.+ curator) <your email>/m.exec(output())[1],
+    invitation: /\/app\/setup\/(\w+)/.exec(output())[1],
     pictures: /^ +(.+ pictures)$/m.exec(output())[1],
 });
 
-/** Starts `serve` or `demo` on a free port, and resolves once it has printed its address. */
-export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {}) {
-    const child = spawn(process.execPath, [cli, command], {
-        env: environment({ PORT: '0', ...env }),
-    });
+/** The command line that runs `words` in a pseudo-terminal, which the `script` program makes. */
+const inPseudoTerminal = (words) =>
+    process.platform === 'darwin'
+        ? ['script', '-q', '/dev/null', ...words]
+        : ['script', '-qec', `exec ${words.map(shellWord).join(' ')}`, '/dev/null'];
+
+/**
+ * Starts `serve` or `demo` on a free port, and resolves once it has printed its address. One that
+ * is `inTerminal` asks to download pictures, so give it a database that names only a mock.
+ */
+export async function spawnServer(t, env, { command = 'serve', cli = CLI, inTerminal } = {}) {
+    const words = [process.execPath, cli, command];
+    const [program, ...args] = inTerminal ? inPseudoTerminal(words) : words;
+    const child = spawn(program, args, { env: environment({ PORT: '0', ...env }) });
     const exited = once(child, 'exit');
     const stop = (signal = 'SIGTERM') => child.kill(signal) && exited;
     t.after(() => stop('SIGKILL'));
@@ -58,7 +69,7 @@ export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {})
     const address = await new Promise((resolve, reject) => {
         const listen = (chunk) => {
             output += chunk;
-            const [, found] = /running at (\S+)\n/.exec(output) ?? [];
+            const [, found] = /running at (\S+)\r?\n/.exec(output) ?? [];
             if (found) resolve(found);
         };
         child.stdout.on('data', listen);
@@ -79,5 +90,18 @@ export async function spawnServer(t, env, { command = 'serve', cli = CLI } = {})
         });
         return { status: response.status, body: await response.json() };
     }
-    return { address, call, stop, pid: child.pid, output: () => output };
+    async function waitForOutput(pattern) {
+        while (!pattern.test(output)) await once(child.stdout, 'data');
+    }
+    const type = (keys) => child.stdin.write(keys);
+    return {
+        address,
+        call,
+        stop,
+        exited,
+        type,
+        waitForOutput,
+        pid: child.pid,
+        output: () => output,
+    };
 }
