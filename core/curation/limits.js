@@ -5,5 +5,6 @@ export const PICTURE_LIMIT_MEGAPIXELS = 50;
 
 export const IMPORT_LIMIT_MB = 40;
 export const IMPORT_ROW_LIMIT = 100_000;
+export const IMPORT_NESTING_LIMIT = 100;
 
 export const SELECTION_LIMIT = 1000;

@@ -3,24 +3,34 @@ import { foldForSearch } from '../text.js';
 
 // Where a file has two names for one field, the earlier here wins.
 const NAMES = {
-    link: 'gamelink layoutlink baselink copylink sharelink link links url',
-    title: 'title layouttitle basetitle layoutname basename name',
-    category: 'category basetype layouttype type kind purpose',
+    link: 'gamelink layoutlink baselink copylink sharelink link links url enlace lien ссылка',
+    title: `title layouttitle basetitle layoutname basename name
+        titel titulo titre titolo nombre nom nome isim название`,
+    category: `category categories basetype layouttype type kind purpose
+        kategorie categoria categorie kategori категория typ tipo тип`,
     level: 'townhall townhalllevel th thlevel builderhall bh hall level',
-    credit: 'credit builder author creator publisher designer source',
+    credit: 'credit builder author creator publisher designer source autor auteur autore автор',
     picture: 'imageurl pictureurl imagelink picturelink image picture screenshot img thumbnail',
     tags: 'traits tags',
-    state: 'state status',
+    note: `description desc note notes
+        beschreibung descripcion descricao descrizione описание`,
+    date: `listedon date dateadded added addedon addedat publishedon publishedat datepublished
+        posted postedon postedat created createdon createdat datum fecha data tarih дата`,
+    state: 'state status linkstatus estado statut stato durum статус',
+    // These three answer yes or no, though "published" may also be a date.
+    published: 'published ispublished',
+    alive: 'active isactive alive works working valid',
+    gone: 'dead isdead expired isexpired archived isarchived retired broken deleted',
 };
 
 const KNOWN = new Map(
     Object.entries(NAMES).flatMap(([field, names]) =>
-        names.split(' ').map((name, rank) => [name, { field, rank }]),
+        names.split(/\s+/).map((name, rank) => [name, { field, rank }]),
     ),
 );
 
 /** A name without its case, spacing, punctuation, or a note in brackets after it. */
-export const plainName = (text) =>
+const plainName = (text) =>
     foldForSearch(text)
         .replace(/(?<=.)[([].*/, '')
         .replace(/[^\p{L}\p{N}]/gu, '');
@@ -34,14 +44,11 @@ export function findColumns(names) {
     return Object.fromEntries(found.map(({ field, index }) => [field, index]));
 }
 
-export const mentionsLink = (text) =>
-    /link\.clashofclans\.com|clashofclans(:|%3A)|\bTH\d+(:|%3A)(HV|WB|BB|CC)/i.test(text);
-
 /** One row's texts by field. A link is known by its look, so it may stand in any column. */
-export function toRecord(row, cells, columns) {
-    const record = Object.fromEntries(
-        Object.entries(columns).map(([field, index]) => [field, cells[index] ?? '']),
-    );
-    const link = [record.link ?? '', ...cells].find(mentionsLink) ?? '';
-    return { ...record, link, row };
+export function cellsByField(cells, columns) {
+    const texts = {};
+    for (const [field, index] of Object.entries(columns)) {
+        if (field !== 'link' && cells[index]) texts[field] = cells[index];
+    }
+    return texts;
 }

@@ -1,96 +1,129 @@
 import { RuleError, attempt } from '../RuleError.js';
-import { IMPORT_ROW_LIMIT } from '../curation/limits.js';
 import { suggestTitle } from '../curation/suggestTitle.js';
 import { placeLayout } from '../library/placeLayout.js';
-import { CREDIT_LIMIT, TITLE_LIMIT } from '../library/vocabulary.js';
+import { CREDIT_LIMIT, NOTE_LIMIT, TITLE_LIMIT } from '../library/vocabulary.js';
 import { bundledTables } from '../tables/index.js';
-import { DEFAULT_CATEGORY, categoryNamed, hiddenStateNamed, traitsNamed } from './labels.js';
-import { findJson, readJson } from './readJson.js';
-import { readLines } from './readLines.js';
+import { readDates } from './dates.js';
+import {
+    DEFAULT_CATEGORY,
+    categoryKey,
+    categoryNamed,
+    readCategoryMap,
+    stateFlagged,
+    stateNamed,
+    stateOfHeading,
+    traitsNamed,
+} from './labels.js';
+import { readEntries } from './readEntries.js';
 
 const ADDRESS_LIMIT = 2000;
-// What people and spreadsheets write for "nothing here".
-const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
-// Joiners stay, because emoji and some scripts are spelt with them.
-const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
+// Alone, the first of several, or inside a formula such as =IMAGE("…") or Markdown.
+const ADDRESS = /^https?:\/\/.*?(?=,? https?:|$)|https?:\/\/[^\s"')<>]+/i;
 // What a decoder leaves of bytes that it cannot read, and half of a character.
 const DAMAGED = /[\ufffd\p{Cs}]/u;
-const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
-const CODE_FENCE = /^```\w*/gm;
 // Such as 12, 12.0, TH12 or Town Hall 12.
 const STATED_LEVEL = /^[\p{L} .-]*(\d+)(?:[.,]0+)?$/u;
 
-/** A cell as one line of plain text. */
-function tidy(cell = '') {
-    const text = cell
-        .replace(TERMINAL_COLOUR, '')
-        .replace(INVISIBLE, '')
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim()
-        .normalize();
-    return BLANK.test(text) ? '' : text;
-}
+const cutTo = (limit, text = '') => text.slice(0, limit).replace(/\p{Cs}$/u, '');
+const dateCellOf = ({ date, published = '' }) => date || (/\d\d/.test(published) ? published : '');
 
 function checkLevel(cell, { level, hall }) {
-    const [, stated] = STATED_LEVEL.exec(tidy(cell)) ?? [];
+    const [, stated] = STATED_LEVEL.exec(cell) ?? [];
     // A capital row may give its district or that district's hall.
     if (stated && ![level, hall].includes(Number(stated))) {
         throw new RuleError('layoutLevelMismatch', { actual: hall, stated: Number(stated) });
     }
 }
 
-function readFields(record, tables) {
-    if (record.isShifted) throw new RuleError('importRowShifted');
-    const place = placeLayout({ gameLink: record.link }, tables);
-    // The link is rebuilt, so the text around it does not matter.
-    if (Object.values({ ...record, link: '' }).some((cell) => DAMAGED.test(cell))) {
+/** Where the entry belongs, or the reason to refuse it. */
+function placeEntry({ link, texts, isShifted, isPassedOver }, tables) {
+    if (isPassedOver) throw new RuleError('importLinkPassedOver', { code: link });
+    if (isShifted) throw new RuleError('importRowShifted');
+    const place = placeLayout({ gameLink: link }, tables);
+
+    const { title = '', credit = '', level = '' } = texts;
+    if (Object.values(texts).some((text) => DAMAGED.test(text))) {
         throw new RuleError('importTextDamaged');
     }
-    checkLevel(record.level, place);
-
-    const [title, credit, imageUrl] = [record.title, record.credit, record.picture].map(tidy);
+    checkLevel(level, place);
     if (title.length > TITLE_LIMIT) throw new RuleError('titleTooLong', { limit: TITLE_LIMIT });
     if (credit.length > CREDIT_LIMIT) throw new RuleError('creditTooLong', { limit: CREDIT_LIMIT });
-    if (imageUrl && (!/^https?:\/\//i.test(imageUrl) || imageUrl.length > ADDRESS_LIMIT)) {
-        throw new RuleError('pictureAddressInvalid');
-    }
-    return {
-        gameLink: place.gameLink,
-        title: title || suggestTitle(place.linkId),
-        traits: traitsNamed(`${record.tags ?? ''} ${record.category ?? ''}`),
-        credit,
-        imageUrl,
-    };
+    return place;
+}
+
+// A fault in one of the next four cells costs the row only that cell. `notice(code, cell)` says so.
+
+function readPicture({ picture }, notice) {
+    if (!picture) return '';
+    const [address = ''] = ADDRESS.exec(picture) ?? [];
+    if (address.length <= ADDRESS_LIMIT && URL.canParse(address)) return address;
+    notice('importPictureSkipped', picture);
+    return '';
+}
+
+function readNote({ note = '' }, notice) {
+    if (note.length <= NOTE_LIMIT) return note;
+    notice('importNoteCut', note);
+    return `${cutTo(NOTE_LIMIT - 1, note).trimEnd()}…`;
+}
+
+function readDay(texts, dates, notice) {
+    const cell = dateCellOf(texts);
+    if (!cell) return null;
+    const { day, isAmbiguous } = dates.get(cell);
+    if (!day) notice(isAmbiguous ? 'importDateAmbiguous' : 'importDateSkipped', cell);
+    return day ?? null;
+}
+
+/** 'draft' or 'retired' if the file says so: it cannot publish what the curator did not. */
+function readHiddenState({ texts, headings }, notice) {
+    const hidden = stateFlagged(texts) ?? headings.map(stateOfHeading).find(Boolean);
+    if (hidden || !texts.state) return hidden;
+
+    const state = stateNamed(texts.state);
+    if (!state) notice('importStateUnknown', texts.state);
+    return state === 'published' ? undefined : (state ?? 'draft');
+}
+
+function readCategory({ texts, headings }, chosen, fallback) {
+    const theirCategory = cutTo(TITLE_LIMIT, texts.category || headings.find(categoryNamed)?.trim());
+    const ours = chosen.get(categoryKey(theirCategory)) ?? categoryNamed(theirCategory);
+    return { category: ours ?? fallback, theirCategory, isCategoryChosen: !ours };
 }
 
 /**
- * Reads CSV, JSON or a list of links. Each row of the file gives `{row, title, error}`, or
- * `{row, fields, hiddenState?, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields`
- * are a layout's.
+ * Reads CSV, JSON or a list of links. Each link gives `{row, title, error}`, or `{row, fields,
+ * notices, hiddenState?, isTitleSupplied, theirCategory, isCategoryChosen}`, where `fields` are a
+ * layout's. `map` holds choices such as "Legend=trophy", and `category` is for what is left.
+ * `dates` is the order of dates that could be read either way.
  */
-export function readImport(text, { category = DEFAULT_CATEGORY } = {}, tables = bundledTables) {
-    const content = text.replace(/^\ufeff/, '').replace(CODE_FENCE, '');
-    const json = findJson(content);
-    const records = json ? readJson(json) : readLines(content);
-    if (records.length > IMPORT_ROW_LIMIT) {
-        throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
-    }
-    if (!records.some(({ link }) => link)) throw new RuleError('importEmpty');
+export function readImport(text, options = {}, tables = bundledTables) {
+    const { category: fallback = DEFAULT_CATEGORY, map = [], dates: order, today } = options;
+    const chosen = readCategoryMap(map);
+    const entries = readEntries(text);
+    const dates = readDates(entries.map(({ texts }) => dateCellOf(texts)), { order, today });
 
-    return records.map((record) => {
-        const title = tidy(record.title).slice(0, TITLE_LIMIT);
-        const { value: fields, error } = attempt(() => readFields(record, tables));
-        if (error) return { row: record.row, title, error };
+    return entries.map((entry) => {
+        const { row, texts } = entry;
+        const { title = '', credit = '', tags = '', note = '' } = texts;
+        const { value: place, error } = attempt(() => placeEntry(entry, tables));
+        if (error) return { row, title: cutTo(TITLE_LIMIT, title), error };
 
-        const theirCategory = tidy(record.category).slice(0, TITLE_LIMIT);
-        const ours = categoryNamed(theirCategory);
-        return {
-            row: record.row,
-            fields: { ...fields, category: ours ?? category },
-            hiddenState: hiddenStateNamed(tidy(record.state)),
-            isTitleSupplied: title === '',
-            theirCategory,
-            isCategoryChosen: !ours,
+        const notices = [];
+        const notice = (code, cell) =>
+            notices.push(new RuleError(code, { cell: cutTo(40, cell) }));
+        const { category, ...source } = readCategory(entry, chosen, fallback);
+        const fields = {
+            gameLink: place.gameLink,
+            title: title || suggestTitle(place.linkId),
+            category,
+            traits: traitsNamed(`${tags} ${texts.category ?? ''}`, `${title} ${note}`),
+            credit,
+            imageUrl: readPicture(texts, notice),
+            note: readNote(texts, notice),
+            listedOn: readDay(texts, dates, notice),
         };
+        const hiddenState = readHiddenState(entry, notice);
+        return { row, fields, notices, hiddenState, isTitleSupplied: title === '', ...source };
     });
 }

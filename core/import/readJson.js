@@ -1,51 +1,109 @@
+// Finds the layouts in JSON of any shape: every link, with the texts that stand around it.
 import { RuleError } from '../RuleError.js';
-import { findColumns, mentionsLink, toRecord } from './columns.js';
+import { IMPORT_NESTING_LIMIT } from '../curation/limits.js';
+import { cellsByField, findColumns } from './columns.js';
+import { linksIn, mentionsLink } from './links.js';
+import { readRows } from './readLines.js';
 
-/** The text without its comment lines, if that starts as JSON does. */
-export function findJson(text) {
-    const json = text.replace(/^[ \t]*(\/\/|#).*/gm, '').trim();
-    // A Markdown list of links starts with a bracket too.
-    return /^(\{|\[\s*(["{\]]|$))/.test(json) ? json : null;
+// What a collection says of all its layouts. Its own title or picture is not theirs.
+const SHARED_FIELDS = ['category', 'credit'];
+const LINK_KEY = /link|url/i;
+
+const isNested = (value) => typeof value === 'object' && value !== null;
+const isRecord = (value) => isNested(value) && !Array.isArray(value);
+const isFlatList = (value) => Array.isArray(value) && !value.some(isNested);
+
+/** A value as a spreadsheet would show it. `{"url": …}` or `{"name": …}` stands for that text. */
+function asCell(value) {
+    if (Array.isArray(value)) return value.map(asCell).join(', ');
+    const plain = isNested(value) ? (value.url ?? value.src ?? value.name) : value;
+    return isNested(plain) ? '' : String(plain ?? '');
 }
 
-const isObject = (value) => typeof value === 'object' && value !== null;
-const asText = (value) => (isObject(value) ? '' : String(value ?? ''));
-const asCell = (value) => (Array.isArray(value) ? value.map(asText).join(', ') : asText(value));
-
-const asColumns = (entry) => (isObject(entry) ? entry : { link: entry });
-const cellsOf = (entry) => Object.values(asColumns(entry)).map(asCell);
-const holdsLink = (entry) => cellsOf(entry).some(mentionsLink);
-
-// Strings are matched too, so that nothing inside one is touched.
-const SLIP = /("[^"\\]*(?:\\.[^"\\]*)*"?)|(NaN|-?Infinity)|,(?=\s*[\]}])/g;
-
-/** Python writes NaN for an empty cell, and people leave a comma after the last entry. */
-const mended = (text) => text.replace(SLIP, (_, string, gap) => string ?? (gap ? 'null' : ''));
-
-function parse(text) {
-    try {
-        return JSON.parse(mended(text));
-    } catch {
-        throw new RuleError('importJsonBroken');
-    }
+// Entries mostly share their keys, so the latest set of keys is worked out once.
+let latest = { keys: '[]', columns: {} };
+function columnsOf(names) {
+    const keys = JSON.stringify(names);
+    if (keys !== latest.keys) latest = { keys, columns: findColumns(names) };
+    return latest.columns;
 }
 
-/** The layouts of a list, of the lists in a wrapper such as `{bases: [...]}`, or a single one. */
-function entriesOf(value) {
-    if (Array.isArray(value)) return value;
-    const lists = Object.values(value).filter(
-        (part) => Array.isArray(part) && part.some(holdsLink),
+const textsOf = (pairs) =>
+    cellsByField(
+        pairs.map(([, value]) => asCell(value)),
+        columnsOf(pairs.map(([key]) => key)),
     );
-    return lists.length > 0 ? lists.flat() : [value];
-}
 
-export function readJson(text) {
-    // Entries mostly share their keys, so each set of keys is worked out once.
-    const columnsByKeys = new Map();
-    return entriesOf(parse(text)).map((entry, index) => {
-        const names = Object.keys(asColumns(entry));
-        const keys = JSON.stringify(names);
-        if (!columnsByKeys.has(keys)) columnsByKeys.set(keys, findColumns(names));
-        return toRecord(index + 1, cellsOf(entry), columnsByKeys.get(keys));
+const linksUnder = (headings, text) => linksIn(text).map((link) => ({ link, headings }));
+
+function readList(list, headings, depth) {
+    if (list.every(isFlatList)) {
+        const rows = readRows(list.map((row) => row.map(asCell)), 1);
+        return rows.some(({ links }) => links.length > 0) ? rows : [];
+    }
+    const found = list.map((value) => readValue(value, headings, depth + 1));
+    if (found.every((entries) => entries.length === 0)) return [];
+
+    // Among layouts, one without a link is reported.
+    return found.flatMap((entries, index) => {
+        if (entries.length > 0 || !list[index]) return entries;
+        const texts = isRecord(list[index]) ? textsOf(Object.entries(list[index])) : {};
+        return { texts, links: [] };
     });
 }
+
+/** An entry that is filed under its link, as `{"TH12:…": "Ring"}` or `{"TH12:…": {…}}`. */
+const keyedByLink = (link, value) =>
+    isRecord(value) ? { ...value, '': link } : { '': link, title: value === true ? null : value };
+
+function readRecord(record, headings, depth) {
+    const links = [];
+    const parts = [];
+    const plain = [];
+    for (const [key, value] of Object.entries(record)) {
+        const under = [key, ...headings];
+        if (mentionsLink(key)) {
+            parts.push({ entries: readValue(keyedByLink(key, value), headings, depth + 1) });
+        } else if (isNested(value)) {
+            const entries = readValue(value, under, depth + 1);
+            const isList = Array.isArray(value);
+            // The links of this very layout, as in `links: [...]` or `layout: {link}`.
+            const isOwn = LINK_KEY.test(key) ? depth > 0 || !isList : !isList && entries.length === 1;
+            if (entries.length > 0) parts.push({ entries, isOwn });
+            else plain.push([key, value]);
+        } else {
+            plain.push([key, value]);
+            for (const link of linksUnder(under, asCell(value))) links.push(link);
+        }
+    }
+    if (links.length === 0 && parts.length === 0) return [];
+
+    // Details may be set apart, as in `meta: {title}`, but an author's name is no title.
+    const details = plain
+        .filter(([key, value]) => isRecord(value) && Object.keys(findColumns([key])).length === 0)
+        .flatMap(([, value]) => Object.entries(value));
+    const isOneLayout = links.length > 0 || parts.some(({ isOwn }) => isOwn);
+    const texts = { ...(isOneLayout && details.length > 0 && textsOf(details)), ...textsOf(plain) };
+    const shared = Object.fromEntries(
+        Object.entries(texts).filter(([field]) => SHARED_FIELDS.includes(field)),
+    );
+    const nested = parts.flatMap(({ entries, isOwn }) =>
+        entries.map((entry) => ({ ...entry, texts: { ...(isOwn ? texts : shared), ...entry.texts } })),
+    );
+    return links.length > 0 ? [{ texts, links }, ...nested] : nested;
+}
+
+/** `headings` are the keys above the value, nearest first. */
+function readValue(value, headings, depth) {
+    if (depth > IMPORT_NESTING_LIMIT) {
+        throw new RuleError('nestedTooDeep', { limit: IMPORT_NESTING_LIMIT });
+    }
+    if (Array.isArray(value)) return readList(value, headings, depth);
+    if (isNested(value)) return readRecord(value, headings, depth);
+    const links = linksUnder(headings, asCell(value));
+    return links.length > 0 ? [{ texts: {}, links }] : [];
+}
+
+/** Gives entries as `readLines` does, numbered in the order of the file. */
+export const readJson = (value) =>
+    readValue(value, [], 0).map((entry, index) => ({ ...entry, row: index + 1 }));

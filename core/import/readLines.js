@@ -1,60 +1,103 @@
 // Files that hold a layout on each line: a table under a header, or bare links.
 import Papa from 'papaparse';
 
-import { RuleError } from '../RuleError.js';
-import { findColumns, mentionsLink, toRecord } from './columns.js';
+import { cellsByField, findColumns } from './columns.js';
+import { linksIn, mentionsLink } from './links.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
 
-const isFilled = (text) => text.trim() !== '';
+const isFilled = (text) => /[\p{L}\p{N}]/u.test(text);
 const fieldCount = ({ columns }) => Object.keys(columns).length;
+const asHeader = (names) => ({ names, columns: findColumns(names) });
 
-/** The line above the first link that names the most of our fields, and what separates them. */
+/** The line that names the most of our fields, and what separates them. */
 function findHeader(lines) {
-    const top = lines.slice(0, HEADER_WITHIN_LINES);
-    const firstLink = top.findIndex(mentionsLink);
-    const readings = top.slice(0, firstLink < 0 ? undefined : firstLink).flatMap((line, index) =>
-        SEPARATORS.map((delimiter) => {
-            const names = Papa.parse(line, { delimiter }).data[0] ?? [];
-            return { index, delimiter, names, columns: findColumns(names) };
-        }),
+    const readings = [];
+    let leastFields = 1;
+    for (const [index, line] of lines.slice(0, HEADER_WITHIN_LINES).entries()) {
+        if (mentionsLink(line)) {
+            if (readings.some(({ names }) => names.length > 1)) break;
+            // Below a link, one word such as "Name" is too little to go by.
+            leastFields = 2;
+            continue;
+        }
+        for (const delimiter of SEPARATORS) {
+            const header = asHeader(parseCells(line, delimiter)[0] ?? []);
+            if (fieldCount(header) >= leastFields) readings.push({ ...header, index, delimiter });
+        }
+    }
+    return readings.sort((a, b) => fieldCount(b) - fieldCount(a) || b.index - a.index)[0];
+}
+
+/** A quotation mark that does not enclose its whole cell, as in `"Big" box`, is part of the text. */
+function parseCells(text, delimiter) {
+    const edge = `${delimiter}\\n`;
+    const startsWithQuote = new RegExp(
+        `(?<![^${edge}]) *(?:("[^"]*(?:""[^"]*)*") *(?![^${edge}])|("[^${edge}]*))`,
+        'g',
     );
-    return readings
-        .filter((reading) => fieldCount(reading) > 0)
-        .sort((a, b) => fieldCount(b) - fieldCount(a) || b.index - a.index)[0];
+    const mended = text.replace(
+        startsWithQuote,
+        (_, enclosed, stray) => enclosed ?? `"${stray.replaceAll('"', '""')}"`,
+    );
+    return Papa.parse(mended, { delimiter, newline: '\n' }).data;
 }
 
-function readTable(lines, { index, delimiter, names, columns }) {
-    const firstRow = index + 2;
-    // A space between a separator and a quote would make the quote part of the text.
-    const text = lines
-        .slice(index + 1)
-        .join('\n')
-        .replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1$2');
-    const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-    if (errors.length > 0)
-        throw new RuleError('importQuoteBroken', { row: firstRow + errors[0].row });
-
-    return data.flatMap((cells, offset) => {
-        const isHeaderAgain = names.every((name, column) => name === cells[column]);
-        if (!cells.some(isFilled) || isHeaderAgain) return [];
-        const isShifted = cells.slice(names.length).some(isFilled);
-        return [{ ...toRecord(firstRow + offset, cells, columns), isShifted }];
-    });
+function isShifted(cells, { names, columns }) {
+    if (names.length === 0 || cells.length <= names.length) return false;
+    const extra = cells.slice(names.length);
+    if (extra.some((cell) => cell.trim() !== '' && !mentionsLink(cell))) return true;
+    // Otherwise only a link that has left its column shows it.
+    const link = cells[columns.link];
+    return link === undefined ? extra.some(isFilled) : isFilled(link) && !mentionsLink(link);
 }
 
-/** `above` is how many lines to pass over. A line with several links gives a record for each. */
-const readList = (lines, above) =>
-    lines.flatMap((line, index) => {
-        if (index < above || !/[\p{L}\p{N}]/u.test(line)) return [];
-        const links = line.split(/[\s,|]+|;(?=http)/).filter(mentionsLink);
-        return (links.length > 0 ? links : ['']).map((link) => ({ row: index + 1, link }));
+/** Rows of cells as entries. A row of column names, such as a second table's, is the header from there on. */
+export function readRows(rows, firstRow, firstHeader = asHeader([])) {
+    const entries = [];
+    let header = firstHeader;
+    for (const [offset, cells] of rows.entries()) {
+        if (!cells.some(isFilled)) continue;
+        const links = cells.flatMap((cell, column) =>
+            linksIn(cell).map((link) => ({ link, headings: [header.names[column] ?? ''] })),
+        );
+        if (links.length === 0) {
+            const named = asHeader(cells);
+            if (fieldCount(named) >= 2 || cells.join() === header.names.join()) {
+                header = named;
+                continue;
+            }
+        }
+        entries.push({
+            row: firstRow + offset,
+            texts: cellsByField(cells, header.columns),
+            links,
+            isShifted: isShifted(cells, header),
+        });
+    }
+    return entries;
+}
+
+const readList = (lines, firstRow) =>
+    lines.flatMap((line, offset) => {
+        if (!isFilled(line)) return [];
+        const links = linksIn(line).map((link) => ({ link, headings: [] }));
+        return { row: firstRow + offset, texts: {}, links };
     });
 
+/** Gives `{row, texts, links, isShifted?}` for each row, where a link is `{link, headings}`. */
 export function readLines(text) {
     const lines = text.split(/\r*\n|\r/);
     const header = findHeader(lines);
-    if (header?.names.length > 1) return readTable(lines, header);
-    return readList(lines, header ? header.index + 1 : 0);
+    if (!header) return readList(lines, 1);
+
+    const above = readList(lines.slice(0, header.index), 1).filter(({ links }) => links.length > 0);
+    const below = lines.slice(header.index + 1);
+    const firstRow = header.index + 2;
+    return above.concat(
+        header.names.length > 1
+            ? readRows(parseCells(below.join('\n'), header.delimiter), firstRow, header)
+            : readList(below, firstRow),
+    );
 }
