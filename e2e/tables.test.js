@@ -1,7 +1,8 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sharedBrowser, startSite } from './support/browser.js';
-import { fill, see, seeNo, tap } from './support/page.js';
+import { field, fill, see, seeNo, tap } from './support/page.js';
 
 const openApp = await sharedBrowser();
 const path = '/app/console/tables';
@@ -22,10 +23,10 @@ test("a level published through the form reaches a guest's calculator, until it 
     await openRow(curator, 'Barbarian King');
     await tap(curator, /^Show all/);
     await tap(curator, /^Level 3 /);
-    await fill(curator, 'Seconds', 'a day');
+    await fill(curator, 'Time', 'a day');
     await tap(curator, 'Publish');
-    await see(curator, 'Levels › 3 › Seconds');
-    await fill(curator, 'Seconds', '86,400');
+    await see(curator, 'Levels › 3 › Time');
+    await fill(curator, 'Time', '1d');
     await tap(curator, 'Publish');
     await see(curator, 'Row published.');
     await guest.reload();
@@ -39,18 +40,21 @@ test("a level published through the form reaches a guest's calculator, until it 
     await see(guest, 'Finish in 6 h');
 });
 
-test('a row that another curator has changed meanwhile is not overwritten', async (t) => {
+test('a row that another curator has changed meanwhile is not overwritten, and what was typed is kept', async (t) => {
     const site = await startSite(t);
     const options = { path: `${path}/medalRewards/48000010`, as: site.curator };
     const [first, second] = [await openApp(t, site, options), await openApp(t, site, options)];
     await fill(first, 'Place 1', '300');
-    await fill(second, 'Place 1', '400');
+    await fill(second, 'Medals per bonus', '99');
     await tap(first, 'Publish');
     await see(first, 'Row published.');
 
     await tap(second, 'Publish');
-    await tap(second, 'Load the newer one');
-    await seeNo(second, 'Load the newer one');
-    await second.goto('/app/tools/medals');
-    await see(second, '300 medals');
+    await tap(second, 'Load newer version');
+    await seeNo(second, 'Load newer version');
+    assert.equal(await field(second, 'Place 1').inputValue(), '300');
+    await tap(second, 'Publish');
+    await see(second, 'Row published.');
+    const [{ value }] = (await site.guest.get('/tables/medalRewards?edited=true')).body.items;
+    assert.deepEqual([value.medals[0], value.bonusSize], [300, 99]);
 });

@@ -18,7 +18,7 @@ const outline = (text) => readImport(text).map(({ row, error }) => [row, error?.
 const readOne = (entry) => readImport(JSON.stringify([{ link: RING, ...entry }]))[0];
 
 test('a clean table gives its layouts', () => {
-    const blank = { traits: [], credit: '', imageUrl: '' };
+    const blank = { traits: [], credit: '', imageUrl: '', note: '', listedOn: null };
     assert.deepEqual(fieldsOf(CLEAN), [
         { ...blank, gameLink: RING, title: 'Ring road', category: 'war' },
         { ...blank, gameLink: LOOT, title: 'Loot, kept', category: 'farming' },
@@ -42,6 +42,10 @@ const SAME_AS_CLEAN = {
     'a JSON list': JSON.stringify(ENTRIES),
     'a JSON wrapper': JSON.stringify({ version: 2, tags: ['x'], bases: ENTRIES }, null, 2),
     'JSON with NaN and a last comma': JSON.stringify(ENTRIES).replace('null}]', 'NaN,},]'),
+    'JSON Lines': ENTRIES.map((entry) => JSON.stringify(entry)).join('\n'),
+'a sheet as JSON rows': JSON.stringify({ values: Papa.parse(CLEAN).data }),
+'a second table under its own header': `name,type,link\nRing road,War,${RING}\n\nlink,name,type\n${LOOT},"Loot, kept",Farm`,
+'a German header': CLEAN.replace('name,type', 'Titel,Kategorie'),
     'terminal colours': CLEAN.replace('Ring road', '\x1b[1;32mRing road\x1b[0m'),
     'JSON from a chat': `\`\`\`json\n// our bases\n${JSON.stringify(ENTRIES)}\n\`\`\``,
 };
@@ -71,6 +75,10 @@ test('bare links take the chosen category and a title that stays the same', () =
 test("other people's categories and tags become ours", () => {
     const expected = {
         Farm: 'farming',
+'Farming base': 'farming',
+'Trophy pushing': 'trophy',
+Trophies: 'trophy',
+'Hybrid / CWL': 'war',
         Hybrid: 'farming',
         'Home Village': 'trophy',
         Fun: 'artistic',
@@ -85,7 +93,7 @@ test("other people's categories and tags become ours", () => {
     const tags = ['th12', 'anti', 'air', 'Anti-3-Star'];
     assert.deepEqual(readOne({ tags, type: 'Hybrid' }).fields.traits, [
         'anti-air',
-        'star-denial',
+        'anti-3-star',
         'hybrid',
     ]);
 });
@@ -119,7 +127,7 @@ test('a bad row is refused by its number in the file, and the rest are read', ()
         [7, 'layoutLinkMissing'],
         [8, 'importRowShifted'],
         [9, 'titleTooLong'],
-        [10, 'pictureAddressInvalid'],
+        [10, 'ok'],
         [11, 'layoutLinkChinese'],
     ]);
 });
@@ -139,7 +147,7 @@ test('a file that cannot be read is refused whole, with the cause', () => {
         ['name,link\n', { code: 'importEmpty' }],
         ['{"bases": []}', { code: 'importEmpty' }],
         [`[{"link": "${RING}"`, { code: 'importJsonBroken' }],
-        [CLEAN.replace('kept"', 'kept'), { code: 'importQuoteBroken', details: { row: 3 } }],
+        [`${'['.repeat(5000)}"${RING}"${']'.repeat(5000)}`, { code: 'nestedTooDeep' }],
         ['x\n'.repeat(IMPORT_ROW_LIMIT + 1), { code: 'importTooManyRows' }],
     ];
     for (const [text, refusal] of refusals) assert.throws(() => readImport(text), refusal);

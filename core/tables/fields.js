@@ -1,9 +1,12 @@
 // The kinds of field that a table row is made of. One description both checks a row and draws its form.
-import { RuleError } from '../RuleError.js';
+import { RuleError, attempt } from '../RuleError.js';
+import { readDuration } from '../durations.js';
 
 const WORDS_LIMIT = 60;
 
 export const whole = (min, max) => ({ type: 'whole', min, max });
+/** Stored as seconds, and typed as seconds or as a time such as "1d 12h". */
+export const duration = (max) => ({ type: 'duration', max });
 export const words = () => ({ type: 'words' });
 export const choice = (values) => ({ type: 'choice', values });
 export const flag = () => ({ type: 'flag', blank: 'omit' });
@@ -31,6 +34,16 @@ const isBlank = (value) =>
 export const slotsOf = ({ fields, isTuple }) =>
     Object.entries(fields).map(([name, field], index) => [name, field, isTuple ? index : name]);
 
+/**
+ * What Add puts at a list's end. A new level gets only its number: a time, cost or hall copied from
+ * the one before would pass every check, and be wrong.
+ */
+export function nextEntry({ of }, entries) {
+    if (of.type !== 'group') return entries.at(-1) ?? '';
+    if (!of.isTuple) return {};
+    return of.fields.level ? [Number(entries.at(-1)?.[0] ?? 0) + 1] : [];
+}
+
 export function refuseField(code, path, details) {
     const field = path.join('.') || 'value';
     throw new RuleError(code, { ...details, field, name: field });
@@ -39,13 +52,26 @@ export function refuseField(code, path, details) {
 // Thousands may be set off by spaces, commas, dots or apostrophes, as in 1,500,000.
 const WHOLE = /^(\d+|\d{1,3}([\s,.'’]\d{3})+)$/;
 
+function wholeOf(value) {
+    if (Number.isInteger(value)) return value;
+    const isWhole = typeof value === 'string' && WHOLE.test(value.trim());
+    return isWhole ? Number(value.replace(/\D/g, '')) : undefined;
+}
+
+/** The seconds in a duration field, if it can be read. A number without a unit is seconds. */
+export function secondsOf(value) {
+    const hasUnit = typeof value === 'string' && /[\p{L}:]/u.test(value);
+    return hasUnit ? attempt(() => readDuration(value)).value : wholeOf(value);
+}
+
 const READERS = {
     whole({ min, max }, value, path) {
-        const text = typeof value === 'object' ? '' : String(value).trim();
-        const isWhole = typeof value === 'number' ? Number.isInteger(value) : WHOLE.test(text);
-        const number = typeof value === 'number' ? value : Number(text.replace(/\D/g, ''));
-        if (!isWhole || number < min || number > max) refuseField('rowNumber', path, { min, max });
-        return number;
+        const number = wholeOf(value);
+        return number >= min && number <= max ? number : refuseField('rowNumber', path, { min, max });
+    },
+    duration({ max }, value, path) {
+        const seconds = secondsOf(value);
+        return seconds >= 0 && seconds <= max ? seconds : refuseField('rowDuration', path, { max });
     },
     words(_field, value, path) {
         const fits = typeof value === 'string' && value.length <= WORDS_LIMIT;

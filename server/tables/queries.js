@@ -67,8 +67,14 @@ export async function publishRow(db, { name: table, key }, { value: typed, versi
     const changes = { value: JSON.stringify(value), state: 'published' };
 
     const edit = await findEdit(db, table, key);
-    // Nobody sees a retired row, so publishing over one overwrites nobody's work.
-    if (edit) return updateEdit(db, edit, edit.state === 'retired' ? undefined : version, changes);
+    if (edit) {
+        // A retired row shows as the bundled one, whose version is 0.
+        const seenVersion = edit.state === 'retired' && version === 0 ? edit.version : version;
+        // The same save again, after its answer was lost.
+        const isRepeat =
+            edit.state === 'published' && edit.value === changes.value && version < edit.version;
+        return isRepeat ? toRow(edit) : updateEdit(db, edit, seenVersion, changes);
+    }
 
     const row = { id: randomUUID(), tableName: table, key, version: 1, ...changes };
     if (!(await insertIfNew(db, 'tableRows', row))) throw new HttpProblem(409, 'staleEdit');

@@ -40,6 +40,24 @@ test('of two edits of the same version, one wins', async (t) => {
     }
 });
 
+test('a retired typo does not come back from a form that was opened on it', async (t) => {
+    const { curator, guest } = await startTestServer(t);
+    const typo = { ...bronze, bonusSize: 420 };
+    await curator.put(ROW, { value: typo, version: 0 });
+    await curator.delete(`${ROW}?version=1`);
+
+    const late = await curator.put(ROW, { value: { ...typo, promoted: 2 }, version: 1 });
+    assert.deepEqual([late.status, late.body.code], [409, 'staleEdit']);
+    assert.deepEqual((await guest.get('/tables/medalRewards?edited=true')).body.items, []);
+});
+
+test('the same save again, after a lost answer, succeeds and changes nothing', async (t) => {
+    const { curator } = await startTestServer(t);
+    const save = () => curator.put(ROW, { value: { ...bronze, bonusSize: 50 }, version: 0 });
+    const [first, again] = [await save(), await save()];
+    assert.deepEqual([again.status, again.body], [200, first.body]);
+});
+
 test('a malformed or misfiled row is refused with the reason', async (t) => {
     const { curator } = await startTestServer(t);
     const malformed = await curator.put(ROW, { value: { ...bronze, bonusSize: 'many' } });

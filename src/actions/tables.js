@@ -22,5 +22,11 @@ export const syncTables = () =>
         }
     });
 
-/** Makes a curator's change, then fetches the rows, also after a refusal: that may be a newer one. */
-export const changeTable = (call) => call().finally(() => syncTables().catch(() => {}));
+// Also after a refusal, which may mean a newer row. If this fails, the next sync catches up.
+const thenSync = (call) => call.finally(() => syncTables().catch(() => {}));
+
+export const publishTableRow = (table, key, value, version) =>
+    thenSync(tableCalls.publish(table, key, { value, version }));
+
+export const retireTableRow = (table, key, version) =>
+    thenSync(tableCalls.retire(table, key, version));

@@ -1,52 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
+// The life of a curator's form for one row of a game table.
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { RuleError } from '../../core/RuleError.js';
+import { reapplyEdits } from '../../core/curation/reapplyEdits.js';
+import { overlayTables } from '../../core/tables/index.js';
 import { readRow } from '../../core/tables/readRow.js';
-import { changeTable } from '../actions/tables';
-import { tableCalls } from '../api/tables';
+import { publishTableRow, retireTableRow, syncTables } from '../actions/tables';
 import { useTableEdits } from '../store/tableEdits';
-import { useLeaveGuard } from './useConfirm';
+import { showFailure, showToast } from '../store/toasts';
+import { useLeaveWhenSaved } from './useLeaveWhenSaved';
 import { useTables } from './useTables';
+import { useWords } from './useWords';
+
+/** The row as this device knows it. A bundled or new one has version 0. */
+function findRow(edits, table, rowKey) {
+    const edit = edits.find((row) => row.table === table && row.key === rowKey);
+    return { row: overlayTables(edits)[table][rowKey], version: edit?.version ?? 0 };
+}
 
 /** Edits the row of `table` under `rowKey`, or without a key a new one. */
 export function useRowEditor(table, rowKey) {
-    const navigation = useNavigation();
+    const { t } = useWords();
     const tables = useTables();
-    const edit = useTableEdits(({ edits }) =>
-        edits.find((row) => row.table === table && row.key === rowKey),
-    );
-    const latest = { row: tables[table][rowKey] ?? {}, version: edit?.version ?? 0 };
-    // Once typing starts, the form keeps the version that it started from.
+    const edits = useTableEdits((stored) => stored.edits);
+    // Once typing starts, the form keeps what it was opened on, so a newer save is not overwritten.
     const [draft, setDraft] = useState(null);
-    const { row, version } = draft ?? latest;
+    const opened = draft?.opened ?? findRow(edits, table, rowKey);
+    const row = draft?.row ?? opened.row ?? {};
 
-    function publish() {
-        const { key, value } = readRow(table, row, { key: rowKey, tables });
-        if (!rowKey && tables[table][key]) throw new RuleError('rowExists', { key });
-        return tableCalls.publish(table, key, { value, version });
-    }
-    const retire = () => tableCalls.retire(table, rowKey, version);
-    const action = useMutation({
-        mutationFn: (name) => changeTable(async () => ({ publish, retire })[name]()),
+    const publishing = useMutation({
+        async mutationFn() {
+            const { key, value } = readRow(table, row, { key: rowKey, tables });
+            if (!rowKey && tables[table][key]) throw new RuleError('rowExists', { key });
+            await publishTableRow(table, key, value, opened.version);
+        },
+        onSuccess: () => showToast(t('tables.published'), 'green'),
     });
+    const retiring = useMutation({
+        mutationFn: () => retireTableRow(table, rowKey, opened.version),
+        onSuccess: () => showToast(t('tables.retired'), 'green'),
+    });
+    const isChanged = draft !== null;
+    useLeaveWhenSaved({ isChanged, isSaved: publishing.isSuccess || retiring.isSuccess });
 
-    useLeaveGuard(draft !== null && !action.isSuccess);
-    useEffect(() => {
-        if (action.isSuccess) navigation.goBack();
-    }, [action.isSuccess, navigation]);
+    function takeNewer() {
+        const newer = findRow(useTableEdits.getState().edits, table, rowKey);
+        setDraft((typed) => typed && { opened: newer, row: reapplyEdits(typed.opened.row, typed.row, newer.row) });
+        publishing.reset();
+        retiring.reset();
+        showToast(t('console.newerLoaded'));
+    }
 
-    const replaceDraft = (next) => {
-        if (action.error?.code === 'staleEdit') action.reset();
-        setDraft(next);
-    };
     return {
         row,
-        action,
-        isEdited: Boolean(edit),
-        isChanged: draft !== null,
-        change: (changed) => replaceDraft({ row: changed, version }),
-        loadLatest: () => replaceDraft(null),
+        isChanged,
+        canRetire: opened.version > 0,
+        isPublishing: publishing.isPending,
+        isRetiring: retiring.isPending,
+        error: publishing.error ?? retiring.error,
+        change: (changed) => setDraft({ opened, row: changed }),
+        loadNewer: () => syncTables().then(takeNewer, showFailure),
+        publish() {
+            retiring.reset();
+            publishing.mutate();
+        },
+        retire() {
+            publishing.reset();
+            retiring.mutate();
+        },
     };
 }

@@ -33,7 +33,7 @@ export default function GroupFields({ field, path, value, error, onChange }) {
     return (
         <>
             {ofType('words', 'choice', 'reference')}
-            <Row even={NUMBER_WIDTH}>{ofType('whole')}</Row>
+            <Row even={NUMBER_WIDTH}>{ofType('whole', 'duration')}</Row>
             {ofType('flag')}
         </>
     );

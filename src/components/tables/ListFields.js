@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { slotsOf } from '../../../core/tables/fields.js';
+import { nextEntry, slotsOf } from '../../../core/tables/fields.js';
 import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
 import ActionButton from '../ui/ActionButton';
@@ -11,23 +11,18 @@ import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
 import GroupFields from './GroupFields';
 import ValueField from './ValueField';
-import { fieldTitle, holdsSeconds } from './labels';
+import { fieldTitle } from './labels';
 
 const CELL_WIDTH = 84;
 // A game update changes the top levels, so a long list starts with its end.
 const SHOWN = 15;
+const FIGURES = ['whole', 'duration'];
 
 /** One figure of a closed entry. It may still be typed text. */
-function describeFigure(name, value, words) {
+function describeFigure(name, { type }, value, words) {
     if (typeof value !== 'number') return `${fieldTitle(name, words)} ${value}`;
-    if (holdsSeconds(name)) return words.format.duration(value);
+    if (type === 'duration') return words.format.duration(value);
     return `${fieldTitle(name, words)} ${words.format.number(value)}`;
-}
-
-/** A new entry starts as a copy of the last, one level up. */
-function following({ of }, entries) {
-    const last = entries.at(-1) ?? (of.isTuple ? [] : '');
-    return of.fields?.level && of.isTuple ? [Number(last[0] ?? 0) + 1, ...last.slice(1)] : last;
 }
 
 export default function ListFields({ field, path, value, error, onChange }) {
@@ -60,8 +55,8 @@ export default function ListFields({ field, path, value, error, onChange }) {
         if (index < firstShown && !isOpen) return null;
 
         const [title, ...rest] = slotsOf(field.of)
-            .filter(([, inner, slot]) => inner.type === 'whole' && entry[slot] !== undefined)
-            .map(([name, , slot]) => describeFigure(name, entry[slot], words));
+            .filter(([, inner, slot]) => FIGURES.includes(inner.type) && entry[slot] !== undefined)
+            .map(([name, inner, slot]) => describeFigure(name, inner, entry[slot], words));
         return (
             <View key={index} style={{ gap: GAP.small }}>
                 <ListRow
@@ -78,7 +73,7 @@ export default function ListFields({ field, path, value, error, onChange }) {
 
     function add() {
         setOpened(entries.length);
-        onChange([...entries, following(field, entries)]);
+        onChange([...entries, nextEntry(field, entries)]);
     }
 
     return (
@@ -91,7 +86,7 @@ export default function ListFields({ field, path, value, error, onChange }) {
                         <ActionButton
                             compact
                             kind="plain"
-                            title={t('upgrades.list.showAll', { total: entries.length })}
+                            title={t('console.showAll', { total: entries.length })}
                             onPress={() => setFirstShown(0)}
                         />
                     )}

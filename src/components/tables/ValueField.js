@@ -1,10 +1,11 @@
-// One value of a table row: a number, a name, a choice, a switch or another row.
+// One value of a table row: a number, a time, a name, a choice, a switch or another row.
+import { secondsOf } from '../../../core/tables/fields.js';
 import { useWords } from '../../hooks/useWords';
 import SelectField from '../ui/SelectField';
 import TextField from '../ui/TextField';
 import ToggleRow from '../ui/ToggleRow';
 import ReferenceField from './ReferenceField';
-import { choiceTitle, errorAt, holdsSeconds } from './labels';
+import { asTypedTime, choiceTitle, errorAt } from './labels';
 
 export default function ValueField({ field, label, path, value, error, onChange }) {
     const words = useWords();
@@ -23,13 +24,28 @@ export default function ValueField({ field, label, path, value, error, onChange 
         return <SelectField options={options} {...picking} />;
     }
 
-    const isDuration = holdsSeconds(path.at(-1)) && Number(value) > 0;
+    if (field.type === 'duration') {
+        const seconds = secondsOf(value);
+        return (
+            <TextField
+                {...shared}
+                exact
+                hint={
+                    seconds === undefined
+                        ? words.t('tables.timeHint')
+                        : words.t('tables.inSeconds', { count: seconds })
+                }
+                value={typeof value === 'number' ? asTypedTime(value) : (value ?? '')}
+                onChangeText={onChange}
+            />
+        );
+    }
+
     return (
         <TextField
             {...shared}
             exact
             inputMode={field.type === 'whole' ? 'numeric' : 'text'}
-            hint={isDuration && words.format.duration(Number(value))}
             value={String(value ?? '')}
             onChangeText={onChange}
         />

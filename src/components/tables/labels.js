@@ -1,4 +1,5 @@
 // Words for tables' rows and fields.
+import { DAY_SECONDS, HOUR_SECONDS } from '../../../core/time.js';
 
 function rowTitle(table, key, row, { terms }) {
     if (table === 'hallCapacities') return terms.level('main', row.hall);
@@ -8,7 +9,18 @@ function rowTitle(table, key, row, { terms }) {
 
 export const fieldTitle = (name, { t }) => t(`tables.fields.${name}`);
 
-export const holdsSeconds = (name) => /seconds$/i.test(name);
+const TIME_UNITS = { d: DAY_SECONDS, h: HOUR_SECONDS, m: 60, s: 1 };
+
+/** Seconds as a curator would type them, such as "1d 12h", with nothing rounded away. */
+export function asTypedTime(seconds) {
+    const parts = [];
+    let left = seconds;
+    for (const [unit, size] of Object.entries(TIME_UNITS)) {
+        if (left >= size) parts.push(`${Math.floor(left / size)}${unit}`);
+        left %= size;
+    }
+    return parts.join(' ') || '0';
+}
 
 export function choiceTitle(name, value, { t, terms }) {
     if (name === 'village') return terms.word(value === 'home' ? 'homeVillage' : 'builderBase');

@@ -12,32 +12,26 @@ import ScreenFrame from '../../components/ui/ScreenFrame';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRowEditor } from '../../hooks/useRowEditor';
 import { useWords } from '../../hooks/useWords';
-import { showToast } from '../../store/toasts';
 
 function RowEditor({ navigation, route: { params } }) {
     const words = useWords();
     const { t } = words;
     const ask = useConfirm();
-    const { row, action, isEdited, isChanged, change, loadLatest } = useRowEditor(
-        params.table,
-        params.rowKey,
-    );
-    const { error, isPending, variables } = action;
+    const editor = useRowEditor(params.table, params.rowKey);
+    const { error } = editor;
 
     const title = t(`tables.names.${params.table}`);
     useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-    const run = (name) =>
-        action.mutate(name, { onSuccess: () => showToast(t(`tables.done.${name}`), 'green') });
     async function retire() {
         const question = { title: t('tables.retireTitle'), message: t('tables.retireLine') };
-        if (await ask({ ...question, yes: t('common.retire') })) run('retire');
+        if (await ask({ ...question, yes: t('common.retire') })) editor.retire();
     }
 
     const field = error?.details.field;
     const reload =
         error?.code === 'staleEdit'
-            ? { title: t('tables.loadLatest'), onPress: loadLatest }
+            ? { title: t('console.loadNewer'), onPress: editor.loadNewer }
             : undefined;
     const actions = (
         <>
@@ -49,19 +43,19 @@ function RowEditor({ navigation, route: { params } }) {
                 />
             )}
             <Row even={120}>
-                {isEdited && (
+                {editor.canRetire && (
                     <ActionButton
                         kind="danger"
                         title={t('common.retire')}
-                        busy={isPending && variables === 'retire'}
+                        busy={editor.isRetiring}
                         onPress={retire}
                     />
                 )}
                 <ActionButton
                     title={t('common.publish')}
-                    disabled={!isChanged}
-                    busy={isPending && variables === 'publish'}
-                    onPress={() => run('publish')}
+                    disabled={!editor.isChanged}
+                    busy={editor.isPublishing}
+                    onPress={editor.publish}
                 />
             </Row>
         </>
@@ -71,9 +65,9 @@ function RowEditor({ navigation, route: { params } }) {
         <ScreenFrame footer={actions}>
             <RowForm
                 fields={ROW_SHAPES[params.table].fields}
-                row={row}
+                row={editor.row}
                 error={error}
-                onChange={change}
+                onChange={editor.change}
             />
         </ScreenFrame>
     );
