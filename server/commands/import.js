@@ -16,11 +16,14 @@ async function readWithinLimit(file) {
     return readFile(file);
 }
 
+function printRow({ row, outcome, title, reason, hiddenState, notices = [] }) {
+    const state = hiddenState && `${hiddenState}, by its status in the file`;
+    printLine([`Row ${row}`, outcome, title, reason?.message ?? state].filter(Boolean).join(': '));
+    for (const { message } of notices) printLine(`    ${message}`);
+}
+
 function printReport({ rows, categories, titlesSupplied, added, duplicate, refused }) {
-    for (const { row, outcome, title, reason, hiddenState } of rows) {
-        const note = reason?.message ?? (hiddenState && `${hiddenState}, as the file says`);
-        printLine([`Row ${row}`, outcome, title, note].filter(Boolean).join(': '));
-    }
+    rows.forEach(printRow);
     printLine('');
     for (const { name, category, isChosen, count } of categories) {
         const note = isChosen ? ', set by --category' : '';
@@ -32,16 +35,24 @@ function printReport({ rows, categories, titlesSupplied, added, duplicate, refus
     );
 }
 
-export default async function importFile(file, { category, draft, preview }) {
+export default async function importFile(file, { draft, ...options }) {
     const bytes = await readWithinLimit(file);
-    const options = { category, preview, state: draft ? 'draft' : 'published' };
+    const state = draft ? 'draft' : 'published';
 
-    const report = await withDatabase(async (db) => {
+    async function seedAndImport(db) {
         // The result is then the same before and after the server's first start.
         await seedStarters(db, new Date());
-        return importLayouts(db, bytes, options, new Date());
-    });
+        return importLayouts(db, bytes, { ...options, state }, new Date());
+    }
+    const report = await withDatabase(seedAndImport, { mayCreate: true });
     printReport(report);
-    if (preview) printLine('This was a preview: nothing was imported.');
-    else if (draft && report.added > 0) printLine('They are drafts, which players do not see.');
+    if (findAmbiguousDate(report)) {
+        printLine('Some dates can be read two ways. Say which with --dates dayFirst or --dates monthFirst.');
+    }
+    if (options.preview) return printLine('This was a preview: nothing was imported.');
+
+    if (draft && report.added > 0) printLine('They are drafts, which players do not see.');
+    if (report.picturesToDownload > 0) {
+        printLine(`Pictures to download: ${figure(report.picturesToDownload)}. Run: clash-companion pictures`);
+    }
 }

@@ -26,7 +26,7 @@ const REASONS = {
     noPicture: { order: ORDERS.copies, test: (eb) => isPublished(eb).and('pictureId', 'is', null) },
 };
 
-const selectNeeding = (db, reason, now) =>
+export const selectNeeding = (db, reason, now) =>
     db.selectFrom('layouts').where((eb) => REASONS[reason].test(eb, now));
 
 const reportCount = (eb) =>
@@ -54,14 +54,4 @@ export async function listNeedingAttention(db, { reason, ...page }, now) {
 export async function countNeedingAttention(db, now) {
     const count = async (reason) => [reason, await countRows(selectNeeding(db, reason, now))];
     return Object.fromEntries(await Promise.all(ATTENTION_REASONS.map(count)));
-}
-
-/** Gives how many layouts this took out of the library. */
-export async function retireLayouts(db, ids, time) {
-    const { numUpdatedRows } = await db
-        .updateTable('layouts')
-        .set((eb) => ({ state: 'retired', updatedAt: time, version: eb('version', '+', 1) }))
-        .where(publishedAmong(ids))
-        .executeTakeFirst();
-    return Number(numUpdatedRows);
 }

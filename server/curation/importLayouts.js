@@ -2,14 +2,15 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { sql } from 'kysely';
 
 import { RuleError, attempt } from '../../core/RuleError.js';
-import { plainName } from '../../core/import/columns.js';
 import { readImport } from '../../core/import/readImport.js';
-import { isoAfter } from '../../core/time.js';
+import { isoAfter, utcDay } from '../../core/time.js';
 import { writeInBulk } from '../db/bulk.js';
 import { inBatches } from '../db/helpers.js';
+import { findReplaced } from '../layouts/links.js';
 import { layoutShelf } from '../layouts/shelf.js';
 import { newRow } from '../library/editing.js';
 import { loadTables } from '../tables/queries.js';
+import { reportOn } from './importReport.js';
 
 const LINKS_PER_LOOKUP = 2000;
 
@@ -28,19 +29,13 @@ function prepare(entries, tables) {
     });
 }
 
-/** The library's layouts that have these rows' links, by link. */
-async function findHolders(db, rows) {
-    const holders = new Map();
-    const linkIds = rows.map(({ linkId }) => linkId);
-    for (const batch of inBatches(linkIds, LINKS_PER_LOOKUP)) {
-        const found = await db
-            .selectFrom('layouts')
-            .select(['linkId', 'id', 'title', 'state'])
-            .where('linkId', 'in', batch)
-            .execute();
-        for (const { linkId, ...holder } of found) holders.set(linkId, holder);
-    }
-    return holders;
+const findHolders = (db, linkIds) =>
+    db.selectFrom('layouts').select(['linkId', 'id', 'title', 'state']).where('linkId', 'in', linkIds).execute();
+
+async function findInBatches(db, find, linkIds) {
+    const found = [];
+    for (const batch of inBatches(linkIds, LINKS_PER_LOOKUP)) found.push(...(await find(db, batch)));
+    return found;
 }
 
 /**
@@ -70,60 +65,31 @@ const insertAtOnce = (db, rows) =>
         }
     });
 
-function toLine({ row, title, error, columns, repeatOf, hiddenState }, holders) {
-    const because = (outcome, { code, message, details }) => ({
-        row,
-        outcome,
-        title,
-        reason: { code, message, details },
-    });
-    if (error) return because('refused', error);
-    const holder = holders.get(columns.linkId);
-    if (holder) return because('duplicate', new RuleError('layoutDuplicate', holder));
-    if (repeatOf) return because('duplicate', new RuleError('importRepeat', { row: repeatOf }));
-    const { village, level } = columns;
-    return { row, outcome: 'added', title, village, level, hiddenState };
-}
-
-/** Each category that the file names, with ours for it and its count of rows, largest first. */
-function mapCategories(entries) {
-    const mapping = new Map();
-    for (const { theirCategory: name, isCategoryChosen: isChosen, fields } of entries) {
-        const key = plainName(name);
-        if (!mapping.has(key))
-            mapping.set(key, { name, category: fields.category, isChosen, count: 0 });
-        mapping.get(key).count += 1;
-    }
-    return [...mapping.values()].sort((a, b) => b.count - a.count);
-}
-
-/** Imports a file's layouts and reports on every row. With `preview` it only reports. */
-export async function importLayouts(db, bytes, { category, state, preview }, now) {
+/** Imports a file's layouts and reports on every link. With `preview` it only reports. */
+export async function importLayouts(db, bytes, { state, preview, ...reading }, now) {
     const tables = await loadTables(db);
-    const entries = prepare(readImport(legacyHookDecode(bytes), { category }, tables), tables);
+    const read = readImport(legacyHookDecode(bytes), { ...reading, today: utcDay(now) }, tables);
+    const entries = prepare(read, tables);
     const candidates = entries.filter(({ columns, repeatOf }) => columns && !repeatOf);
-    // A millisecond apart, so that "newest" keeps the order of the file.
-    const rows = candidates.map(({ columns, hiddenState }, index) =>
-        newRow(columns, hiddenState ?? state, isoAfter(now, -index)),
-    );
+    const linkIds = candidates.map(({ columns }) => columns.linkId);
 
+    // A link that a curator has replaced is dead, however often the old sheet is imported.
+    const taken = new Map();
+    for (const { linkId, ...layout } of await findInBatches(db, findReplaced, linkIds)) {
+        taken.set(linkId, new RuleError('importLinkReplaced', layout));
+    }
+    // A millisecond apart, so that "newest" keeps the order of the file.
+    const rows = candidates
+        .filter(({ columns }) => !taken.has(columns.linkId))
+        .map(({ columns, hiddenState }, index) =>
+            newRow(columns, hiddenState ?? state, isoAfter(now, -index), 'import'),
+        );
     if (!preview && rows.length > 0) await insertAtOnce(db, rows);
 
     // Asked afterwards, so that a link that someone else added meanwhile is reported as theirs.
-    const holders = await findHolders(db, rows);
-    for (const { id, linkId } of rows) {
-        if (holders.get(linkId)?.id === id) holders.delete(linkId);
+    const ownIds = new Set(rows.map(({ id }) => id));
+    for (const { linkId, ...layout } of await findInBatches(db, findHolders, linkIds)) {
+        if (!ownIds.has(layout.id)) taken.set(linkId, new RuleError('layoutDuplicate', layout));
     }
-
-    const lines = entries.map((entry) => toLine(entry, holders));
-    const countOf = (outcome) => lines.filter((line) => line.outcome === outcome).length;
-    const added = entries.filter((_, index) => lines[index].outcome === 'added');
-    return {
-        added: added.length,
-        duplicate: countOf('duplicate'),
-        refused: countOf('refused'),
-        titlesSupplied: added.filter(({ isTitleSupplied }) => isTitleSupplied).length,
-        categories: mapCategories(added),
-        rows: lines,
-    };
+    return reportOn(entries, taken);
 }

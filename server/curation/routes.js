@@ -1,71 +1,73 @@
-import { ATTENTION_REASONS } from '../../core/curation/attention.js';
-import { IMPORT_LIMIT_MB, SELECTION_LIMIT } from '../../core/curation/limits.js';
-import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
-import { CATEGORIES } from '../../core/library/vocabulary.js';
-import { listOf, object, oneOf, paging, text } from '../http/schemas.js';
+import { IMPORT_LIMIT_MB } from '../../core/curation/limits.js';
+import { armyShelf } from '../armies/shelf.js';
 import { acceptUploads, withUpload } from '../http/uploads.js';
-import { markChecked } from '../layouts/linkChecks.js';
-import { countNeedingAttention, listNeedingAttention, retireLayouts } from './attention.js';
+import { layoutShelf } from '../layouts/shelf.js';
+import { selectMatching } from '../library/queries.js';
+import { countNeedingAttention, listNeedingAttention, selectNeeding } from './attention.js';
+import { readCoverage } from './coverage.js';
 import { importAside } from './importAside.js';
-
-const selection = object({ ids: { ...listOf(text(64), SELECTION_LIMIT), minItems: 1 } }, ['ids']);
-
-const schemas = {
-    attention: {
-        summary: 'Lists the published layouts that need a curator for one reason',
-        access: 'curator',
-        querystring: object({
-            reason: oneOf(ATTENTION_REASONS, { default: ATTENTION_REASONS[0] }),
-            ...paging,
-        }),
-    },
-    attentionCounts: { summary: 'Counts the layouts under each reason', access: 'curator' },
-    checked: {
-        summary: "Clears layouts' reports and restarts their idle days",
-        access: 'curator',
-        body: selection,
-    },
-    retire: { summary: 'Retires several layouts', access: 'curator', body: selection },
-    import: {
-        summary: `Imports a form's file of up to ${IMPORT_LIMIT_MB} MB: CSV, JSON or a list of links`,
-        access: 'curator',
-        consumes: ['multipart/form-data'],
-        querystring: object({
-            category: oneOf(CATEGORIES, {
-                default: DEFAULT_CATEGORY,
-                description: 'For rows that name none of ours.',
-            }),
-            state: oneOf(['published', 'draft'], { default: 'published' }),
-            preview: { type: 'boolean', default: false, description: 'Reports and adds nothing.' },
-        }),
-    },
-};
+import { schemas, selectionSchemas } from './schemas.js';
+import { changeStates, checkLayouts, listIds } from './selection.js';
+import { createUndoLog } from './undo.js';
 
 export default async function curationRoutes(app) {
     const { db, now, answers } = app;
+    const time = () => now().toISOString();
+    const undoLog = createUndoLog(db);
     await acceptUploads(app);
+
+    function announce(change) {
+        answers.clear();
+        return { count: change.before.length, undoId: undoLog.keep(change) };
+    }
 
     app.get('/console/attention', { schema: schemas.attention }, ({ query }) =>
         listNeedingAttention(db, query, now()),
+    );
+
+    app.get('/console/attention/ids', { schema: schemas.attentionIds }, ({ query }) =>
+        listIds(selectNeeding(db, query.reason, now()), query.cursor),
     );
 
     app.get('/console/attention/counts', { schema: schemas.attentionCounts }, () =>
         countNeedingAttention(db, now()),
     );
 
-    app.post('/console/layouts/checked', { schema: schemas.checked }, async ({ body }) => ({
-        count: await markChecked(db, body.ids, now().toISOString()),
-    }));
+    app.get('/console/coverage', { schema: schemas.coverage }, () => readCoverage(db, now()));
+
+    for (const shelf of [layoutShelf, armyShelf]) {
+        const { ids, state } = selectionSchemas(shelf);
+
+        app.get(`/console/${shelf.table}/ids`, { schema: ids }, ({ query }) =>
+            listIds(selectMatching(db, shelf, query, now()), query.cursor),
+        );
+
+        app.post(`/console/${shelf.table}/state`, { schema: state }, async ({ body }) => {
+            const { change, refused } = await changeStates(db, shelf, body, time());
+            return { ...announce(change), refused };
+        });
+    }
+
+    app.post('/console/layouts/checked', { schema: schemas.checked }, async ({ body }) =>
+        announce(await checkLayouts(db, body.ids, time())),
+    );
 
     app.post('/console/layouts/retire', { schema: schemas.retire }, async ({ body }) => {
-        const count = await retireLayouts(db, body.ids, now().toISOString());
+        const retiring = { ids: body.ids, from: 'published', state: 'retired' };
+        const { change } = await changeStates(db, layoutShelf, retiring, time());
+        return announce(change);
+    });
+
+    app.post('/console/undo/:id', { schema: schemas.undo }, async ({ params }) => {
+        const count = await undoLog.undo(params.id, time());
         answers.clear();
         return { count };
     });
 
     app.post('/console/layouts/import', { schema: schemas.import }, async (request, reply) => {
+        const options = { ...request.query, map: request.query.map?.split('\n') };
         const report = await withUpload(request, IMPORT_LIMIT_MB, (file) =>
-            importAside(db, file, { ...request.query }, now()),
+            importAside(db, file, options, now()),
         );
         answers.clear();
         return reply.type('application/json; charset=utf-8').send(report);
