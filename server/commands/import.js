@@ -46,8 +46,9 @@ export default async function importFile(file, { draft, ...options }) {
     }
     const report = await withDatabase(seedAndImport, { mayCreate: true });
     printReport(report);
-    if (findAmbiguousDate(report)) {
-        printLine('Some dates can be read two ways. Say which with --dates dayFirst or --dates monthFirst.');
+    if (report.ambiguousDate) {
+        printLine(`A date such as ${report.ambiguousDate} can be read two ways, so those rows have none.`);
+printLine('To fill them in, run this again with --dates dayFirst or --dates monthFirst.');
     }
     if (options.preview) return printLine('This was a preview: nothing was imported.');
 

@@ -65,6 +65,18 @@ const insertAtOnce = (db, rows) =>
         }
     });
 
+/** Gives their dates to layouts that were imported before the order of the dates was known. */
+async function fillInDates(db, rows) {
+    for (const { linkId, listedOn } of rows.filter((row) => row.listedOn)) {
+        await db
+            .updateTable('layouts')
+            .set((eb) => ({ listedOn, version: eb('version', '+', 1) }))
+            .where((eb) => eb.and({ linkId, origin: 'import' }))
+            .where('listedOn', 'is', null)
+            .execute();
+    }
+}
+
 /** Imports a file's layouts and reports on every link. With `preview` it only reports. */
 export async function importLayouts(db, bytes, { state, preview, ...reading }, now) {
     const tables = await loadTables(db);
@@ -91,5 +103,6 @@ export async function importLayouts(db, bytes, { state, preview, ...reading }, n
     for (const { linkId, ...layout } of await findInBatches(db, findHolders, linkIds)) {
         if (!ownIds.has(layout.id)) taken.set(linkId, new RuleError('layoutDuplicate', layout));
     }
+    if (!preview && reading.dates) await fillInDates(db, rows.filter(({ linkId }) => taken.has(linkId)));
     return reportOn(entries, taken);
 }

@@ -26,6 +26,9 @@ function listCategories(entries) {
     return [...byKey.values()].sort((a, b) => b.count - a.count);
 }
 
+const findAmbiguousDate = (entries) =>
+    entries.flatMap(({ notices }) => notices).find(({ code }) => code === 'importDateAmbiguous')?.details.cell ?? null;
+
 /** `taken` gives, by link, why the library did not take it. */
 export function reportOn(entries, taken) {
     const lines = entries.map((entry) => toLine(entry, taken));
@@ -39,6 +42,7 @@ export function reportOn(entries, taken) {
         picturesToDownload: added.filter(
             ({ columns, hiddenState }) => columns.pictureSource && hiddenState !== 'retired',
         ).length,
+        ambiguousDate: findAmbiguousDate(added),
         categories: listCategories(added),
         rows: lines,
     };

@@ -3,7 +3,7 @@ import { CATEGORY_MAP_LIMIT, IMPORT_LIMIT_MB, SELECTION_LIMIT } from '../../core
 import { DATE_ORDERS } from '../../core/import/dates.js';
 import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
-import { ANY_JSON, FLAG, NUMBER, TEXT, TIME, many, pageOf, shape } from '../http/answers.js';
+import { ANY_JSON, FLAG, NUMBER, TEXT, TIME, many, maybe, pageOf, shape } from '../http/answers.js';
 import { idParams, listOf, object, oneOf, paging, text } from '../http/schemas.js';
 import { layoutShelf } from '../layouts/shelf.js';
 import { curatorItemFields } from '../library/items.js';
@@ -31,6 +31,7 @@ const IMPORT_REPORT = shape({
     refused: NUMBER,
     titlesSupplied: NUMBER,
     picturesToDownload: NUMBER,
+    ambiguousDate: maybe(TEXT),
     categories: many(shape({ name: TEXT, category: TEXT, isChosen: FLAG, count: NUMBER })),
     rows: many(
         shape({

@@ -1,5 +1,6 @@
 import { MB, IMPORT_LIMIT_MB, PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
 import { RuleError } from '../../core/RuleError.js';
+import { SHELF } from '../constants/library';
 import { callServer } from './callServer';
 
 const UPLOAD_PATIENCE_MS = 120_000;
@@ -12,6 +13,8 @@ async function upload(path, content, limit, query) {
     return callServer('POST', path, { body, query, patienceMs: UPLOAD_PATIENCE_MS });
 }
 
+const shelfPath = (itemType, part) => `/console${SHELF[itemType].path}/${part}`;
+
 export const curationCalls = {
     uploadPicture: (file) => upload('/pictures', file, PICTURE_LIMIT_MB),
     importLayouts: (content, query) =>
@@ -19,7 +22,12 @@ export const curationCalls = {
 
     reportLink: (id) => callServer('POST', `/layouts/${encodeURIComponent(id)}/report`),
     listAttention: (query) => callServer('GET', '/console/attention', { query }),
+    listAttentionIds: (query) => callServer('GET', '/console/attention/ids', { query }),
     countAttention: () => callServer('GET', '/console/attention/counts'),
+    readCoverage: () => callServer('GET', '/console/coverage'),
+
+    listIds: (itemType, query) => callServer('GET', shelfPath(itemType, 'ids'), { query }),
+    changeStates: (itemType, body) => callServer('POST', shelfPath(itemType, 'state'), { body }),
     markChecked: (ids) => callServer('POST', '/console/layouts/checked', { body: { ids } }),
-    retire: (ids) => callServer('POST', '/console/layouts/retire', { body: { ids } }),
+    undo: (undoId) => callServer('POST', `/console/undo/${undoId}`),
 };

@@ -1,12 +1,14 @@
 // The life of a curator's form for one layout or army: load, edit, save and leave.
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { publishAgain } from '../actions/curation';
 import { libraryCalls } from '../api/library';
-import { showFailure, showToast } from '../store/toasts';
-import { useLeaveGuard } from './useConfirm';
+import { newId } from '../lib/ids';
+import { offerUndo, showFailure, showToast } from '../store/toasts';
 import { useShelfChange } from './useConsole';
+import { useLeaveWhenSaved } from './useLeaveWhenSaved';
 import { useWords } from './useWords';
 
 const differences = (form, saved) =>
@@ -23,14 +25,16 @@ const differences = (form, saved) =>
  */
 export function useItemEditor(itemType, { toForm, toFields }) {
     const { t } = useWords();
-    const id = useRoute().params?.id;
-    const navigation = useNavigation();
+    // A new item gets its id here, so that saving again after a lost answer adds no twin.
+    const [ownId] = useState(newId);
+    const openedId = useRoute().params?.id;
+    const id = openedId ?? ownId;
 
     // Never refreshed unasked, or the save would carry a version that the curator did not see.
     const query = useQuery({
         queryKey: ['account', 'editing', itemType, id],
         queryFn: () => libraryCalls.read(itemType, id),
-        enabled: Boolean(id),
+        enabled: Boolean(openedId),
         staleTime: Infinity,
         gcTime: 0,
     });
@@ -44,25 +48,25 @@ export function useItemEditor(itemType, { toForm, toFields }) {
 
     const saving = useShelfChange(itemType, {
         async mutationFn(state) {
-            if (!item) return libraryCalls.create(itemType, { ...toFields(form), state });
+            if (!item) return libraryCalls.create(itemType, { ...toFields(form), state, newId: id });
             const fields = isEdited ? toFields(form) : {};
             return libraryCalls.change(itemType, id, { ...fields, state, version: item.version });
         },
-        onSuccess({ state }) {
-            showToast(t(`console.saved.${state === item?.state ? 'same' : state}`), 'green');
+        onSuccess(answer) {
+            const outcome = answer.state === item?.state ? 'same' : answer.state;
+            const text = t(`console.saved.${outcome}`);
+            if (outcome === 'retired') offerUndo(text, () => publishAgain(itemType, answer));
+            else showToast(text, 'green');
         },
     });
 
-    useLeaveGuard(isEdited && !saving.isSuccess);
-    useEffect(() => {
-        if (saving.isSuccess && navigation.isFocused()) navigation.goBack();
-    }, [navigation, saving.isSuccess]);
+    useLeaveWhenSaved({ isChanged: isEdited, isSaved: saving.isSuccess });
 
     return {
         query,
         item,
         form,
-        isReady: !id || Boolean(item),
+        isReady: !openedId || Boolean(item),
         error: saving.error,
         /** The last save's error, if it is about this field. */
         errorOf: (field) => (saving.error?.details?.field === field ? saving.error : undefined),

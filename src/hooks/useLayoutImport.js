@@ -9,16 +9,24 @@ import { showFailure } from '../store/toasts';
 import { useLeaveGuard } from './useConfirm';
 import { useShelfChange } from './useConsole';
 
+// `map` holds the curator's choice for each of the file's categories, and `dates` their order.
+const FIRST_OPTIONS = { category: DEFAULT_CATEGORY, state: 'published', map: new Map(), dates: null };
+
+const asQuery = ({ map, ...options }) => ({
+    ...options,
+    map: Array.from(map, ([theirs, ours]) => `${theirs}=${ours}`).join('\n'),
+});
+
 export function useLayoutImport() {
     const [pasted, setPasted] = useState('');
-    const [options, setOptions] = useState({ category: DEFAULT_CATEGORY, state: 'published' });
+    const [options, setOptions] = useState(FIRST_OPTIONS);
 
     const previewing = useMutation({
         mutationFn: (content) => curationCalls.importLayouts(content, { preview: true }),
     });
     const content = previewing.variables;
     const importing = useShelfChange('layout', {
-        mutationFn: () => curationCalls.importLayouts(content, options),
+        mutationFn: () => curationCalls.importLayouts(content, asQuery(options)),
         onSuccess: () => content === pasted && setPasted(''),
     });
     useLeaveGuard(pasted.trim() !== '');
@@ -37,6 +45,7 @@ export function useLayoutImport() {
         previewFile: () =>
             pickDocument().then((file) => file && previewing.mutate(file), showFailure),
         startOver() {
+            setOptions(FIRST_OPTIONS);
             previewing.reset();
             importing.reset();
         },

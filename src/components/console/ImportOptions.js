@@ -1,44 +1,30 @@
-// The preview's decisions: how the file's categories become ours, and whether players see the result.
+// The preview's decisions: how to read the file's dates and categories, and whether players see the result.
 import { useWords } from '../../hooks/useWords';
-import AppText from '../ui/AppText';
 import ChoiceTiles from '../ui/ChoiceTiles';
-import FactRow from '../ui/FactRow';
 import Panel from '../ui/Panel';
-import CategoryTiles from './CategoryTiles';
+import ImportCategories from './ImportCategories';
 
-// A column of free text would otherwise give a line for every row.
-const MAPPINGS_SHOWN = 20;
+const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 const STATE_TITLES = { published: 'common.publish', draft: 'library.states.draft' };
 
 export default function ImportOptions({ report, options, onChange }) {
-    const { t, format } = useWords();
-    const { categories, titlesSupplied } = report;
-    const unshown = categories.length - MAPPINGS_SHOWN;
+    const { t } = useWords();
+    const { categories, titlesSupplied, ambiguousDate } = report;
 
     return (
         <>
-            <Panel title={t('import.categories')}>
-                {categories.slice(0, MAPPINGS_SHOWN).map(({ name, category, isChosen, count }) => (
-                    <FactRow
-                        key={name}
-                        label={`${name || t('import.noCategory')} (${format.number(count)})`}
-                        value={t(`layouts.categories.${isChosen ? options.category : category}`)}
-                        tone={isChosen ? 'violet' : undefined}
+            {Boolean(ambiguousDate) && (
+                <Panel>
+                    <ChoiceTiles
+                        label={t('import.dateQuestion', { cell: ambiguousDate })}
+                        hint={!options.dates && t('import.dateHint')}
+                        options={DATE_ORDERS.map((value) => ({ value, title: t(`import.dateOrders.${value}`) }))}
+                        value={options.dates}
+                        onChange={(dates) => onChange({ dates })}
                     />
-                ))}
-                {unshown > 0 && (
-                    <AppText size="small" tone="soft">
-                        {t('import.moreCategories', { count: unshown })}
-                    </AppText>
-                )}
-                {categories.some(({ isChosen }) => isChosen) && (
-                    <CategoryTiles
-                        label={t('import.otherCategory')}
-                        value={options.category}
-                        onChange={(category) => onChange({ category })}
-                    />
-                )}
-            </Panel>
+                </Panel>
+            )}
+            <ImportCategories categories={categories} options={options} onChange={onChange} />
             <Panel>
                 <ChoiceTiles
                     label={t('import.afterImport')}

@@ -10,21 +10,22 @@ import AnswerCard from '../ui/AnswerCard';
 import CardList from '../ui/CardList';
 import ChipRow from '../ui/ChipRow';
 import ListRow from '../ui/ListRow';
+import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
 
 const OUTCOMES = Object.keys(OUTCOME_LOOK);
 
 /** `children` stand between the totals and the rows. */
-export default function ImportReport({ report, isDone, fileName, children }) {
+export default function ImportReport({ report, isDone, fileName, hasDateOrder, children }) {
     const { t, terms } = useWords();
-    // Refused rows are the ones to act on, so they come first.
+    // Refused rows, then those with a notice, are the ones to act on, so they come first.
     const [outcome, setOutcome] = useState(
         ['refused', 'added', 'duplicate'].find((name) => report[name] > 0),
     );
-    const lines = useMemo(
-        () => report.rows.filter((line) => line.outcome === outcome),
-        [report, outcome],
-    );
+    const lines = useMemo(() => {
+        const rows = report.rows.filter((line) => line.outcome === outcome);
+        return [...rows.filter(({ notices }) => notices), ...rows.filter(({ notices }) => !notices)];
+    }, [report, outcome]);
 
     const filters = OUTCOMES.map((value) => ({
         value,
@@ -56,13 +57,18 @@ export default function ImportReport({ report, isDone, fileName, children }) {
         [terms.level(village, level), hiddenState && t(`library.states.${hiddenState}`)]
             .filter(Boolean)
             .join(' · ');
-    const renderLine = ({ row, title, reason, ...added }) => (
+    const renderLine = ({ row, title, reason, notices = [], ...added }) => (
         <Panel style={styles.line}>
             <ListRow
                 {...OUTCOME_LOOK[outcome]}
                 title={t(title ? 'import.titledRow' : 'import.row', { row, title })}
                 detail={reason ? describeError(reason) : describeAdded(added)}
             />
+            {notices
+                .filter(({ code }) => !(hasDateOrder && code === 'importDateAmbiguous'))
+                .map((notice) => (
+                    <Notice key={notice.code} tone="amber" text={describeError(notice)} />
+                ))}
         </Panel>
     );
 

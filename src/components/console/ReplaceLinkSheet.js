@@ -1,9 +1,7 @@
 // Gives a layout a new link. It stays the same layout, so favourites and copy counts stay too.
 import { useState } from 'react';
 
-import { RuleError } from '../../../core/RuleError.js';
-import { readLayoutLink } from '../../../core/links/layoutLink.js';
-import { libraryCalls } from '../../api/library';
+import { replaceLink } from '../../actions/curation';
 import { useShelfChange } from '../../hooks/useConsole';
 import { useWords } from '../../hooks/useWords';
 import { showToast } from '../../store/toasts';
@@ -14,13 +12,11 @@ import PasteField from '../ui/PasteField';
 export default function ReplaceLinkSheet({ layout, onClose }) {
     const { t } = useWords();
     const [pasted, setPasted] = useState('');
+    // Once told of another curator's save, a second Save goes over it.
+    const [seen, setSeen] = useState(layout);
     const replacing = useShelfChange('layout', {
-        async mutationFn() {
-            const gameLink = readLayoutLink(pasted).url;
-            if (gameLink === layout.gameLink) throw new RuleError('layoutLinkUnchanged');
-            const { id, village, level, version } = layout;
-            return libraryCalls.change('layout', id, { gameLink, village, level, version });
-        },
+        mutationFn: () => replaceLink(seen, pasted),
+        onError: ({ details }) => details?.newer && setSeen(details.newer),
         onSuccess() {
             showToast(t('attention.replaced'), 'green');
             onClose();

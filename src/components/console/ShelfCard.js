@@ -1,12 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { libraryCalls } from '../../api/library';
 import { STATE_TONE } from '../../constants/console';
 import { SHELF } from '../../constants/library';
-import { useShelfChange } from '../../hooks/useConsole';
+import { useStateChange } from '../../hooks/useConsole';
 import { useWords } from '../../hooks/useWords';
-import { showFailure, showToast } from '../../store/toasts';
 import { GAP } from '../../theme';
 import CopyCount from '../library/CopyCount';
 import ActionButton from '../ui/ActionButton';
@@ -21,18 +19,14 @@ const NEXT_STEP = {
     retired: { state: 'published', kind: 'secondary', titleKey: 'console.publishAgain' },
 };
 
-export default memo(function ShelfCard({ itemType, item }) {
+export default memo(function ShelfCard({ itemType, item, isSelected, onToggle }) {
     const { t } = useWords();
     const { state, kind, titleKey } = NEXT_STEP[item.state];
-    const { mutate, isPending } = useShelfChange(itemType, {
-        mutationFn: () => libraryCalls.change(itemType, item.id, { state, version: item.version }),
-        onSuccess: (saved) => showToast(t(`console.saved.${saved.state}`), 'green'),
-        onError: showFailure,
-    });
+    const { mutate, isPending } = useStateChange(itemType);
 
     return (
         <Panel style={styles.card}>
-            <ItemSummary itemType={itemType} item={item} />
+            <ItemSummary itemType={itemType} item={item} isSelected={isSelected} onToggle={onToggle} />
             <Row wrap style={styles.foot}>
                 <Badge text={t(`library.states.${item.state}`)} tone={STATE_TONE[item.state]} />
                 <CopyCount item={item} style={styles.copies} />
@@ -42,7 +36,7 @@ export default memo(function ShelfCard({ itemType, item }) {
                     title={t(titleKey)}
                     label={`${t(titleKey)}: ${SHELF[itemType].titleOf(item)}`}
                     busy={isPending}
-                    onPress={mutate}
+                    onPress={() => mutate({ ids: [item.id], state })}
                 />
             </Row>
         </Panel>

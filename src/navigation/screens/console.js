@@ -28,6 +28,7 @@ export const CONSOLE_SCREENS = [
         '/attention',
         () => import('../../screens/console/AttentionScreen'),
     ),
+    forCurators(SCREEN.coverage, '/coverage', () => import('../../screens/console/CoverageScreen')),
     forCurators(SCREEN.tables, '/tables', () => import('../../screens/console/TablesScreen')),
     forCurators(
         SCREEN.tableRow,

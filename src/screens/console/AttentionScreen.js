@@ -2,7 +2,6 @@
 import { useState } from 'react';
 
 import { ATTENTION_REASONS, IDLE_DAYS } from '../../../core/curation/attention.js';
-import { SELECTION_LIMIT } from '../../../core/curation/limits.js';
 import AttentionCard from '../../components/console/AttentionCard';
 import ReplaceLinkSheet from '../../components/console/ReplaceLinkSheet';
 import SelectionBar from '../../components/console/SelectionBar';
@@ -17,18 +16,10 @@ import { useWords } from '../../hooks/useWords';
 export default function AttentionScreen() {
     const { t } = useWords();
     const [reason, setReason] = useState(ATTENTION_REASONS[0]);
-    const [ticked, setTicked] = useState(() => new Set());
-    const [replacingId, setReplacingId] = useState(null);
-    const list = useAttentionList(reason);
+    // The layout itself, since another curator may take it off the list while its sheet is open.
+    const [replacing, setReplacing] = useState(null);
+    const { list, selection } = useAttentionList(reason);
     const counts = useAttentionCounts();
-
-    // A layout that has left the list must not be retired unseen.
-    const shownIds = list.items.map(({ id }) => id);
-    const selected = shownIds.filter((id) => ticked.has(id));
-    const replacing = list.items.find(({ id }) => id === replacingId);
-    const select = (ids) => setTicked(new Set(ids.slice(0, SELECTION_LIMIT)));
-    const toggle = (id) =>
-        select(ticked.has(id) ? selected.filter((other) => other !== id) : [...selected, id]);
 
     const reasons = ATTENTION_REASONS.map((value) => ({
         value,
@@ -42,31 +33,23 @@ export default function AttentionScreen() {
                 label={t('attention.reason')}
                 options={reasons}
                 value={reason}
-                onChange={(chosen) => {
-                    setReason(chosen);
-                    select([]);
-                }}
+                onChange={setReason}
             />
             <AppText size="small" tone="soft">
                 {t(`attention.lines.${reason}`, { days: IDLE_DAYS })}
             </AppText>
         </>
     );
-    const isAllSelected = selected.length >= Math.min(shownIds.length, SELECTION_LIMIT);
-    const selectionBar = selected.length > 0 && (
-        <SelectionBar
-            ids={selected}
-            onSelectAll={isAllSelected ? undefined : () => select(shownIds)}
-            onClear={() => select([])}
-        />
+    const selectionBar = selection.ids.length > 0 && (
+        <SelectionBar itemType="layout" selection={selection} listedState="published" />
     );
     const renderCard = (layout) => (
         <AttentionCard
             layout={layout}
             reason={reason}
-            isSelected={ticked.has(layout.id)}
-            onToggle={() => toggle(layout.id)}
-            onReplace={() => setReplacingId(layout.id)}
+            isSelected={selection.has(layout.id)}
+            onToggle={selection.toggle}
+            onReplace={() => setReplacing(layout)}
         />
     );
 
@@ -85,7 +68,7 @@ export default function AttentionScreen() {
                 onRefresh={counts.refetch}
             />
             {replacing && (
-                <ReplaceLinkSheet layout={replacing} onClose={() => setReplacingId(null)} />
+                <ReplaceLinkSheet layout={replacing} onClose={() => setReplacing(null)} />
             )}
         </ScreenFrame>
     );

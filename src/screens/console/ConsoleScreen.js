@@ -1,40 +1,46 @@
+// The week's work comes first: what players sent in, and what they reported.
+import ActionButton from '../../components/ui/ActionButton';
 import ListRow from '../../components/ui/ListRow';
 import MenuTile from '../../components/ui/MenuTile';
 import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import ScreenFrame from '../../components/ui/ScreenFrame';
+import { EDITOR_OF } from '../../constants/console';
 import { SCREEN } from '../../constants/screens';
 import { useAttentionCounts } from '../../hooks/useConsole';
+import { useWaitingCount } from '../../hooks/useWaitingCount';
 import { useWords } from '../../hooks/useWords';
 
 export default function ConsoleScreen({ navigation }) {
     const { t } = useWords();
+    const waiting = useWaitingCount();
     const reported = useAttentionCounts().data?.reported;
     const opens = (screen, params) => () => navigation.navigate(screen, params);
 
-    const addTile = (itemType, screen, icon, tone) => (
-        <MenuTile
+    const addButton = (itemType) => (
+        <ActionButton kind="secondary" icon="add" title={t(`console.add.${itemType}`)} onPress={opens(EDITOR_OF[itemType])} />
+    );
+    const shelfRow = (itemType, icon) => (
+        <ListRow
             icon={icon}
-            tone={tone}
-            title={t(`console.add.${itemType}`)}
-            line={t(`console.addLines.${itemType}`)}
-            onPress={opens(screen)}
+            tone="violet"
+            title={t(`library.shelves.${itemType}`)}
+            onPress={opens(SCREEN.consoleShelf, { itemType })}
         />
     );
-    const row = (icon, title, lineKey, onPress) => (
-        <ListRow icon={icon} tone="violet" title={title} detail={t(lineKey)} onPress={onPress} />
+    const screenRow = (screen, icon) => (
+        <ListRow icon={icon} tone="violet" title={t(`screens.${screen}`)} onPress={opens(screen)} />
     );
-    const shelfRow = (itemType, icon) =>
-        row(
-            icon,
-            t(`library.shelves.${itemType}`),
-            'console.shelfLine',
-            opens(SCREEN.consoleShelf, { itemType }),
-        );
 
     return (
         <ScreenFrame>
-            {addTile('layout', SCREEN.layoutEditor, 'grid', 'violet')}
-            {addTile('army', SCREEN.armyEditor, 'flag', 'blue')}
+            <MenuTile
+                icon="file-tray-full"
+                tone="violet"
+                title={t(`screens.${SCREEN.reviewQueue}`)}
+                line={waiting > 0 ? t('console.waiting', { count: waiting }) : t('console.queueLine')}
+                onPress={opens(SCREEN.reviewQueue)}
+            />
             <MenuTile
                 icon="alert-circle"
                 tone={reported > 0 ? 'red' : 'amber'}
@@ -46,16 +52,19 @@ export default function ConsoleScreen({ navigation }) {
                 }
                 onPress={opens(SCREEN.attention)}
             />
+            <Row even={160}>
+                {addButton('layout')}
+                {addButton('army')}
+            </Row>
             <Panel>
                 {shelfRow('layout', 'grid')}
                 {shelfRow('army', 'flag')}
-                {row(
-                    'cloud-upload',
-                    t('screens.ImportLayouts'),
-                    'console.importLine',
-                    opens(SCREEN.importLayouts),
-                )}
-                {row('list', t('screens.Tables'), 'console.tablesLine', opens(SCREEN.tables))}
+                {screenRow(SCREEN.coverage, 'apps')}
+            </Panel>
+            <Panel>
+                {screenRow(SCREEN.importLayouts, 'cloud-upload')}
+                {screenRow(SCREEN.pictureDownloads, 'images')}
+                {screenRow(SCREEN.tables, 'list')}
             </Panel>
         </ScreenFrame>
     );

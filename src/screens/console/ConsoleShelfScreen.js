@@ -1,23 +1,23 @@
 // All the layouts or all the armies, in any state, last edited first.
 import { useLayoutEffect } from 'react';
 
-import { ITEM_STATES, ITEM_TYPES } from '../../../core/library/vocabulary.js';
+import { ITEM_TYPES } from '../../../core/library/vocabulary.js';
 import NotFound from '../../components/app/NotFound';
+import SelectionBar from '../../components/console/SelectionBar';
 import ShelfCard from '../../components/console/ShelfCard';
-import ChipRow from '../../components/ui/ChipRow';
+import ShelfFilters from '../../components/console/ShelfFilters';
 import HeaderAction from '../../components/ui/HeaderAction';
 import PagedList from '../../components/ui/PagedList';
 import ScreenFrame from '../../components/ui/ScreenFrame';
-import SearchField from '../../components/ui/SearchField';
 import { CONSOLE_CARD_WIDTH, EDITOR_OF } from '../../constants/console';
 import { useConsoleShelf } from '../../hooks/useConsole';
-import { useListFilter } from '../../hooks/useListFilter';
+import { useShelfFilters } from '../../hooks/useShelfFilters';
 import { useWords } from '../../hooks/useWords';
 
 function Shelf({ navigation, itemType }) {
     const { t } = useWords();
-    const { choice: state, search, chips, field, showAll } = useListFilter();
-    const list = useConsoleShelf(itemType, { state, q: search });
+    const filters = useShelfFilters(itemType);
+    const { list, selection } = useConsoleShelf(itemType, filters.search);
 
     const addTitle = t(`console.add.${itemType}`);
     useLayoutEffect(() => {
@@ -28,21 +28,11 @@ function Shelf({ navigation, itemType }) {
         });
     }, [navigation, t, itemType, addTitle]);
 
-    const states = [null, ...ITEM_STATES].map((value) => ({
-        value,
-        title: value ? t(`library.states.${value}`) : t('common.all'),
-    }));
-    const filters = (
-        <>
-            <SearchField label={t('common.search')} {...field} />
-            <ChipRow label={t('console.state')} options={states} {...chips} />
-        </>
-    );
     const noMatches = {
         icon: 'search',
         title: t('common.noMatches'),
-        line: t('console.noMatchesLine'),
-        action: showAll,
+        line: t(filters.isByLink ? 'console.linkUnknown' : 'console.noMatchesLine'),
+        action: { title: t('common.showAll'), onPress: filters.showAll },
     };
     const nothingYet = {
         icon: 'albums',
@@ -51,14 +41,21 @@ function Shelf({ navigation, itemType }) {
         action: { title: addTitle, onPress: () => navigation.navigate(EDITOR_OF[itemType]) },
     };
 
+    const renderCard = (item) => (
+        <ShelfCard itemType={itemType} item={item} isSelected={selection.has(item.id)} onToggle={selection.toggle} />
+    );
+    const selectionBar = selection.ids.length > 0 && (
+        <SelectionBar itemType={itemType} selection={selection} listedState={filters.search.state} />
+    );
+
     return (
-        <ScreenFrame scroll={false}>
+        <ScreenFrame scroll={false} footer={selectionBar}>
             <PagedList
                 list={list}
-                header={filters}
-                empty={search || state ? noMatches : nothingYet}
+                header={<ShelfFilters itemType={itemType} filters={filters} />}
+                empty={filters.isNarrowed ? noMatches : nothingYet}
                 minCardWidth={CONSOLE_CARD_WIDTH}
-                renderCard={(item) => <ShelfCard itemType={itemType} item={item} />}
+                renderCard={renderCard}
             />
         </ScreenFrame>
     );

@@ -1,28 +1,24 @@
 // Paste, pick a screenshot, choose a category, Publish. Everything below the category is optional.
-import { useMutation } from '@tanstack/react-query';
-
 import { RuleError, attempt } from '../../../core/RuleError.js';
 import { suggestTitle } from '../../../core/curation/suggestTitle.js';
 import { placeLayout } from '../../../core/library/placeLayout.js';
-import { CREDIT_LIMIT, TITLE_LIMIT, TRAITS } from '../../../core/library/vocabulary.js';
-import { curationCalls } from '../../api/curation';
 import CategoryTiles from '../../components/console/CategoryTiles';
 import EditorActions from '../../components/console/EditorActions';
+import LayoutDetailsFields from '../../components/console/LayoutDetailsFields';
 import LinkFacts from '../../components/console/LinkFacts';
 import ScreenshotField from '../../components/console/ScreenshotField';
 import ActionButton from '../../components/ui/ActionButton';
-import ChoiceTiles from '../../components/ui/ChoiceTiles';
+import Notice from '../../components/ui/Notice';
 import Panel from '../../components/ui/Panel';
 import PasteField from '../../components/ui/PasteField';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
-import TextField from '../../components/ui/TextField';
 import { SCREEN } from '../../constants/screens';
+import { useConfirm } from '../../hooks/useConfirm';
+import { usePictureUpload } from '../../hooks/useConsole';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
-import { pickPicture } from '../../lib/pickers';
-import { showFailure } from '../../store/toasts';
 
 const toForm = (layout) => ({
     gameLink: layout?.gameLink ?? '',
@@ -30,6 +26,7 @@ const toForm = (layout) => ({
     category: layout?.category ?? null,
     title: layout?.title ?? '',
     traits: layout?.traits ?? [],
+    note: layout?.note ?? '',
     credit: layout?.credit ?? '',
 });
 
@@ -40,17 +37,13 @@ function toFields(form, tables) {
 }
 
 export default function LayoutEditorScreen({ navigation }) {
-    const { t } = useWords();
+    const { t, terms } = useWords();
+    const ask = useConfirm();
     const tables = useTables();
     const editor = useItemEditor('layout', { toForm, toFields: (form) => toFields(form, tables) });
-    const { form, change, errorOf } = editor;
+    const { item, form, change, errorOf } = editor;
 
-    const uploading = useMutation({
-        mutationFn: curationCalls.uploadPicture,
-        onSuccess: ({ imageUrl }) => change({ imageUrl }),
-    });
-    const pickScreenshot = () =>
-        pickPicture().then((file) => file && uploading.mutate(file), showFailure);
+    const uploading = usePictureUpload((imageUrl) => change({ imageUrl }));
 
     if (!editor.isReady) {
         return (
@@ -64,8 +57,15 @@ export default function LayoutEditorScreen({ navigation }) {
     const holder = editor.error?.code === 'layoutDuplicate' && editor.error.details;
     const openHolder = () => navigation.push(SCREEN.layoutEditor, { id: holder.id });
 
+    const [from, to] = [item, link.value].map((place) => place && terms.level(place.village, place.level));
+    const move = from && to && from !== to && t('layoutEditor.moves', { from, to });
+    async function save(state) {
+        const question = { title: t('layoutEditor.moveQuestion', { to }), message: move, yes: t('layoutEditor.move') };
+        if (!move || (await ask(question))) editor.save(state);
+    }
+
     return (
-        <ScreenFrame footer={<EditorActions editor={editor} disabled={uploading.isPending} />}>
+        <ScreenFrame footer={<EditorActions editor={{ ...editor, save }} disabled={uploading.isPending} />}>
             <Panel>
                 <PasteField
                     label={t('layoutEditor.link')}
@@ -75,6 +75,7 @@ export default function LayoutEditorScreen({ navigation }) {
                     onChangeText={(gameLink) => change({ gameLink })}
                 />
                 {link.value && <LinkFacts place={link.value} />}
+                {Boolean(move) && <Notice tone="amber" text={move} />}
                 {holder && (
                     <ActionButton
                         compact
@@ -87,7 +88,7 @@ export default function LayoutEditorScreen({ navigation }) {
                     address={form.imageUrl}
                     busy={uploading.isPending}
                     error={uploading.error ?? errorOf('imageUrl')}
-                    onPick={pickScreenshot}
+                    onPick={uploading.pick}
                     onRemove={() => change({ imageUrl: null })}
                 />
                 <CategoryTiles
@@ -98,30 +99,7 @@ export default function LayoutEditorScreen({ navigation }) {
                 />
             </Panel>
             <Panel title={t('layoutEditor.optional')}>
-                <TextField
-                    label={t('layoutEditor.title')}
-                    hint={form.title === '' && t('layoutEditor.titleHint')}
-                    placeholder={link.value && suggestTitle(link.value.linkId)}
-                    maxLength={TITLE_LIMIT}
-                    value={form.title}
-                    onChangeText={(title) => change({ title })}
-                />
-                <ChoiceTiles
-                    multiple
-                    label={t('layoutEditor.traits')}
-                    options={TRAITS.map((value) => ({
-                        value,
-                        title: t(`layouts.traits.${value}`),
-                    }))}
-                    value={form.traits}
-                    onChange={(traits) => change({ traits })}
-                />
-                <TextField
-                    label={t('layouts.credit')}
-                    maxLength={CREDIT_LIMIT}
-                    value={form.credit}
-                    onChangeText={(credit) => change({ credit })}
-                />
+<LayoutDetailsFields form={form} change={change} suggestedTitle={link.value && suggestTitle(link.value.linkId)} />
             </Panel>
         </ScreenFrame>
     );

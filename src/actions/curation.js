@@ -1,0 +1,79 @@
+// What a curator does to the library's items.
+import { RuleError } from '../../core/RuleError.js';
+import { SELECTION_LIMIT } from '../../core/curation/limits.js';
+import { readLayoutLink } from '../../core/links/layoutLink.js';
+import { curationCalls } from '../api/curation';
+import { libraryCalls } from '../api/library';
+import { queryClient } from '../api/queryClient';
+import { CONSOLE_QUERIES } from '../constants/console';
+
+export function refreshShelf(itemType) {
+    queryClient.invalidateQueries({ queryKey: [itemType] });
+    queryClient.invalidateQueries({ queryKey: CONSOLE_QUERIES });
+}
+
+/** Every id of a list that `fetchPage(cursor)` gives a page of. */
+export async function readAllIds(fetchPage) {
+    let ids = [];
+    let cursor = null;
+    do {
+        const page = await fetchPage(cursor);
+        ids = ids.concat(page.items);
+        cursor = page.next;
+    } while (cursor);
+    return ids;
+}
+
+/** Sends a selection of any size. Gives how many were `refused`, and the `undo` of it all. */
+async function sendInParts(itemType, ids, send) {
+    const undoIds = [];
+    let refused = 0;
+    for (let start = 0; start < ids.length; start += SELECTION_LIMIT) {
+        const answer = await send(ids.slice(start, start + SELECTION_LIMIT));
+        if (answer.count > 0) undoIds.push(answer.undoId);
+        refused += answer.refused ?? 0;
+    }
+
+    async function undo() {
+        try {
+            let count = 0;
+            for (const undoId of undoIds) count += (await curationCalls.undo(undoId)).count;
+            if (count === 0) throw new RuleError('undoExpired');
+        } finally {
+            refreshShelf(itemType);
+        }
+    }
+    return { refused, undo };
+}
+
+export const changeStates = (itemType, ids, state) =>
+    sendInParts(itemType, ids, (part) => curationCalls.changeStates(itemType, { ids: part, state }));
+
+export const markChecked = (id) => sendInParts('layout', [id], curationCalls.markChecked);
+
+/** Takes back an editor's Retire. `retired` is the item as that save left it. */
+export const publishAgain = (itemType, retired) =>
+    libraryCalls
+        .change(itemType, retired.id, { state: 'published', version: retired.version })
+        .finally(() => refreshShelf(itemType));
+
+/**
+ * Gives a layout another link for the same level. If someone else saved first, the refusal's
+ * `details.newer` is the layout as they left it.
+ */
+export async function replaceLink(layout, pasted) {
+    const gameLink = readLayoutLink(pasted).url;
+    if (gameLink === layout.gameLink) throw new RuleError('layoutLinkUnchanged');
+
+    const { id, village, level, version } = layout;
+    try {
+        await libraryCalls.change('layout', id, { gameLink, village, level, version });
+    } catch (error) {
+        if (error.code !== 'staleEdit') throw error;
+        const newer = await libraryCalls.read('layout', id);
+        // An earlier try went through, and only its answer was lost.
+        if (newer.gameLink === gameLink) return;
+        const hasOtherLink = newer.gameLink !== layout.gameLink;
+        throw new RuleError(hasOtherLink ? 'linkReplacedMeanwhile' : 'layoutChangedMeanwhile', { newer });
+    }
+}

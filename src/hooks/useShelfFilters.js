@@ -1,0 +1,59 @@
+// What narrows the console's shelf. The choices are the screen's params, so its address holds them.
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { attempt } from '../../core/RuleError.js';
+import { DIFFICULTIES } from '../../core/armies/vocabulary.js';
+import { mentionsLink } from '../../core/import/links.js';
+import { libraryLevels } from '../../core/library/levels.js';
+import { CATEGORIES, ITEM_STATES, LACKS, SEARCH_LIMIT, VILLAGES } from '../../core/library/vocabulary.js';
+import { readLayoutLink } from '../../core/links/layoutLink.js';
+import { useSettledValue } from './useSettledValue';
+import { useTables } from './useTables';
+
+/** For each filter of a shelf, the values that it can take. */
+function choicesOf(itemType, params, tables) {
+    const village = VILLAGES.includes(params.village) ? params.village : 'main';
+    const level = libraryLevels(village, tables);
+    if (itemType === 'army') return { state: ITEM_STATES, level, difficulty: DIFFICULTIES };
+    return { state: ITEM_STATES, village: VILLAGES, level, category: CATEGORIES, lacks: LACKS };
+}
+
+export function useShelfFilters(itemType) {
+    const { params } = useRoute();
+    const navigation = useNavigation();
+    const choices = choicesOf(itemType, params, useTables());
+    const chosen = {};
+    for (const [name, values] of Object.entries(choices)) {
+        chosen[name] = values.find((value) => String(value) === String(params[name]));
+    }
+
+    const [typed, setTyped] = useState('');
+    const words = useSettledValue(typed).trim();
+    const link = itemType === 'layout' && mentionsLink(words) ? attempt(() => readLayoutLink(words)) : {};
+
+    function choose(name, value) {
+        const changes = { [name]: value };
+        // A level means something only within its village.
+        if (name === 'village') changes.level = undefined;
+        if (name === 'level' && choices.village) changes.village = chosen.village ?? 'main';
+        navigation.setParams(changes);
+    }
+
+    return {
+        choices,
+        chosen,
+        choose,
+        typed,
+        setTyped,
+        linkError: link.error,
+        isByLink: Boolean(link.value),
+        isNarrowed: words !== '' || Object.values(chosen).some((value) => value !== undefined),
+        // A link names one layout, wherever it is filed.
+        search: link.value ? { link: link.value.url } : { ...chosen, q: words.slice(0, SEARCH_LIMIT) },
+        showAll() {
+            setTyped('');
+            navigation.setParams(Object.fromEntries(Object.keys(choices).map((name) => [name, undefined])));
+        },
+    };
+}
