@@ -9,7 +9,8 @@ const COUNT_LACKING = { picture: 'unpictured', confirmation: 'unconfirmed' };
  */
 export function rateCell(counts, lacks) {
     if (!counts?.count) return { figure: 0, rating: 'empty' };
-    if (!lacks) return { figure: counts.count, rating: counts.count < THIN_BELOW ? 'wanting' : 'fine' };
+    if (!lacks)
+        return { figure: counts.count, rating: counts.count < THIN_BELOW ? 'wanting' : 'fine' };
 
     const figure = counts[COUNT_LACKING[lacks]];
     if (figure === 0) return { figure, rating: 'fine' };

@@ -16,10 +16,14 @@ export function reapplyEdits(opened, edited, newer) {
 
     const reapplyAt = (key) => reapplyEdits(opened[key], edited[key], newer[key]);
     if (!Array.isArray(edited)) {
-        return Object.fromEntries(Object.keys({ ...newer, ...edited }).map((key) => [key, reapplyAt(key)]));
+        return Object.fromEntries(
+            Object.keys({ ...newer, ...edited }).map((key) => [key, reapplyAt(key)]),
+        );
     }
 
-    const merged = Array.from({ length: Math.max(edited.length, newer.length) }, (_, index) => reapplyAt(index));
+    const merged = Array.from({ length: Math.max(edited.length, newer.length) }, (_, index) =>
+        reapplyAt(index),
+    );
     const length = merged.findLastIndex((entry) => entry !== undefined) + 1;
     // An entry that one of them removed stays if a later one does, since a list has no holes.
     return merged.slice(0, length).map((entry, index) => entry ?? edited[index] ?? newer[index]);

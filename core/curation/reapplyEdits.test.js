@@ -6,14 +6,41 @@ import { forAll } from '../testing/property.js';
 import { reapplyEdits } from './reapplyEdits.js';
 
 test("only the curator's own cells are laid over the newer row", () => {
-    const opened = { name: 'Canon', gate: 7, levels: [[1, 60, 999], [2, 120, 20]] };
-    const edited = { name: 'Canon', gate: undefined, levels: [[1, '2m', '999'], [2, 120, 20], [3, '1d']] };
-    const newer = { name: 'Cannon', gate: 7, unconfirmed: true, levels: [[1, 60, 10], [2, 120, 25]] };
+    const opened = {
+        name: 'Canon',
+        gate: 7,
+        levels: [
+            [1, 60, 999],
+            [2, 120, 20],
+        ],
+    };
+    const edited = {
+        name: 'Canon',
+        gate: undefined,
+        levels: [
+            [1, '2m', '999'],
+            [2, 120, 20],
+            [3, '1d'],
+        ],
+    };
+    const newer = {
+        name: 'Cannon',
+        gate: 7,
+        unconfirmed: true,
+        levels: [
+            [1, 60, 10],
+            [2, 120, 25],
+        ],
+    };
     assert.deepEqual(reapplyEdits(opened, edited, newer), {
         name: 'Cannon',
         gate: undefined,
         unconfirmed: true,
-        levels: [[1, '2m', 10], [2, 120, 25], [3, '1d']],
+        levels: [
+            [1, '2m', 10],
+            [2, 120, 25],
+            [3, '1d'],
+        ],
     });
 });
 
@@ -24,7 +51,10 @@ test('a list follows whoever changed its length, and never gets a hole', () => {
 });
 
 test('with nothing newer the edits stand, and with no edits the newer row does', () => {
-    const row = fc.record({ levels: fc.array(fc.array(fc.nat(3))), size: fc.nat(3) }, { noNullPrototype: true });
+    const row = fc.record(
+        { levels: fc.array(fc.array(fc.nat(3))), size: fc.nat(3) },
+        { noNullPrototype: true },
+    );
     forAll([row, row], (opened, other) => {
         assert.deepEqual(reapplyEdits(opened, other, opened), other);
         assert.deepEqual(reapplyEdits(opened, opened, other), other);

@@ -8,11 +8,17 @@ import { readImport } from './readImport.js';
 
 const link = madeUpLayoutLink('ring');
 const readAll = (rows, options) =>
-    readImport(JSON.stringify(rows.map((row) => ({ link, ...row }))), { today: '2027-01-06', ...options });
+    readImport(JSON.stringify(rows.map((row) => ({ link, ...row }))), {
+        today: '2027-01-06',
+        ...options,
+    });
 const readOne = (row) => readAll([row])[0];
 const codesOf = ({ notices }) => notices.map(({ code }) => code);
 const daysOf = (dates, options) =>
-    readAll(dates.map((date) => ({ date })), options).map((read) => read.fields.listedOn ?? codesOf(read)[0]);
+    readAll(
+        dates.map((date) => ({ date })),
+        options,
+    ).map((read) => read.fields.listedOn ?? codesOf(read)[0]);
 
 test('a date reads the same however it is written', () => {
     const spellings = [
@@ -42,7 +48,10 @@ test('a picture cell gives its address, or a notice', () => {
     for (const image of [address, { url: address }, [address, 'https://pictures.example/b.png']]) {
         assert.equal(readOne({ image }).fields.imageUrl, address);
     }
-    assert.equal(readOne({ image: '=IMAGE("https://a.example/b.png")' }).fields.imageUrl, 'https://a.example/b.png');
+    assert.equal(
+        readOne({ image: '=IMAGE("https://a.example/b.png")' }).fields.imageUrl,
+        'https://a.example/b.png',
+    );
     for (const image of ['IMG_2041.png', 'yes', 'file:///a.png', 'https://']) {
         const read = readOne({ image });
         assert.deepEqual([read.fields.imageUrl, codesOf(read)], ['', ['importPictureSkipped']]);
@@ -50,7 +59,10 @@ test('a picture cell gives its address, or a notice', () => {
 });
 
 test('a description becomes the note, and may name the stars that it denies', () => {
-    const { fields } = readOne({ description: 'Anti 2 star.\nWeak to anti air.', name: 'Anti3Star ring' });
+    const { fields } = readOne({
+        description: 'Anti 2 star.\nWeak to anti air.',
+        name: 'Anti3Star ring',
+    });
     assert.equal(fields.note, 'Anti 2 star. Weak to anti air.');
     assert.deepEqual(fields.traits, ['anti-2-star', 'anti-3-star']);
 
@@ -61,9 +73,22 @@ test('a description becomes the note, and may name the stars that it denies', ()
 test('a row is published only if its status says that it works, or says nothing', () => {
     const expected = [
         [undefined, [{}, { status: 'Active' }, { status: 'OK' }, { active: true }, { dead: 'no' }]],
-        ['retired', ['Dead', 'EXPIRED', 'Archived', 'link broken', 'Not working'].map((status) => ({ status }))],
+        [
+            'retired',
+            ['Dead', 'EXPIRED', 'Archived', 'link broken', 'Not working'].map((status) => ({
+                status,
+            })),
+        ],
         ['retired', [{ active: false }, { expired: 'yes' }]],
-        ['draft', [{ status: 'Draft' }, { status: 'not checked' }, { status: 'hmm' }, { published: false }]],
+        [
+            'draft',
+            [
+                { status: 'Draft' },
+                { status: 'not checked' },
+                { status: 'hmm' },
+                { published: false },
+            ],
+        ],
     ];
     for (const [state, rows] of expected) {
         for (const row of rows) assert.equal(readOne(row).hiddenState, state, JSON.stringify(row));

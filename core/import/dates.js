@@ -17,7 +17,8 @@ let monthNames;
 /** For each month, its names in the app's languages. */
 function namesOfMonths() {
     const formats = Object.keys(LANGUAGE_NAMES).map(
-        (language) => new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+        (language) =>
+            new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', timeZone: 'UTC' }),
     );
     return Array.from({ length: 12 }, (_, month) =>
         formats.map((format) => {
@@ -55,7 +56,8 @@ function readWithMonthName(text) {
 
 /** A spreadsheet's count of days, or Unix time in seconds or milliseconds. */
 function readCount(text) {
-    if (/^\d{5}([.,]\d+)?$/.test(text)) return utcDay(SPREADSHEET_DAY_ZERO + parseInt(text) * DAY_MS);
+    if (/^\d{5}([.,]\d+)?$/.test(text))
+        return utcDay(SPREADSHEET_DAY_ZERO + parseInt(text) * DAY_MS);
     if (/^\d{10}(\.\d+)?$/.test(text)) return utcDay(Number(text) * 1000);
     return /^\d{13}$/.test(text) ? utcDay(Number(text)) : undefined;
 }
@@ -64,7 +66,8 @@ function readCount(text) {
 function readingsOf(cell) {
     const text = cell.slice(0, 60).replace(/^'/, '').replace(TIME_OF_DAY, '');
     const [, first, second, year] = YEAR_LAST.exec(text) ?? [];
-    if (year) return { dayFirst: dayOf(year, second, first), monthFirst: dayOf(year, first, second) };
+    if (year)
+        return { dayFirst: dayOf(year, second, first), monthFirst: dayOf(year, first, second) };
 
     const parts = YEAR_FIRST.exec(text)?.slice(1).filter(Boolean);
     const day = parts ? dayOf(...parts) : (readCount(text) ?? readWithMonthName(text));
@@ -86,7 +89,8 @@ export function readDates(cells, { order, today }) {
 
     function decide(days) {
         const { dayFirst, monthFirst } = days;
-        if (!settled && dayFirst && monthFirst && dayFirst !== monthFirst) return { isAmbiguous: true };
+        if (!settled && dayFirst && monthFirst && dayFirst !== monthFirst)
+            return { isAmbiguous: true };
         const day = days[settled] ?? dayFirst ?? monthFirst;
         return day >= FIRST_DAY && !(day > lastDay) ? { day } : {};
     }

@@ -66,7 +66,7 @@ const TRAIT_WORDS = {
     hybrid: anyOf('hybrid'),
     'game-default': anyOf('game default'),
 };
-// These mean one thing wherever they stand, so a title or a description counts too.
+// These mean one thing wherever they stand, so a description counts too. "Weak to anti air" does not.
 const STAR_WORDS = {
     'anti-2-star': anyOf('anti (2|two)( (and |or )?3)? stars?'),
     'anti-3-star': anyOf('anti (2 (and |or )?)?(3|three) stars?'),

@@ -28,7 +28,12 @@ export function linksIn(text) {
 }
 
 export const withoutLinks = (text) =>
-    mentionsLink(text) ? text.split(' ').filter((word) => !mentionsLink(word)).join(' ') : text;
+    mentionsLink(text)
+        ? text
+              .split(' ')
+              .filter((word) => !mentionsLink(word))
+              .join(' ')
+        : text;
 
 /**
  * Of one row's `{link}`s, each layout once, since a row may give both an id and its link. What only

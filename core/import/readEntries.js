@@ -38,7 +38,8 @@ function findPassedOver(text, entries) {
     const passedOver = [];
     for (const [index, line] of text.split(/\r*\n|\r/).entries()) {
         for (const code of codesIn(line)) {
-            if (!taken.has(code)) passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
+            if (!taken.has(code))
+                passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
             taken.add(code);
         }
     }
@@ -46,7 +47,8 @@ function findPassedOver(text, entries) {
 }
 
 function checkCount({ length }) {
-    if (length > IMPORT_ROW_LIMIT) throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
+    if (length > IMPORT_ROW_LIMIT)
+        throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
 }
 
 /**
@@ -54,7 +56,10 @@ function checkCount({ length }) {
  * the names of its column or of the keys above it, and `texts` are its row's cells by field.
  */
 export function readEntries(text) {
-    const content = text.replace(/^\ufeff/, '').replace(CODE_FENCE, '').replace(TERMINAL_COLOUR, '');
+    const content = text
+        .replace(/^\ufeff/, '')
+        .replace(CODE_FENCE, '')
+        .replace(TERMINAL_COLOUR, '');
     const json = findJson(content);
     const rows = json ? readJson(parseJson(json)) : readLines(content);
     checkCount(rows);

@@ -86,7 +86,10 @@ function readHiddenState({ texts, headings }, notice) {
 }
 
 function readCategory({ texts, headings }, chosen, fallback) {
-    const theirCategory = cutTo(TITLE_LIMIT, texts.category || headings.find(categoryNamed)?.trim());
+    const theirCategory = cutTo(
+        TITLE_LIMIT,
+        texts.category || headings.find(categoryNamed)?.trim(),
+    );
     const ours = chosen.get(categoryKey(theirCategory)) ?? categoryNamed(theirCategory);
     return { category: ours ?? fallback, theirCategory, isCategoryChosen: !ours };
 }
@@ -101,7 +104,10 @@ export function readImport(text, options = {}, tables = bundledTables) {
     const { category: fallback = DEFAULT_CATEGORY, map = [], dates: order, today } = options;
     const chosen = readCategoryMap(map);
     const entries = readEntries(text);
-    const dates = readDates(entries.map(({ texts }) => dateCellOf(texts)), { order, today });
+    const dates = readDates(
+        entries.map(({ texts }) => dateCellOf(texts)),
+        { order, today },
+    );
 
     return entries.map((entry) => {
         const { row, texts } = entry;
@@ -110,14 +116,13 @@ export function readImport(text, options = {}, tables = bundledTables) {
         if (error) return { row, title: cutTo(TITLE_LIMIT, title), error };
 
         const notices = [];
-        const notice = (code, cell) =>
-            notices.push(new RuleError(code, { cell: cutTo(40, cell) }));
+        const notice = (code, cell) => notices.push(new RuleError(code, { cell: cutTo(40, cell) }));
         const { category, ...source } = readCategory(entry, chosen, fallback);
         const fields = {
             gameLink: place.gameLink,
             title: title || suggestTitle(place.linkId),
             category,
-            traits: traitsNamed(`${tags} ${texts.category ?? ''}`, `${title} ${note}`),
+            traits: traitsNamed(`${title} ${tags} ${texts.category ?? ''}`, note),
             credit,
             imageUrl: readPicture(texts, notice),
             note: readNote(texts, notice),

@@ -43,9 +43,9 @@ const SAME_AS_CLEAN = {
     'a JSON wrapper': JSON.stringify({ version: 2, tags: ['x'], bases: ENTRIES }, null, 2),
     'JSON with NaN and a last comma': JSON.stringify(ENTRIES).replace('null}]', 'NaN,},]'),
     'JSON Lines': ENTRIES.map((entry) => JSON.stringify(entry)).join('\n'),
-'a sheet as JSON rows': JSON.stringify({ values: Papa.parse(CLEAN).data }),
-'a second table under its own header': `name,type,link\nRing road,War,${RING}\n\nlink,name,type\n${LOOT},"Loot, kept",Farm`,
-'a German header': CLEAN.replace('name,type', 'Titel,Kategorie'),
+    'a sheet as JSON rows': JSON.stringify({ values: Papa.parse(CLEAN).data }),
+    'a second table under its own header': `name,type,link\nRing road,War,${RING}\n\nlink,name,type\n${LOOT},"Loot, kept",Farm`,
+    'a German header': CLEAN.replace('name,type', 'Titel,Kategorie'),
     'terminal colours': CLEAN.replace('Ring road', '\x1b[1;32mRing road\x1b[0m'),
     'JSON from a chat': `\`\`\`json\n// our bases\n${JSON.stringify(ENTRIES)}\n\`\`\``,
 };
@@ -75,10 +75,10 @@ test('bare links take the chosen category and a title that stays the same', () =
 test("other people's categories and tags become ours", () => {
     const expected = {
         Farm: 'farming',
-'Farming base': 'farming',
-'Trophy pushing': 'trophy',
-Trophies: 'trophy',
-'Hybrid / CWL': 'war',
+        'Farming base': 'farming',
+        'Trophy pushing': 'trophy',
+        Trophies: 'trophy',
+        'Hybrid / CWL': 'war',
         Hybrid: 'farming',
         'Home Village': 'trophy',
         Fun: 'artistic',

@@ -38,7 +38,10 @@ const linksUnder = (headings, text) => linksIn(text).map((link) => ({ link, head
 
 function readList(list, headings, depth) {
     if (list.every(isFlatList)) {
-        const rows = readRows(list.map((row) => row.map(asCell)), 1);
+        const rows = readRows(
+            list.map((row) => row.map(asCell)),
+            1,
+        );
         return rows.some(({ links }) => links.length > 0) ? rows : [];
     }
     const found = list.map((value) => readValue(value, headings, depth + 1));
@@ -68,7 +71,9 @@ function readRecord(record, headings, depth) {
             const entries = readValue(value, under, depth + 1);
             const isList = Array.isArray(value);
             // The links of this very layout, as in `links: [...]` or `layout: {link}`.
-            const isOwn = LINK_KEY.test(key) ? depth > 0 || !isList : !isList && entries.length === 1;
+            const isOwn = LINK_KEY.test(key)
+                ? depth > 0 || !isList
+                : !isList && entries.length === 1;
             if (entries.length > 0) parts.push({ entries, isOwn });
             else plain.push([key, value]);
         } else {
@@ -88,7 +93,10 @@ function readRecord(record, headings, depth) {
         Object.entries(texts).filter(([field]) => SHARED_FIELDS.includes(field)),
     );
     const nested = parts.flatMap(({ entries, isOwn }) =>
-        entries.map((entry) => ({ ...entry, texts: { ...(isOwn ? texts : shared), ...entry.texts } })),
+        entries.map((entry) => ({
+            ...entry,
+            texts: { ...(isOwn ? texts : shared), ...entry.texts },
+        })),
     );
     return links.length > 0 ? [{ texts, links }, ...nested] : nested;
 }

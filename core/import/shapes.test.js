@@ -21,24 +21,72 @@ const outline = (file) =>
     );
 
 const SHAPES = {
-    'keyed by month and number': [{ january: { 1: { url: A }, 2: { url: B } } }, ['A - popular', 'B - popular']],
+    'keyed by month and number': [
+        { january: { 1: { url: A }, 2: { url: B } } },
+        ['A - popular', 'B - popular'],
+    ],
     'wrapped entries': [{ items: [{ Layout: { title: 'One', link: A } }] }, ['A One popular']],
-    'links nested in their entry': [[{ name: 'Ring', links: { home: A, war: B } }], ['A Ring popular', 'B Ring war']],
-    'details apart from the link': [[{ meta: { title: 'Ring' }, author: { name: 'Ann' }, share: { href: A } }], ['A Ring popular']],
-    'a named collection': [{ name: 'Our bases', type: 'Farm', bases: [A, { name: 'Box', link: B }, { name: 'Lost' }] }, ['A - farming', 'B Box farming', 'layoutLinkMissing']],
-    'grouped by category and state': [{ trophy: [A], archived: { war: [B] } }, ['A - trophy', 'B - war retired']],
-    'filed under its link': [{ [idOf(A)]: { name: 'Ring' }, [B]: 'Box' }, ['A Ring popular', 'B Box popular']],
-    'an id beside its link': [[{ id: idOf(A), link: A, image: `https://pictures.example/${idOf(A)}.png` }], ['A - popular']],
-    'JSON inside a string': [[{ body: JSON.stringify({ a: A, b: idOf(B) }) }], ['A - popular', 'B - popular']],
-    'a repeated key and a comment': [`// ${C}\n{"link": "${A}", "link": "${B}"}`, ['B - popular', 'importLinkPassedOver', 'importLinkPassedOver']],
-    'two link columns': [`Name,Home link,War link,Old link\nRing,${A},${B},${C}`, ['A Ring popular', 'B Ring war', 'C Ring popular retired']],
-    'several links in a cell': [`name,link\nRing,"${A}\n${B}${C}"`, ['A Ring popular', 'B Ring popular', 'C Ring popular']],
-    'a damaged second link': [`name,link,spare\nRing,${A},${B.slice(0, -5)}`, ['A Ring popular', 'layoutLinkDamaged']],
-    'a link above the header': [`Best: ${A}\nname,link\nBox,${B}`, ['A - popular', 'B Box popular']],
-    'a link past the last column': [`name,link\nRing,${A},${B}`, ['A Ring popular', 'B Ring popular']],
+    'links nested in their entry': [
+        [{ name: 'Ring', links: { home: A, war: B } }],
+        ['A Ring popular', 'B Ring war'],
+    ],
+    'details apart from the link': [
+        [{ meta: { title: 'Ring' }, author: { name: 'Ann' }, share: { href: A } }],
+        ['A Ring popular'],
+    ],
+    'a named collection': [
+        { name: 'Our bases', type: 'Farm', bases: [A, { name: 'Box', link: B }, { name: 'Lost' }] },
+        ['A - farming', 'B Box farming', 'layoutLinkMissing'],
+    ],
+    'grouped by category and state': [
+        { trophy: [A], archived: { war: [B] } },
+        ['A - trophy', 'B - war retired'],
+    ],
+    'filed under its link': [
+        { [idOf(A)]: { name: 'Ring' }, [B]: 'Box' },
+        ['A Ring popular', 'B Box popular'],
+    ],
+    'an id beside its link': [
+        [{ id: idOf(A), link: A, image: `https://pictures.example/${idOf(A)}.png` }],
+        ['A - popular'],
+    ],
+    'JSON inside a string': [
+        [{ body: JSON.stringify({ a: A, b: idOf(B) }) }],
+        ['A - popular', 'B - popular'],
+    ],
+    'a repeated key and a comment': [
+        `// ${C}\n{"link": "${A}", "link": "${B}"}`,
+        ['B - popular', 'importLinkPassedOver', 'importLinkPassedOver'],
+    ],
+    'two link columns': [
+        `Name,Home link,War link,Old link\nRing,${A},${B},${C}`,
+        ['A Ring popular', 'B Ring war', 'C Ring popular retired'],
+    ],
+    'several links in a cell': [
+        `name,link\nRing,"${A}\n${B}${C}"`,
+        ['A Ring popular', 'B Ring popular', 'C Ring popular'],
+    ],
+    'a damaged second link': [
+        `name,link,spare\nRing,${A},${B.slice(0, -5)}`,
+        ['A Ring popular', 'layoutLinkDamaged'],
+    ],
+    'a link above the header': [
+        `Best: ${A}\nname,link\nBox,${B}`,
+        ['A - popular', 'B Box popular'],
+    ],
+    'a link past the last column': [
+        `name,link\nRing,${A},${B}`,
+        ['A Ring popular', 'B Ring popular'],
+    ],
     'a formula': [`name\tlink\nRing\t=HYPERLINK("${A}";"Copy")`, ['A Ring popular']],
-    'quotation marks in titles': [`name,link\n"Big" box,${A}\n"Open,${B}\n12" wall,${C}`, ['A "Big" box popular', 'B "Open popular', 'C 12" wall popular']],
-    'a separator in a title, hidden by an empty last cell': [`name,link,image\nRing, road,${A},`, ['importRowShifted']],
+    'quotation marks in titles': [
+        `name,link\n"Big" box,${A}\n"Open,${B}\n12" wall,${C}`,
+        ['A "Big" box popular', 'B "Open popular', 'C 12" wall popular'],
+    ],
+    'a separator in a title, hidden by an empty last cell': [
+        `name,link,image\nRing, road,${A},`,
+        ['importRowShifted'],
+    ],
 };
 for (const [name, [file, expected]] of Object.entries(SHAPES)) {
     test(name, () => assert.deepEqual(outline(file), expected));
@@ -50,7 +98,10 @@ test('a link is found at any depth of any JSON, once', () => {
             { maxDepth: 6 },
             fc.constantFrom('LINK', 'LINK', 'text', 7, null),
             fc.array(tie('tree'), { maxLength: 4 }),
-            fc.dictionary(fc.constantFrom('link', 'name', 'image', 'tags', 'meta', 'url', '1'), tie('tree')),
+            fc.dictionary(
+                fc.constantFrom('link', 'name', 'image', 'tags', 'meta', 'url', '1'),
+                tie('tree'),
+            ),
         ),
     }));
     forAll(
@@ -59,7 +110,9 @@ test('a link is found at any depth of any JSON, once', () => {
             const links = [];
             const newLink = () => links[links.push(madeUpLayoutLink(links.length)) - 1];
             const text = JSON.stringify({ value, last: 'LINK' }).replaceAll('LINK', newLink);
-            const read = readImport(text).filter(({ error }) => error?.code !== 'layoutLinkMissing');
+            const read = readImport(text).filter(
+                ({ error }) => error?.code !== 'layoutLinkMissing',
+            );
             assert.deepEqual(read.map(({ fields }) => fields?.gameLink).sort(), links.sort());
         },
         1000,

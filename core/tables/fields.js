@@ -67,7 +67,9 @@ export function secondsOf(value) {
 const READERS = {
     whole({ min, max }, value, path) {
         const number = wholeOf(value);
-        return number >= min && number <= max ? number : refuseField('rowNumber', path, { min, max });
+        return number >= min && number <= max
+            ? number
+            : refuseField('rowNumber', path, { min, max });
     },
     duration({ max }, value, path) {
         const seconds = secondsOf(value);

@@ -47,13 +47,17 @@ export default async function importFile(file, { draft, ...options }) {
     const report = await withDatabase(seedAndImport, { mayCreate: true });
     printReport(report);
     if (report.ambiguousDate) {
-        printLine(`A date such as ${report.ambiguousDate} can be read two ways, so those rows have none.`);
-printLine('To fill them in, run this again with --dates dayFirst or --dates monthFirst.');
+        printLine(
+            `A date such as ${report.ambiguousDate} can be read two ways, so those rows have none.`,
+        );
+        printLine('To fill them in, run this again with --dates dayFirst or --dates monthFirst.');
     }
     if (options.preview) return printLine('This was a preview: nothing was imported.');
 
     if (draft && report.added > 0) printLine('They are drafts, which players do not see.');
     if (report.picturesToDownload > 0) {
-        printLine(`Pictures to download: ${figure(report.picturesToDownload)}. Run: clash-companion pictures`);
+        printLine(
+            `Pictures to download: ${figure(report.picturesToDownload)}. Run: clash-companion pictures`,
+        );
     }
 }

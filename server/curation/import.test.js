@@ -96,6 +96,43 @@ test('drafts stay from players, and importing twice adds nothing', async (t) => 
     assert.equal((await curator.get('/console/layouts?state=draft')).body.items.length, 3);
 });
 
+test('a replaced link is not published again by the old sheet', async (t) => {
+    const { curator, guest } = await startTestServer(t);
+    await send(curator, CSV);
+    const [ring] = (await curator.get(`/console/layouts?link=${encodeURIComponent(RING)}`)).body
+        .items;
+    await curator.patch(`/layouts/${ring.id}`, { gameLink: madeUpLayoutLink('fresh') });
+
+    const { body } = await send(curator, CSV);
+    assert.deepEqual(totals(body), [0, 4, 1]);
+    assert.equal(
+        body.rows[0].reason.message,
+        '“Ring road” had this link until a curator replaced it.',
+    );
+    assert.equal((await guest.get('/layouts')).body.items.length, 3);
+});
+
+test('a row keeps its note and mapped category, and gets an ambiguous date once its order is given', async (t) => {
+    const { curator, guest } = await startTestServer(t, { at: '2027-01-06T12:00:00Z' });
+    const file = `name,link,type,date,description\nRing,${RING},Legend,02/01/2027,Anti 3 star\nLoot,${LOOT},Hybrid,2026-04-26,`;
+    const listed = async () =>
+        (await guest.get('/layouts')).body.items.map(
+            ({ title, category, listedOn, note, traits }) =>
+                [title, category, listedOn, note, traits].join('|'),
+        );
+
+    const { body } = await send(curator, file, 'map=Legend%3DtopLeague%0AHybrid%3Dtrophy');
+    assert.equal(body.ambiguousDate, '02/01/2027');
+    assert.deepEqual(await listed(), [
+        'Loot|trophy|2026-04-26||hybrid',
+        'Ring|topLeague||Anti 3 star|anti-3-star',
+    ]);
+
+    assert.deepEqual(totals((await send(curator, file, 'dates=dayFirst')).body), [0, 2, 0]);
+    assert.equal((await listed())[0], 'Ring|topLeague|2027-01-02|Anti 3 star|anti-3-star');
+    assert.equal((await send(curator, file, 'map=Legend')).body.code, 'importMapInvalid');
+});
+
 test('imports that race add each link once, and report it once', async (t) => {
     const { curator } = await startTestServer(t);
     const reports = await Promise.all([1, 2, 3].map(() => send(curator, manyLinks(600))));
@@ -121,7 +158,7 @@ test('a failure at the last row leaves none of the import', async (t) => {
 
 test('UTF-16 reads as UTF-8 does, and of a code page only damaged rows are refused', async (t) => {
     const { curator } = await startTestServer(t);
-    const text = `name,link,notes\nCafé,${RING},\nLoot,${LOOT},très bien`;
+    const text = `name,link,remark\nCafé,${RING},\nLoot,${LOOT},très bien`;
     const linesOf = async (bytes) =>
         (await send(curator, bytes, 'preview=true')).body.rows.map(({ row, title, reason }) => [
             row,
@@ -163,16 +200,21 @@ test('the command previews, imports drafts, and names a missing file', async (t)
     assert.deepEqual(await drafts(), []);
 
     const { code, stdout } = await runCli(
-        ['import', file, '--draft', '--category', 'popular'],
+        ['import', file, '--draft', '--category', 'popular', '--map', 'War=trophy'],
         env,
     );
     assert.equal(code, 0);
     assert.match(stdout, /Row 6: refused: Cut: That layout link is cut off/);
+    assert.match(stdout, /Pictures to download: 1/);
+    assert.doesNotMatch(stdout, /no database/);
     assert.match(stdout, /3 added, 1 duplicate, 1 refused/);
     assert.deepEqual(
         (await drafts()).map(({ category }) => category),
-        ['war', 'farming', 'popular'],
+        ['trophy', 'farming', 'popular'],
     );
+
+    const mistyped = { DATA_DIR: join(env.DATA_DIR, 'typo'), DATABASE_URL: '' };
+    assert.match((await runCli(['import', file], mistyped)).stdout, /a new one was made/);
 
     const missing = await runCli(['import', `${file}.gone`], env);
     assert.equal(missing.code, 1);

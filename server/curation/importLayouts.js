@@ -30,11 +30,16 @@ function prepare(entries, tables) {
 }
 
 const findHolders = (db, linkIds) =>
-    db.selectFrom('layouts').select(['linkId', 'id', 'title', 'state']).where('linkId', 'in', linkIds).execute();
+    db
+        .selectFrom('layouts')
+        .select(['linkId', 'id', 'title', 'state'])
+        .where('linkId', 'in', linkIds)
+        .execute();
 
 async function findInBatches(db, find, linkIds) {
     const found = [];
-    for (const batch of inBatches(linkIds, LINKS_PER_LOOKUP)) found.push(...(await find(db, batch)));
+    for (const batch of inBatches(linkIds, LINKS_PER_LOOKUP))
+        found.push(...(await find(db, batch)));
     return found;
 }
 
@@ -103,6 +108,10 @@ export async function importLayouts(db, bytes, { state, preview, ...reading }, n
     for (const { linkId, ...layout } of await findInBatches(db, findHolders, linkIds)) {
         if (!ownIds.has(layout.id)) taken.set(linkId, new RuleError('layoutDuplicate', layout));
     }
-    if (!preview && reading.dates) await fillInDates(db, rows.filter(({ linkId }) => taken.has(linkId)));
+    if (!preview && reading.dates)
+        await fillInDates(
+            db,
+            rows.filter(({ linkId }) => taken.has(linkId)),
+        );
     return reportOn(entries, taken);
 }

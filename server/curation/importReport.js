@@ -20,14 +20,16 @@ function listCategories(entries) {
     const byKey = new Map();
     for (const { theirCategory: name, isCategoryChosen: isChosen, fields } of entries) {
         const key = categoryKey(name);
-        if (!byKey.has(key)) byKey.set(key, { name, category: fields.category, isChosen, count: 0 });
+        if (!byKey.has(key))
+            byKey.set(key, { name, category: fields.category, isChosen, count: 0 });
         byKey.get(key).count += 1;
     }
     return [...byKey.values()].sort((a, b) => b.count - a.count);
 }
 
 const findAmbiguousDate = (entries) =>
-    entries.flatMap(({ notices }) => notices).find(({ code }) => code === 'importDateAmbiguous')?.details.cell ?? null;
+    entries.flatMap(({ notices }) => notices).find(({ code }) => code === 'importDateAmbiguous')
+        ?.details.cell ?? null;
 
 /** `taken` gives, by link, why the library did not take it. */
 export function reportOn(entries, taken) {

@@ -1,5 +1,9 @@
 import { ATTENTION_REASONS } from '../../core/curation/attention.js';
-import { CATEGORY_MAP_LIMIT, IMPORT_LIMIT_MB, SELECTION_LIMIT } from '../../core/curation/limits.js';
+import {
+    CATEGORY_MAP_LIMIT,
+    IMPORT_LIMIT_MB,
+    SELECTION_LIMIT,
+} from '../../core/curation/limits.js';
 import { DATE_ORDERS } from '../../core/import/dates.js';
 import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
@@ -80,11 +84,26 @@ export const schemas = {
         'Counts the published, unpictured and unconfirmed layouts of each level and category',
         {},
         pageOf(
-            shape({ village: TEXT, level: NUMBER, category: TEXT, count: NUMBER, unpictured: NUMBER, unconfirmed: NUMBER }),
+            shape({
+                village: TEXT,
+                level: NUMBER,
+                category: TEXT,
+                count: NUMBER,
+                unpictured: NUMBER,
+                unconfirmed: NUMBER,
+            }),
         ),
     ),
-    checked: forCurators("Clears layouts' reports and restarts their idle days", selection, shape(CHANGED)),
-    retire: forCurators('Retires those of several layouts that are published', selection, shape(CHANGED)),
+    checked: forCurators(
+        "Clears layouts' reports and restarts their idle days",
+        selection,
+        shape(CHANGED),
+    ),
+    retire: forCurators(
+        'Retires those of several layouts that are published',
+        selection,
+        shape(CHANGED),
+    ),
     undo: forCurators(
         `Takes back the change that answered this \`undoId\`, within ${UNDO_MINUTES} minutes`,
         { params: idParams },
@@ -102,9 +121,15 @@ export const schemas = {
                 map: text(CATEGORY_MAP_LIMIT * 100, {
                     description: "Ours for the file's categories, one a line, as `Legend=trophy`.",
                 }),
-                dates: oneOf(DATE_ORDERS, { description: 'How to read a date such as 01/02/2026.' }),
+                dates: oneOf(DATE_ORDERS, {
+                    description: 'How to read a date such as 01/02/2026.',
+                }),
                 state: oneOf(['published', 'draft'], { default: 'published' }),
-                preview: { type: 'boolean', default: false, description: 'Reports and adds nothing.' },
+                preview: {
+                    type: 'boolean',
+                    default: false,
+                    description: 'Reports and adds nothing.',
+                },
             }),
         },
         IMPORT_REPORT,

@@ -16,7 +16,11 @@ export const readReports = (db, ids) =>
 async function restoreReports(db, reports) {
     for (const batch of inBatches(reports)) {
         const userIds = batch.map(({ userId }) => userId ?? '');
-        const users = await db.selectFrom('users').select('id').where('id', 'in', userIds).execute();
+        const users = await db
+            .selectFrom('users')
+            .select('id')
+            .where('id', 'in', userIds)
+            .execute();
         const remaining = new Set(users.map(({ id }) => id));
         const kept = batch.filter(({ userId }) => !userId || remaining.has(userId));
         if (kept.length === 0) continue;
@@ -44,7 +48,10 @@ async function restore(db, { table, before, written, reports, isEdit }, time) {
     for (const { values, ids } of groupByValues(before)) {
         const rows = await db
             .updateTable(table)
-            .set((eb) => ({ ...values, ...(isEdit && { updatedAt: time, version: eb('version', '+', 1) }) }))
+            .set((eb) => ({
+                ...values,
+                ...(isEdit && { updatedAt: time, version: eb('version', '+', 1) }),
+            }))
             .where('id', 'in', ids)
             // What someone has changed since is theirs, and stays.
             .where((eb) => eb.and(written))
@@ -52,7 +59,10 @@ async function restore(db, { table, before, written, reports, isEdit }, time) {
             .execute();
         for (const { id } of rows) restored.add(id);
     }
-    await restoreReports(db, reports.filter(({ layoutId }) => restored.has(layoutId)));
+    await restoreReports(
+        db,
+        reports.filter(({ layoutId }) => restored.has(layoutId)),
+    );
     return restored.size;
 }
 

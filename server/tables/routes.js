@@ -11,27 +11,30 @@ const ROW = shape({ id: maybe(TEXT), table: TEXT, key: TEXT, value: ANY_JSON, ve
 
 const schemas = {
     versions: {
-summary: "Lists the game tables with each one's version", access: 'anonymous', response: { 200: pageOf(shape(TABLE)) } },
+        summary: "Lists the game tables with each one's version",
+        access: 'anonymous',
+        response: { 200: pageOf(shape(TABLE)) },
+    },
     read: {
         summary: "Answers a table's `version` and its rows, each `{key, value, version}`",
         access: 'anonymous',
         params: object({ name }, ['name']),
         querystring: object({ edited: { type: 'boolean', description: "Only curators' rows." } }),
-response: { 200: pageOf(ROW, TABLE) },
+        response: { 200: pageOf(ROW, TABLE) },
     },
     publish: {
         summary: 'Publishes a row over the bundled one; a stale `version` gets 409',
         access: 'curator',
         params: rowParams,
         body: object({ value: { type: 'object' }, version }, ['value']),
-response: { 200: ROW },
+        response: { 200: ROW },
     },
     retire: {
         summary: "Retires a curator's row, which restores the bundled one",
         access: 'curator',
         params: rowParams,
         querystring: object({ version }),
-response: NO_CONTENT,
+        response: NO_CONTENT,
     },
 };
 

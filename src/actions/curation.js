@@ -47,7 +47,9 @@ async function sendInParts(itemType, ids, send) {
 }
 
 export const changeStates = (itemType, ids, state) =>
-    sendInParts(itemType, ids, (part) => curationCalls.changeStates(itemType, { ids: part, state }));
+    sendInParts(itemType, ids, (part) =>
+        curationCalls.changeStates(itemType, { ids: part, state }),
+    );
 
 export const markChecked = (id) => sendInParts('layout', [id], curationCalls.markChecked);
 
@@ -74,6 +76,8 @@ export async function replaceLink(layout, pasted) {
         // An earlier try went through, and only its answer was lost.
         if (newer.gameLink === gameLink) return;
         const hasOtherLink = newer.gameLink !== layout.gameLink;
-        throw new RuleError(hasOtherLink ? 'linkReplacedMeanwhile' : 'layoutChangedMeanwhile', { newer });
+        throw new RuleError(hasOtherLink ? 'linkReplacedMeanwhile' : 'layoutChangedMeanwhile', {
+            newer,
+        });
     }
 }

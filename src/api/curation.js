@@ -1,17 +1,7 @@
-import { MB, IMPORT_LIMIT_MB, PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
-import { RuleError } from '../../core/RuleError.js';
+import { IMPORT_LIMIT_MB, PICTURE_LIMIT_MB } from '../../core/curation/limits.js';
 import { SHELF } from '../constants/library';
 import { callServer } from './callServer';
-
-const UPLOAD_PATIENCE_MS = 120_000;
-
-/** `content` is a file or text. One past the limit is refused before any of it is sent. */
-async function upload(path, content, limit, query) {
-    if (content.size > limit * MB) throw new RuleError('fileTooLarge', { limit });
-    const body = new FormData();
-    body.append('file', content);
-    return callServer('POST', path, { body, query, patienceMs: UPLOAD_PATIENCE_MS });
-}
+import { upload } from './upload';
 
 const shelfPath = (itemType, part) => `/console${SHELF[itemType].path}/${part}`;
 

@@ -30,10 +30,18 @@ export const useConsoleShelf = (itemType, search) =>
     );
 
 export const useAttentionList = (reason) =>
-    useSelectableList('attention', { reason }, curationCalls.listAttention, curationCalls.listAttentionIds);
+    useSelectableList(
+        'attention',
+        { reason },
+        curationCalls.listAttention,
+        curationCalls.listAttentionIds,
+    );
 
 export const useAttentionCounts = () =>
-    useQuery({ queryKey: [...CONSOLE_QUERIES, 'attentionCounts'], queryFn: curationCalls.countAttention });
+    useQuery({
+        queryKey: [...CONSOLE_QUERIES, 'attentionCounts'],
+        queryFn: curationCalls.countAttention,
+    });
 
 export const useCoverage = () =>
     useQuery({ queryKey: [...CONSOLE_QUERIES, 'coverage'], queryFn: curationCalls.readCoverage });
@@ -51,7 +59,10 @@ export function useStateChange(itemType) {
             const count = ids.length - refused;
             const unfit = refused > 0 ? t('selection.unfit', { count: refused }) : '';
             if (count === 0) return showToast(unfit, 'red');
-            const done = ids.length === 1 ? t(`console.saved.${state}`) : t(`selection.done.${state}`, { count });
+            const done =
+                ids.length === 1
+                    ? t(`console.saved.${state}`)
+                    : t(`selection.done.${state}`, { count });
             offerUndo(`${done} ${unfit}`.trim(), undo);
         },
         onError: showFailure,

@@ -48,7 +48,8 @@ export function useItemEditor(itemType, { toForm, toFields }) {
 
     const saving = useShelfChange(itemType, {
         async mutationFn(state) {
-            if (!item) return libraryCalls.create(itemType, { ...toFields(form), state, newId: id });
+            if (!item)
+                return libraryCalls.create(itemType, { ...toFields(form), state, newId: id });
             const fields = isEdited ? toFields(form) : {};
             return libraryCalls.change(itemType, id, { ...fields, state, version: item.version });
         },

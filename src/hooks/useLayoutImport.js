@@ -10,7 +10,12 @@ import { useLeaveGuard } from './useConfirm';
 import { useShelfChange } from './useConsole';
 
 // `map` holds the curator's choice for each of the file's categories, and `dates` their order.
-const FIRST_OPTIONS = { category: DEFAULT_CATEGORY, state: 'published', map: new Map(), dates: null };
+const FIRST_OPTIONS = {
+    category: DEFAULT_CATEGORY,
+    state: 'published',
+    map: new Map(),
+    dates: null,
+};
 
 const asQuery = ({ map, ...options }) => ({
     ...options,

@@ -46,7 +46,13 @@ export function useRowEditor(table, rowKey) {
 
     function takeNewer() {
         const newer = findRow(useTableEdits.getState().edits, table, rowKey);
-        setDraft((typed) => typed && { opened: newer, row: reapplyEdits(typed.opened.row, typed.row, newer.row) });
+        setDraft(
+            (typed) =>
+                typed && {
+                    opened: newer,
+                    row: reapplyEdits(typed.opened.row, typed.row, newer.row),
+                },
+        );
         publishing.reset();
         retiring.reset();
         showToast(t('console.newerLoaded'));

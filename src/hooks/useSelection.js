@@ -13,7 +13,12 @@ export function useSelection(key, { items, query }, fetchAllIds) {
     if (state.scope !== scope) setState({ ...NONE, scope });
     const { ticked, coversUnloaded } = state.scope === scope ? state : NONE;
 
-    const all = useQuery({ queryKey: [...key, 'ids'], queryFn: fetchAllIds, enabled: coversUnloaded, gcTime: 0 });
+    const all = useQuery({
+        queryKey: [...key, 'ids'],
+        queryFn: fetchAllIds,
+        enabled: coversUnloaded,
+        gcTime: 0,
+    });
     // An item that has left the list must not be changed unseen.
     const listedIds = useMemo(
         () => (coversUnloaded && all.data) || items.map(({ id }) => id),
@@ -35,7 +40,9 @@ export function useSelection(key, { items, query }, fetchAllIds) {
         const { data, error } = await all.refetch();
         if (error) return showFailure(error);
         setState((earlier) =>
-            earlier.scope === scope ? { scope, ticked: new Set(data), coversUnloaded: true } : earlier,
+            earlier.scope === scope
+                ? { scope, ticked: new Set(data), coversUnloaded: true }
+                : earlier,
         );
     }
 

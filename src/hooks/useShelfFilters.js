@@ -6,7 +6,13 @@ import { attempt } from '../../core/RuleError.js';
 import { DIFFICULTIES } from '../../core/armies/vocabulary.js';
 import { mentionsLink } from '../../core/import/links.js';
 import { libraryLevels } from '../../core/library/levels.js';
-import { CATEGORIES, ITEM_STATES, LACKS, SEARCH_LIMIT, VILLAGES } from '../../core/library/vocabulary.js';
+import {
+    CATEGORIES,
+    ITEM_STATES,
+    LACKS,
+    SEARCH_LIMIT,
+    VILLAGES,
+} from '../../core/library/vocabulary.js';
 import { readLayoutLink } from '../../core/links/layoutLink.js';
 import { useSettledValue } from './useSettledValue';
 import { useTables } from './useTables';
@@ -30,7 +36,8 @@ export function useShelfFilters(itemType) {
 
     const [typed, setTyped] = useState('');
     const words = useSettledValue(typed).trim();
-    const link = itemType === 'layout' && mentionsLink(words) ? attempt(() => readLayoutLink(words)) : {};
+    const link =
+        itemType === 'layout' && mentionsLink(words) ? attempt(() => readLayoutLink(words)) : {};
 
     function choose(name, value) {
         const changes = { [name]: value };
@@ -50,10 +57,14 @@ export function useShelfFilters(itemType) {
         isByLink: Boolean(link.value),
         isNarrowed: words !== '' || Object.values(chosen).some((value) => value !== undefined),
         // A link names one layout, wherever it is filed.
-        search: link.value ? { link: link.value.url } : { ...chosen, q: words.slice(0, SEARCH_LIMIT) },
+        search: link.value
+            ? { link: link.value.url }
+            : { ...chosen, q: words.slice(0, SEARCH_LIMIT) },
         showAll() {
             setTyped('');
-            navigation.setParams(Object.fromEntries(Object.keys(choices).map((name) => [name, undefined])));
+            navigation.setParams(
+                Object.fromEntries(Object.keys(choices).map((name) => [name, undefined])),
+            );
         },
     };
 }

@@ -30,7 +30,12 @@ export default function AttentionCard({ layout, reason, isSelected, onToggle, on
 
     return (
         <Panel role="group" aria-label={layout.title} style={styles.card}>
-            <ItemSummary itemType="layout" item={layout} isSelected={isSelected} onToggle={onToggle} />
+            <ItemSummary
+                itemType="layout"
+                item={layout}
+                isSelected={isSelected}
+                onToggle={onToggle}
+            />
             <Row wrap>
                 <Badge text={why[reason]} {...REASON_LOOK[reason]} />
                 <Badge text={t('library.copies', { count: layout.copyCount })} />

@@ -36,9 +36,19 @@ export default function CoverageCell({ place, counts, lacks }) {
 
     return (
         <Tappable label={`${name}: ${tally}`} style={styles.target} onPress={openList}>
-            <View style={[styles.cell, tone ? { backgroundColor: theme.tones[tone].soft } : styles.hollow]}>
+            <View
+                style={[
+                    styles.cell,
+                    tone ? { backgroundColor: theme.tones[tone].soft } : styles.hollow,
+                ]}
+            >
                 <Glyph name={CATEGORY_LOOK[place.category].icon} size={13} tone={tone} />
-                <AppText size="small" bold={Boolean(tone)} tone={tone ?? 'soft'} maxFontSizeMultiplier={1.2}>
+                <AppText
+                    size="small"
+                    bold={Boolean(tone)}
+                    tone={tone ?? 'soft'}
+                    maxFontSizeMultiplier={1.2}
+                >
                     {tone ? format.number(figure) : '–'}
                 </AppText>
             </View>

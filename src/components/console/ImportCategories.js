@@ -18,7 +18,10 @@ export default function ImportCategories({ categories, options, onChange }) {
 
     // What we could not place comes first. A column of free text would give a line for every row.
     const unknown = categories.filter(({ isChosen }) => isChosen);
-    const mappable = [...unknown, ...categories.filter(({ isChosen }) => !isChosen)].slice(0, CATEGORY_MAP_LIMIT);
+    const mappable = [...unknown, ...categories.filter(({ isChosen }) => !isChosen)].slice(
+        0,
+        CATEGORY_MAP_LIMIT,
+    );
 
     function drawChoice({ name, category, isChosen, count }) {
         const picked = options.map.get(name);

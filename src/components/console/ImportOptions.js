@@ -18,7 +18,10 @@ export default function ImportOptions({ report, options, onChange }) {
                     <ChoiceTiles
                         label={t('import.dateQuestion', { cell: ambiguousDate })}
                         hint={!options.dates && t('import.dateHint')}
-                        options={DATE_ORDERS.map((value) => ({ value, title: t(`import.dateOrders.${value}`) }))}
+                        options={DATE_ORDERS.map((value) => ({
+                            value,
+                            title: t(`import.dateOrders.${value}`),
+                        }))}
                         value={options.dates}
                         onChange={(dates) => onChange({ dates })}
                     />

@@ -24,7 +24,10 @@ export default function ImportReport({ report, isDone, fileName, hasDateOrder, c
     );
     const lines = useMemo(() => {
         const rows = report.rows.filter((line) => line.outcome === outcome);
-        return [...rows.filter(({ notices }) => notices), ...rows.filter(({ notices }) => !notices)];
+        return [
+            ...rows.filter(({ notices }) => notices),
+            ...rows.filter(({ notices }) => !notices),
+        ];
     }, [report, outcome]);
 
     const filters = OUTCOMES.map((value) => ({

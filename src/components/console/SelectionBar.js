@@ -25,7 +25,8 @@ export default function SelectionBar({ itemType, selection, listedState }) {
     async function take({ state, titleKey }) {
         // Most of a large selection has never been on the screen.
         const question = { title: t(`selection.ask.${state}`, { count }), yes: t(titleKey) };
-        if (count === 1 || (await ask(question))) mutate({ ids, state }, { onSuccess: selection.clear });
+        if (count === 1 || (await ask(question)))
+            mutate({ ids, state }, { onSuccess: selection.clear });
     }
 
     return (

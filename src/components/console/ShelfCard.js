@@ -26,7 +26,12 @@ export default memo(function ShelfCard({ itemType, item, isSelected, onToggle })
 
     return (
         <Panel style={styles.card}>
-            <ItemSummary itemType={itemType} item={item} isSelected={isSelected} onToggle={onToggle} />
+            <ItemSummary
+                itemType={itemType}
+                item={item}
+                isSelected={isSelected}
+                onToggle={onToggle}
+            />
             <Row wrap style={styles.foot}>
                 <Badge text={t(`library.states.${item.state}`)} tone={STATE_TONE[item.state]} />
                 <CopyCount item={item} style={styles.copies} />

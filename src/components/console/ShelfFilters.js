@@ -43,7 +43,11 @@ export default function ShelfFilters({ itemType, filters }) {
                 key={name}
                 role="button"
                 aria-checked={undefined}
-                option={{ title: isSet ? value : label, label: `${label}: ${value}`, icon: 'chevron-down' }}
+                option={{
+                    title: isSet ? value : label,
+                    label: `${label}: ${value}`,
+                    icon: 'chevron-down',
+                }}
                 isPicked={isSet}
                 style={styles.button}
                 onPress={() => setOpened(name)}
@@ -68,7 +72,11 @@ export default function ShelfFilters({ itemType, filters }) {
                         value={chosen.state}
                         onChange={(state) => choose('state', state)}
                     />
-                    <Row wrap>{Object.keys(choices).filter((name) => name !== 'state').map(drawButton)}</Row>
+                    <Row wrap>
+                        {Object.keys(choices)
+                            .filter((name) => name !== 'state')
+                            .map(drawButton)}
+                    </Row>
                 </>
             )}
             {opened && (

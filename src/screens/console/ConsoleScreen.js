@@ -18,7 +18,12 @@ export default function ConsoleScreen({ navigation }) {
     const opens = (screen, params) => () => navigation.navigate(screen, params);
 
     const addButton = (itemType) => (
-        <ActionButton kind="secondary" icon="add" title={t(`console.add.${itemType}`)} onPress={opens(EDITOR_OF[itemType])} />
+        <ActionButton
+            kind="secondary"
+            icon="add"
+            title={t(`console.add.${itemType}`)}
+            onPress={opens(EDITOR_OF[itemType])}
+        />
     );
     const shelfRow = (itemType, icon) => (
         <ListRow
@@ -38,7 +43,9 @@ export default function ConsoleScreen({ navigation }) {
                 icon="file-tray-full"
                 tone="violet"
                 title={t(`screens.${SCREEN.reviewQueue}`)}
-                line={waiting > 0 ? t('console.waiting', { count: waiting }) : t('console.queueLine')}
+                line={
+                    waiting > 0 ? t('console.waiting', { count: waiting }) : t('console.queueLine')
+                }
                 onPress={opens(SCREEN.reviewQueue)}
             />
             <MenuTile

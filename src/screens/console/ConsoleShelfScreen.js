@@ -42,10 +42,19 @@ function Shelf({ navigation, itemType }) {
     };
 
     const renderCard = (item) => (
-        <ShelfCard itemType={itemType} item={item} isSelected={selection.has(item.id)} onToggle={selection.toggle} />
+        <ShelfCard
+            itemType={itemType}
+            item={item}
+            isSelected={selection.has(item.id)}
+            onToggle={selection.toggle}
+        />
     );
     const selectionBar = selection.ids.length > 0 && (
-        <SelectionBar itemType={itemType} selection={selection} listedState={filters.search.state} />
+        <SelectionBar
+            itemType={itemType}
+            selection={selection}
+            listedState={filters.search.state}
+        />
     );
 
     return (

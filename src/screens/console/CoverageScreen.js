@@ -31,7 +31,9 @@ export default function CoverageScreen() {
     if (village !== 'capital') levels.reverse();
 
     function drawLevel(level) {
-        const cells = coverage.data.items.filter((cell) => cell.village === village && cell.level === level);
+        const cells = coverage.data.items.filter(
+            (cell) => cell.village === village && cell.level === level,
+        );
         return (
             <View key={level}>
                 <AppText size="small" bold style={styles.level}>
@@ -68,7 +70,10 @@ export default function CoverageScreen() {
         <ScreenFrame header={villages}>
             <ChipRow label={t('console.gaps')} options={views} value={lacks} onChange={setLacks} />
             <AppText size="small" tone="soft">
-                {t(`coverage.lines.${lacks ?? 'thin'}`, { least: THIN_BELOW, days: CONFIRMED_DAYS })}
+                {t(`coverage.lines.${lacks ?? 'thin'}`, {
+                    least: THIN_BELOW,
+                    days: CONFIRMED_DAYS,
+                })}
             </AppText>
             {coverage.data ? (
                 <Panel style={styles.grid}>

@@ -49,7 +49,7 @@ export default function ImportLayoutsScreen({ navigation }) {
                 report={report}
                 isDone={isDone}
                 fileName={flow.fileName}
-hasDateOrder={Boolean(flow.options.dates)}
+                hasDateOrder={Boolean(flow.options.dates)}
             >
                 {!isDone && report.added > 0 && (
                     <ImportOptions

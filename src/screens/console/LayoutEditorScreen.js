@@ -57,15 +57,23 @@ export default function LayoutEditorScreen({ navigation }) {
     const holder = editor.error?.code === 'layoutDuplicate' && editor.error.details;
     const openHolder = () => navigation.push(SCREEN.layoutEditor, { id: holder.id });
 
-    const [from, to] = [item, link.value].map((place) => place && terms.level(place.village, place.level));
+    const [from, to] = [item, link.value].map(
+        (place) => place && terms.level(place.village, place.level),
+    );
     const move = from && to && from !== to && t('layoutEditor.moves', { from, to });
     async function save(state) {
-        const question = { title: t('layoutEditor.moveQuestion', { to }), message: move, yes: t('layoutEditor.move') };
+        const question = {
+            title: t('layoutEditor.moveQuestion', { to }),
+            message: move,
+            yes: t('layoutEditor.move'),
+        };
         if (!move || (await ask(question))) editor.save(state);
     }
 
     return (
-        <ScreenFrame footer={<EditorActions editor={{ ...editor, save }} disabled={uploading.isPending} />}>
+        <ScreenFrame
+            footer={<EditorActions editor={{ ...editor, save }} disabled={uploading.isPending} />}
+        >
             <Panel>
                 <PasteField
                     label={t('layoutEditor.link')}
@@ -99,7 +107,11 @@ export default function LayoutEditorScreen({ navigation }) {
                 />
             </Panel>
             <Panel title={t('layoutEditor.optional')}>
-<LayoutDetailsFields form={form} change={change} suggestedTitle={link.value && suggestTitle(link.value.linkId)} />
+                <LayoutDetailsFields
+                    form={form}
+                    change={change}
+                    suggestedTitle={link.value && suggestTitle(link.value.linkId)}
+                />
             </Panel>
         </ScreenFrame>
     );
