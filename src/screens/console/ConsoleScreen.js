@@ -44,7 +44,9 @@ export default function ConsoleScreen({ navigation }) {
                 tone="violet"
                 title={t(`screens.${SCREEN.reviewQueue}`)}
                 line={
-                    waiting > 0 ? t('console.waiting', { count: waiting }) : t('console.queueLine')
+                    waiting > 0
+                        ? t('queue.waiting', { count: waiting })
+                        : t(waiting === 0 ? 'queue.empty' : 'console.queueLine')
                 }
                 onPress={opens(SCREEN.reviewQueue)}
             />
