@@ -3,6 +3,7 @@
 import { OWN_BASES } from '../bases/ownBaseKind.js';
 import { PLANS } from '../plans/planKind.js';
 import { VILLAGES } from '../villages/villageKind.js';
+import { LEAGUE_SHEETS } from '../war/sheetKind.js';
 import { OWN_ARMIES } from './ownArmyKind.js';
 
 /**
@@ -14,4 +15,4 @@ import { OWN_ARMIES } from './ownArmyKind.js';
  * - `prefer(field, mine, theirs)`, the side that wins a field which both have changed, if one does.
  * - `isSpare(record, accountRecords)`, true for a guest's record that would add nothing.
  */
-export const RECORD_KINDS = [PLANS, VILLAGES, OWN_ARMIES, OWN_BASES];
+export const RECORD_KINDS = [PLANS, VILLAGES, OWN_ARMIES, OWN_BASES, LEAGUE_SHEETS];

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { PLANS } from '../plans/planKind.js';
 import { VILLAGES } from '../villages/villageKind.js';
-import { putRecord, withVersionsSwapped } from './edits.js';
+import { editIdOf, putRecord, withVersionsSwapped } from './edits.js';
 import { RECORD_KINDS } from './kinds.js';
 import { resolveConflict } from './merge.js';
 import { reconcile } from './reconcile.js';
@@ -70,6 +70,14 @@ test('a save from an editor that was opened before a sync keeps both plans', () 
 
     assert.deepEqual([saved.name, saved.inputs.from, saved.copyOf], ['Queen', 'A', 'plan']);
     assert.deepEqual(records, [saved, synced]);
+});
+
+test('an edit whose answer was lost is known again, even after another device built on it', () => {
+    const { records, saved } = put(PLANS, [], { tool: 'potion', name: 'Queen', inputs: {} });
+    const { pending, ...sent } = saved;
+    const theirs = { ...sent, name: 'King', version: 2, edits: [editIdOf(pending), 'other.1'] };
+    const settled = reconcile(PLANS, records, [theirs], DEVICE);
+    assert.deepEqual(settled, [{ ...sent, name: 'King', version: 2 }]);
 });
 
 test('a save that changes nothing leaves nothing to send', () => {

@@ -73,7 +73,7 @@ function HomeTabs() {
     const isSideways = useIsSideways();
     const height = (isSideways ? TOUCH_SIZE + 1 : TAB_BAR_HEIGHT) + bottom;
     const tabWidth = width / TAB_SCREENS.length;
-    const tabOptions = (icon) => ({
+    const tabOptions = (icon, restingIcon) => ({
         tabBarStyle: {
             height,
             backgroundColor: theme.tabBar,
@@ -92,7 +92,7 @@ function HomeTabs() {
         tabBarInactiveTintColor: theme.inkSoft,
         tabBarHideOnKeyboard: true,
         tabBarIcon: ({ color, focused }) => (
-            <Glyph name={focused ? icon : `${icon}-outline`} size={22} color={color} />
+            <Glyph name={focused ? icon : restingIcon} size={22} color={color} />
         ),
     });
 
@@ -102,12 +102,12 @@ function HomeTabs() {
             screenLayout={inBoundary}
             tabBar={adAndTabBar}
         >
-            {TAB_SCREENS.map(({ name, component, icon }) => (
+            {TAB_SCREENS.map(({ name, component, icon, restingIcon }) => (
                 <Tabs.Screen
                     key={name}
                     name={name}
                     component={component}
-                    options={tabOptions(icon)}
+                    options={tabOptions(icon, restingIcon)}
                 />
             ))}
         </Tabs.Navigator>
