@@ -51,11 +51,14 @@ test('only these routes take writes from guests', () => {
     );
     assert.deepEqual(open.map(nameOf).sort(), [
         'POST /armies/:id/copy',
+        'POST /armies/check',
         'POST /auth/login',
         'POST /auth/register',
         'POST /favourites/lookup',
+        'POST /layouts/:id/confirm',
         'POST /layouts/:id/copy',
         'POST /layouts/:id/report',
+        'POST /layouts/check',
         'POST /translate',
     ]);
 });

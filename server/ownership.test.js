@@ -11,9 +11,11 @@ import { CLAN_TAG, startStatsWorld } from './testing/statsWorld.js';
 
 // Any other table must get a row in `useEverything`, and lose it with the account.
 const NOBODYS_TABLES = [
+    'allowances',
     'armies',
     'armiesTallies',
     'clocks',
+    'curatorInvitations',
     'kysely_migration',
     'kysely_migration_lock',
     'layouts',
@@ -21,6 +23,7 @@ const NOBODYS_TABLES = [
     'leagueSeasons',
     'orphanedSessions',
     'pictures',
+    'replacedLinks',
     'seeds',
     'snapshots',
     'tableRows',
@@ -34,6 +37,15 @@ async function useEverything({ db, now, user, addLayout, setWar, players }) {
     setWar(5);
     const answers = [
         await user.put('/plans', { id: randomUUID(), tool: 'potion', name: PRIVATE, inputs: {} }),
+        await user.put('/villages', { id: 'tag-2PP', tag: '#2PP', name: PRIVATE, hall: 12 }),
+        await user.post('/submissions/army', {
+            sendId: randomUUID(),
+            agrees: true,
+            gameLink: 'u10x8s6x0',
+            name: PRIVATE,
+            level: 12,
+            difficulty: 'easy',
+        }),
         await user.post('/reminders', { type: 'war', clanTag: CLAN_TAG }),
         await user.post('/follows', { tag: players[0].tag, kind: 'player' }),
         await user.put('/favourites', { add: [{ itemType: 'layout', itemId: layout.id }] }),
@@ -72,6 +84,23 @@ test("Delete account leaves nothing of the user's in any table, and all of anoth
     const before = await rowsOf(db, staying);
     await leaving.delete('/account');
     assert.deepEqual(await rowsOf(db, staying), before);
+});
+
+test("a player's download has all their rows, and no secret or other player", async (t) => {
+    const world = await startStatsWorld(t);
+    const { db, user } = world;
+    const other = await world.signUp();
+    await useEverything(world);
+    await useEverything({ ...world, user: other });
+
+    const { body } = await user.get('/account/data');
+    const { users, ...tables } = await rowsOf(db, user);
+    for (const [table, rows] of Object.entries(tables)) {
+        const own = rows.filter(({ userId }) => userId === user.id);
+        assert.equal(body[table]?.length ?? 0, own.length, table);
+    }
+    assert.deepEqual([body.profile.displayName, body.records[0].fields.name], [PRIVATE, PRIVATE]);
+    assert.doesNotMatch(JSON.stringify(body), new RegExp(`Hash|${other.id}`));
 });
 
 test("knowing a player's ids, another can read or change nothing of theirs by any route", async (t) => {

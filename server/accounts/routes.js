@@ -15,6 +15,7 @@ import { filledText, object, oneOf, text } from '../http/schemas.js';
 import { NEW_ACCOUNTS_AN_HOUR, createDoorkeeper } from './doorkeeper.js';
 import { rememberPlace } from './places.js';
 import { deleteExpiredSessions, endSession, extendSession, startSession } from './sessions.js';
+import { TAKEOUT, takeOut } from './takeout.js';
 import {
     PROFILE,
     createUser,
@@ -65,6 +66,11 @@ const schemas = {
         access: 'player',
         body: object({ password, newPassword: password }, ['password', 'newPassword']),
         response: NO_CONTENT,
+    },
+    takeout: {
+        summary: 'Answers all that the server holds of the account, as one file',
+        access: 'player',
+        response: { 200: TAKEOUT },
     },
     remove: {
         summary: 'Deletes the account and all that belongs to it',
@@ -131,6 +137,11 @@ export default async function accountRoutes(app) {
         }
         await replacePassword(db, user.id, body.newPassword, bearerToken(request));
         return reply.code(204).send();
+    });
+
+    app.get('/account/data', { schema: schemas.takeout }, ({ user }, reply) => {
+        reply.header('content-disposition', 'attachment; filename="clash-companion-data.json"');
+        return takeOut(db, user, now());
     });
 
     app.delete('/account', { schema: schemas.remove }, async ({ user }, reply) => {
