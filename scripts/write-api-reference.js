@@ -4,10 +4,11 @@ import { join } from 'node:path';
 
 import { BODY_LIMIT, NESTING_LIMIT } from '../server/http/input.js';
 import { listRoutes } from '../server/testing/routeList.js';
+import { createAnswerWriter } from './api/answers.js';
+import { describeInputs } from './api/inputs.js';
 import { ROOT } from './shell.js';
 
 const FILE = join(ROOT, 'docs/api.md');
-const PLACES = { params: 'path', querystring: 'query', headers: 'header', body: 'body' };
 const WHO = {
     anonymous: 'Anyone',
     guestOrPlayer: 'Anyone',
@@ -17,55 +18,32 @@ const WHO = {
 
 const INTRODUCTION = `# API reference
 
-Generated from the route schemas by \`npm run docs\`.
+This page lists every route for a program that calls the server. \`npm run docs\` writes it from the route schemas.
 
 - Sign in by sending the token as \`Authorization: Bearer <token>\`. A token that has expired or been revoked gets 401 \`sessionEnded\`.
 - Lists answer \`{items, next}\`. Pass \`next\` as \`cursor\` for the following page; it is null on the last.
 - Errors answer \`{code, message, details}\`. The message is English, and \`details.field\` names the input at fault.
 - Times are ISO 8601. Write a tag's \`#\` as \`%23\`, or leave it out.
-- A body is JSON of at most ${BODY_LIMIT / 1024} KB, unless its route says otherwise, nested at most ${NESTING_LIMIT} deep. Unknown fields are ignored.`;
+- A body is JSON of at most ${BODY_LIMIT / 1024} KB, unless its route says otherwise, nested at most ${NESTING_LIMIT} deep. Unknown fields are ignored.
+- An answer holds only the fields that are shown for it. \`?\` marks a value that may be null, and \`json\` one that is sent as it was stored.`;
 
-function describeValue(schema) {
-    if (schema.enum) return schema.enum.map((value) => `\`${value}\``).join(', ');
-    if (schema.format) return schema.format;
-    if (schema.type === 'string') return `text up to ${schema.maxLength}`;
-    if (schema.type === 'array')
-        return `up to ${schema.maxItems} of: ${describeValue(schema.items)}`;
-    if (schema.properties) return `\`{${Object.keys(schema.properties).join(', ')}}\``;
-    return schema.maximum === undefined ? schema.type : `${schema.minimum} to ${schema.maximum}`;
-}
-
-function describeField(place, required, [name, schema]) {
-    const notes = [
-        required.includes(name) && 'Required.',
-        schema.nullable && 'May be null.',
-        schema.default !== undefined && `Default \`${JSON.stringify(schema.default)}\`.`,
+function describeRoute({ method, url, schema, bodyLimit }, describeAnswers) {
+    const lead = [
+        `${WHO[schema.access]}. ${schema.summary}.`,
         schema.description,
+        bodyLimit && `The body may be ${Math.round(bodyLimit / 1024)} KB.`,
     ];
-    return `| \`${name}\` | ${place} | ${describeValue(schema)} | ${notes.filter(Boolean).join(' ')} |`;
-}
-
-function describeRoute({ method, url, schema, bodyLimit }) {
-    const fields = Object.entries(PLACES).flatMap(([part, place]) =>
-        Object.entries(schema[part]?.properties ?? {}).map((field) =>
-            describeField(place, schema[part].required ?? [], field),
-        ),
-    );
     return [
         `## ${method} ${url}`,
-        [
-            `${WHO[schema.access]}. ${schema.summary}.`,
-            schema.description,
-            bodyLimit && `The body may be ${Math.round(bodyLimit / 1024)} KB.`,
-        ]
-            .filter(Boolean)
-            .join(' '),
-        fields.length > 0 &&
-            ['| Field | In | Value | Notes |', '| --- | --- | --- | --- |', ...fields].join('\n'),
+        lead.filter(Boolean).join(' '),
+        describeInputs(schema),
+        ...describeAnswers(`${method} ${url}`, schema.response),
     ].filter(Boolean);
 }
 
-const text = `${[INTRODUCTION, ...(await listRoutes()).flatMap(describeRoute)].join('\n\n')}\n`;
+const describeAnswers = createAnswerWriter();
+const sections = (await listRoutes()).flatMap((route) => describeRoute(route, describeAnswers));
+const text = `${[INTRODUCTION, ...sections].join('\n\n')}\n`;
 
 if (!process.argv.includes('--check')) {
     writeFileSync(FILE, text);
