@@ -1,20 +1,24 @@
 // Runs every suite that this machine can, and names the ones that it cannot.
-// `npm test -- postgres server/plans` runs one suite, on the files whose path has that text.
+// `npm test -- postgres server/records` runs one suite, on the files whose path has that text.
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { SAMPLES_DIR } from '../core/testing/samples.js';
 import { startPostgres } from '../server/testing/postgres.js';
-import { findChromium, findOnPath, findPostgres } from '../server/testing/programs.js';
+import { findChromium, findPostgres, hasApertiumPairs } from '../server/testing/programs.js';
 import { ROOT } from './shell.js';
 
 const { values: flags, positionals } = parseArgs({
     allowPositionals: true,
     options: { 'no-skips': { type: 'boolean' } },
 });
-const [only, pathPart = ''] = positionals;
+const [named, pathPart = ''] = positionals;
+
+// Each browser and Jest worker takes most of a gigabyte.
+const AT_ONCE = Math.min(Math.max(2, availableParallelism()), 6);
 
 const node = (args, env) =>
     spawnSync(process.execPath, args, {
@@ -23,57 +27,68 @@ const node = (args, env) =>
         env: { ...process.env, ...env },
     }).status === 0;
 
-function nodeTests(folders, { ending = '.test.js', flags: more = [], env } = {}) {
-    const files = [folders]
-        .flat()
+function nodeTests(folders, { ending = '.test.js', env } = {}) {
+    const files = folders
         .flatMap((folder) =>
             readdirSync(join(ROOT, folder), { recursive: true }).map((name) => join(folder, name)),
         )
         .filter((path) => path.endsWith(ending) && path.includes(pathPart));
-    return files.length > 0 && node(['--test', '--test-reporter=spec', ...more, ...files], env);
+    const options = ['--test', '--test-reporter=spec', `--test-concurrency=${AT_ONCE}`];
+    return files.length > 0 && node([...options, ...files], env);
 }
 
 async function onPostgres() {
     const cluster = await startPostgres();
     try {
-        return nodeTests('server', { env: { TEST_POSTGRES_URL: cluster.url } });
+        return nodeTests(['server'], { env: { TEST_POSTGRES_URL: cluster.url } });
     } finally {
         cluster.stop();
     }
 }
 
 const SUITES = {
-    rules: { run: () => nodeTests('core') },
-    sqlite: { run: () => nodeTests('server') },
-    postgres: { needs: ['PostgreSQL', findPostgres], run: onPostgres },
+    rules: { run: () => nodeTests(['core']) },
+    sqlite: { run: () => nodeTests(['server']) },
+    postgres: { canRun: findPostgres, orElse: 'PostgreSQL is not installed', run: onPostgres },
     apertium: {
-        needs: ['Apertium', () => findOnPath('apertium')],
-        run: () => nodeTests('server', { ending: '.apertium.js' }),
+        canRun: hasApertiumPairs,
+        orElse: 'Apertium is not installed with all of the pairs in .ci/run',
+        run: () => nodeTests(['server'], { ending: '.apertium.js' }),
     },
-    ...(SAMPLES_DIR && {
-        samples: { run: () => nodeTests(['core', 'server'], { ending: '.samples.js' }) },
-    }),
-    screens: { run: () => node(['node_modules/jest/bin/jest.js', '--maxWorkers=2', pathPart]) },
+    samples: {
+        canRun: () => SAMPLES_DIR,
+        orElse: 'SAMPLES_DIR is not set',
+        run: () => nodeTests(['core', 'server'], { ending: '.samples.js' }),
+    },
+    screens: {
+        run: () => node(['node_modules/jest/bin/jest.js', `--maxWorkers=${AT_ONCE}`, pathPart]),
+    },
     browser: {
-        needs: ['Chromium', findChromium],
-        run: () => nodeTests('e2e', { flags: ['--test-concurrency=2'] }),
+        canRun: findChromium,
+        orElse: 'Chromium is not installed',
+        run: () => nodeTests(['e2e']),
     },
 };
 
-if (only && !SUITES[only]) {
+const wanted = named?.split(',') ?? Object.keys(SUITES);
+if (!wanted.every((name) => name in SUITES)) {
     console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);
     process.exit(1);
 }
 
-const outcomes = [];
-for (const [name, { needs: [program, find] = [], run }] of Object.entries(SUITES)) {
-    if (only && name !== only) continue;
-    console.log(`\n=== ${name} ===`);
-    if (find && !find()) outcomes.push([name, `SKIPPED, because ${program} is not installed`]);
-    else outcomes.push([name, (await run()) ? 'passed' : 'FAILED']);
+async function outcomeOf({ canRun = () => true, orElse, run }) {
+    if (!canRun()) return { text: `SKIPPED, because ${orElse}`, isFault: flags['no-skips'] };
+    const start = performance.now();
+    const hasPassed = await run();
+    const seconds = Math.round((performance.now() - start) / 1000);
+    return { text: `${hasPassed ? 'passed' : 'FAILED'} in ${seconds} s`, isFault: !hasPassed };
 }
 
-console.log(`\n${outcomes.map(([name, outcome]) => `${name}: ${outcome}`).join('\n')}`);
-const isFault = ([, outcome]) =>
-    outcome === 'FAILED' || (flags['no-skips'] && outcome !== 'passed');
-process.exitCode = outcomes.some(isFault) ? 1 : 0;
+const lines = [];
+for (const name of wanted) {
+    console.log(`\n=== ${name} ===`);
+    const { text, isFault } = await outcomeOf(SUITES[name]);
+    lines.push(`${name}: ${text}`);
+    if (isFault) process.exitCode = 1;
+}
+console.log(`\n${lines.join('\n')}`);

@@ -1,4 +1,5 @@
 // Finds the programs that some suites need.
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
@@ -22,4 +23,13 @@ export function findPostgres() {
         versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin/initdb')).find(existsSync) ??
         findOnPath('initdb');
     return initdb && dirname(initdb);
+}
+
+const APERTIUM_MODES = 'eng-spa spa-eng fr-es es-fr pt-es es-pt ita-spa spa-ita'.split(' ');
+
+/** Whether every direction that the suite translates in is there. Italian needs cg3 as well. */
+export function hasApertiumPairs() {
+    if (!findOnPath('apertium') || !findOnPath('cg-proc')) return false;
+    const installed = execFileSync('apertium', ['-l'], { encoding: 'utf8' }).split(/\s+/);
+    return APERTIUM_MODES.every((mode) => installed.includes(mode));
 }
