@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 
 import { openDatabase } from './db/open.js';
 import { runJobs } from './jobs.js';
-import { seedShelf } from './library/editing.js';
+import { seedShelf } from './library/seeding.js';
 import { SHELVES } from './shelves.js';
 import { closeOnSignal } from './shutdown.js';
 

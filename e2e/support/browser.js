@@ -27,10 +27,10 @@ export async function startSite(t, options) {
 /** Runs in the page before the app: fills the device's stores once, and records opened links. */
 function prepareDevice(stores) {
     if (location.protocol !== 'http:') return;
-    for (const [name, state] of Object.entries(stores)) {
+    for (const [name, store] of Object.entries(stores)) {
         const key = `companion.${name}`;
-        if (!localStorage.getItem(key))
-            localStorage.setItem(key, JSON.stringify({ state, version: 1 }));
+        const record = store.state ? store : { state: store, version: 1 };
+        if (!localStorage.getItem(key)) localStorage.setItem(key, JSON.stringify(record));
     }
     window.openedLinks = [];
     window.open = (url) => void window.openedLinks.push(url);
@@ -38,7 +38,8 @@ function prepareDevice(stores) {
 
 /**
  * Opens the app on a new device. `as` is a signed-in test client, `stores` fills device stores by
- * name, and the rest are Playwright's context options. A page error fails the test.
+ * name, each as `{state, version}` or as the state of version 1, and the rest are Playwright's
+ * context options. A page error fails the test.
  */
 export async function openDevice(
     t,

@@ -22,18 +22,22 @@ async function copyToPostgres(sqlite, connectionString) {
     await new Migrator({ db, provider }).migrateTo(last);
 
     const tables = column("select name from sqlite_master where type = 'table' order by rowid");
-    for (const table of tables.filter((name) => !name.startsWith('kysely'))) {
-        const rows = sqlite.prepare(`select * from "${table}"`).all();
-        await db.insertInto(table).values(rows).execute();
+    // Triggers fill the tallies, and the database works out the columns that table_info leaves out.
+    for (const table of tables.filter((name) => !/^kysely|Tallies$/.test(name))) {
+        const columns = column(`select '"' || name || '"' from pragma_table_info('${table}')`);
+        const rows = sqlite.prepare(`select ${columns} from "${table}"`).all();
+        if (rows.length > 0) await db.insertInto(table).values(rows).execute();
     }
     await db.destroy();
 }
 
 /** Settings for an installation that holds the example, on the suite's kind of database. */
-export async function installSavedDatabase(t) {
+export async function installSavedDatabase(t, migration = '008') {
     const env = await freshInstall(t);
     const sqlite = new Sqlite(sqliteFileIn(env.DATA_DIR));
-    sqlite.exec(await readFile(new URL('saved/database-006.sql', import.meta.url), 'utf8'));
+    sqlite.exec(
+        await readFile(new URL(`saved/database-${migration}.sql`, import.meta.url), 'utf8'),
+    );
     if (env.DATABASE_URL) await copyToPostgres(sqlite, env.DATABASE_URL);
     sqlite.close();
     return env;

@@ -33,7 +33,6 @@ export const SCREEN = {
     translate: 'Translate',
     plans: 'Plans',
     villages: 'Villages',
-    village: 'Village',
     leagueWeek: 'LeagueWeek',
     upgradePlan: 'UpgradePlan',
 
