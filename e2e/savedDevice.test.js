@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { SAVED_AT, installSavedDatabase } from '../server/testing/savedDatabase.js';
 import saved from '../src/testing/saved/device-1.json' with { type: 'json' };
 import { sharedBrowser, startSite } from './support/browser.js';
-import { control, eventually, see, tap } from './support/page.js';
+import { eventually, see, tap } from './support/page.js';
 
 const openApp = await sharedBrowser();
 
@@ -54,7 +54,7 @@ test('a device of version 1 shows all that it holds, with no server', async (t) 
     for (const [name, input] of Object.entries(PLANS)) {
         await page.goto('/app/plans');
         await tap(page, new RegExp(`^${name}`));
-        assert.ok(await control(page, 'button', 'Save Plan').isEnabled(), name);
+        await see(page, `Saved as “${name}”.`);
         await see(page, input);
     }
 });
@@ -68,6 +68,7 @@ test('it is still signed in, and sends up what it had not sent', async (t) => {
         const [{ item }] = await list('/favourites');
         assert.deepEqual([item.title, item.copyCount], ['Крепость «Ω»', 1]);
         assert.equal((await list('/plans')).length, Object.keys(PLANS).length);
+        assert.equal((await list('/own-armies'))[0].name, 'My barch');
         assert.equal((await list('/reminders')).length, 3);
     });
 });

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../core/time.js';
 import { startLibreStandIn } from '../../server/translation/testing/libreStandIn.js';
 import { startSite } from '../support/browser.js';
-import { control, fill, pick, see, tap } from '../support/page.js';
+import { fill, pick, see, tap } from '../support/page.js';
 
 async function tourEquipment(page, stop) {
     await see(page, 'What are you upgrading?');
@@ -69,7 +69,7 @@ async function tourPlans(site, { open, stop }) {
 
     async function save() {
         await tap(page, 'Save Plan');
-        await control(page, 'button', 'Save as a new plan').waitFor();
+        await see(page, 'Saved as');
         await page.goBack();
     }
     await tap(page, /^Hero & Equipment/);
@@ -85,10 +85,11 @@ async function tourPlans(site, { open, stop }) {
     await stop(page, 'plans');
 
     await tap(page, /^Hero Equipment/);
-    await see(page, 'Target level');
+    await tap(page, 'Increase Current level of Giant Gauntlet');
+    await stop(page, 'plan-edited');
     await page.context().setOffline(true);
-    await tap(page, 'Save Plan');
-    await see(page, "You're offline.");
+    await tap(page, /^Save changes/);
+    await see(page, 'Not in your account yet');
     await stop(page, 'save-offline');
 }
 
