@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sharedBrowser } from './support/browser.js';
-import { control, eventually, openTab, see, seeNo, tap } from './support/page.js';
+import { control, eventually, openTab, seeNo, tap } from './support/page.js';
 import { startStatsSite } from './support/stats.js';
 
 const openApp = await sharedBrowser();
@@ -25,7 +25,7 @@ test('"This is me" makes a village that another device switches to, and it leave
             );
         });
     await showsHall(townHallLevel);
-    await tap(page, new RegExp(`Switch village, now ${name}`));
+    await tap(page, new RegExp(`${name}, Switch village`));
     await tap(page, /^Mini/);
     await showsHall(5);
     await openTab(page, 'Armies');

@@ -43,7 +43,7 @@ export default function VillageTitle({ title }) {
     return (
         <>
             <Tappable
-                label={`${title}. ${t('villages.switchFrom', { name: nameOf(active) })}`}
+                label={`${title} ${nameOf(active)}, ${t('villages.switch')}`}
                 style={styles.switcher}
                 onPress={() => setOpen(true)}
             >

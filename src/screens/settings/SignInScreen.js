@@ -28,9 +28,10 @@ async function submit({ mode, email, password, displayName }) {
     return register({ ...credentials, displayName });
 }
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
     const { t } = useWords();
-    const [form, setForm] = useState({ mode: 'signIn', email: '', password: '', displayName: '' });
+    const mode = route.params?.mode === 'register' ? 'register' : 'signIn';
+    const [form, setForm] = useState({ mode, email: '', password: '', displayName: '' });
     const [showsPassword, setShowsPassword] = useState(false);
     const passwordInput = useRef(null);
     const entry = useMutation({ mutationFn: submit });
