@@ -21,11 +21,20 @@ function mend(_slip, string, gap, entryEnd) {
     return string ?? '';
 }
 
-export function parseJson(text) {
+function parseMended(text) {
     try {
         const values = JSON.parse(`[${text.replace(SLIP, mend)}]`);
         return values.length === 1 ? values[0] : values;
     } catch {
         throw new RuleError('importJsonBroken');
+    }
+}
+
+export function parseJson(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        // Only now, since mending takes several times a large file's size in memory.
+        return parseMended(text);
     }
 }

@@ -4,7 +4,7 @@ import { IMPORT_ROW_LIMIT } from '../curation/limits.js';
 import { codesIn, distinctLinks, withoutLinks } from './links.js';
 import { findJson, parseJson } from './parseJson.js';
 import { readJson } from './readJson.js';
-import { readLines } from './readLines.js';
+import { LINE_END, readLines } from './readLines.js';
 
 // What people and spreadsheets write for "nothing here".
 const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
@@ -12,6 +12,7 @@ const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
 const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
 const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
 const CODE_FENCE = /^```\w*/gm;
+const NO_LINK = { link: '', headings: [] };
 
 /** A cell as one line of plain text. */
 function tidy(cell) {
@@ -35,11 +36,12 @@ function tidyAll(texts) {
 /** Links that no entry has, such as one in a comment or under a key that its object repeats. */
 function findPassedOver(text, entries) {
     const taken = new Set(entries.flatMap(({ link }) => codesIn(link)));
+    if (codesIn(text).every((code) => taken.has(code))) return [];
+
     const passedOver = [];
-    for (const [index, line] of text.split(/\r*\n|\r/).entries()) {
+    for (const [index, line] of text.split(LINE_END).entries()) {
         for (const code of codesIn(line)) {
-            if (!taken.has(code))
-                passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
+            if (!taken.has(code)) passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
             taken.add(code);
         }
     }
@@ -64,11 +66,13 @@ export function readEntries(text) {
     const rows = json ? readJson(parseJson(json)) : readLines(content);
     checkCount(rows);
 
-    const read = rows.flatMap(({ links, texts, ...row }) => {
-        const shared = { ...row, texts: tidyAll(texts) };
-        const own = links.length > 0 ? distinctLinks(links) : [{ link: '', headings: [] }];
-        return own.map((link) => ({ ...shared, ...link }));
-    });
+    const read = [];
+    for (const { row, links, texts, isShifted } of rows) {
+        const tidied = tidyAll(texts);
+        for (const { link, headings } of links.length > 0 ? distinctLinks(links) : [NO_LINK]) {
+            read.push({ row, link, headings, texts: tidied, isShifted });
+        }
+    }
     const entries = read.concat(findPassedOver(content, read));
     checkCount(entries);
     if (!entries.some(({ link }) => link)) throw new RuleError('importEmpty');

@@ -117,7 +117,7 @@ export function readImport(text, options = {}, tables = bundledTables) {
 
         const notices = [];
         const notice = (code, cell) => notices.push(new RuleError(code, { cell: cutTo(40, cell) }));
-        const { category, ...source } = readCategory(entry, chosen, fallback);
+        const { category, theirCategory, isCategoryChosen } = readCategory(entry, chosen, fallback);
         const fields = {
             gameLink: place.gameLink,
             title: title || suggestTitle(place.linkId),
@@ -129,6 +129,7 @@ export function readImport(text, options = {}, tables = bundledTables) {
             listedOn: readDay(texts, dates, notice),
         };
         const hiddenState = readHiddenState(entry, notice);
-        return { row, fields, notices, hiddenState, isTitleSupplied: title === '', ...source };
+        const isTitleSupplied = title === '';
+        return { row, fields, notices, hiddenState, isTitleSupplied, theirCategory, isCategoryChosen };
     });
 }

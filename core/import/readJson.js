@@ -89,15 +89,12 @@ function readRecord(record, headings, depth) {
         .flatMap(([, value]) => Object.entries(value));
     const isOneLayout = links.length > 0 || parts.some(({ isOwn }) => isOwn);
     const texts = { ...(isOneLayout && details.length > 0 && textsOf(details)), ...textsOf(plain) };
-    const shared = Object.fromEntries(
-        Object.entries(texts).filter(([field]) => SHARED_FIELDS.includes(field)),
-    );
-    const nested = parts.flatMap(({ entries, isOwn }) =>
-        entries.map((entry) => ({
-            ...entry,
-            texts: { ...(isOwn ? texts : shared), ...entry.texts },
-        })),
-    );
+    for (const { entries, isOwn } of parts) {
+        for (const field of isOwn ? Object.keys(texts) : SHARED_FIELDS.filter((name) => texts[name])) {
+            for (const entry of entries) entry.texts[field] ??= texts[field];
+        }
+    }
+    const nested = parts.flatMap(({ entries }) => entries);
     return links.length > 0 ? [{ texts, links }, ...nested] : nested;
 }
 
@@ -114,4 +111,4 @@ function readValue(value, headings, depth) {
 
 /** Gives entries as `readLines` does, numbered in the order of the file. */
 export const readJson = (value) =>
-    readValue(value, [], 0).map((entry, index) => ({ ...entry, row: index + 1 }));
+    readValue(value, [], 0).map((entry, index) => Object.assign(entry, { row: index + 1 }));

@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { cellsByField, findColumns } from './columns.js';
 import { linksIn, mentionsLink } from './links.js';
 
+export const LINE_END = /\r*\n|\r/;
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
 
@@ -88,7 +89,7 @@ const readList = (lines, firstRow) =>
 
 /** Gives `{row, texts, links, isShifted?}` for each row, where a link is `{link, headings}`. */
 export function readLines(text) {
-    const lines = text.split(/\r*\n|\r/);
+    const lines = text.split(LINE_END);
     const header = findHeader(lines);
     if (!header) return readList(lines, 1);
 

@@ -7,15 +7,18 @@ import { fill, pick, see, tap } from '../support/page.js';
 import { visitTroubles } from '../support/troubles.js';
 
 const CSV = [
-    'Name,Type,Link,Status',
+    'Name,Type,Link,Status,Date,Picture',
     `Ring road,War,${madeUpLayoutLink('ring')}`,
-    `Loot keeper,Farm,${madeUpLayoutLink('loot')},Draft`,
-    `,Legend,${madeUpLayoutLink('legend')}`,
+    `Loot keeper,Farm,${madeUpLayoutLink('loot')},Draft,01/02/2026,IMG_2041.png`,
+    `,Legend,${madeUpLayoutLink('legend')},,,http://127.0.0.1:9/never-fetched.png`,
     `Cut short,War,${madeUpLayoutLink('cut').slice(0, -9)}`,
 ].join('\n');
 
 export default async function curationTour({ t, open, stop }) {
     const site = await startSite(t);
+    for (const [seed, hall] of [19, 18, 18, 18, 18, 18, 17].entries()) {
+await site.addLayout({ title: `Keep ${seed}`, gameLink: madeUpLayoutLink(seed, { hall }) });
+}
     const ring = await site.addLayout({ title: 'Ring road', gameLink: madeUpLayoutLink('ring') });
     await site.addLayout({ title: 'Spiral garden with a rather long name', category: 'artistic' });
     await site.addLayout({ title: 'Box base', state: 'draft', category: 'trophy' });
@@ -34,7 +37,6 @@ export default async function curationTour({ t, open, stop }) {
 
     await tap(page, /Add a layout/);
     await see(page, 'Pick a screenshot');
-    await stop(page, 'editor-empty');
     await fill(page, 'Layout link', `Try this one! ${madeUpLayoutLink('ring')}`);
     await chooseFile(
         page,
@@ -45,14 +47,26 @@ export default async function curationTour({ t, open, stop }) {
     );
     await see(page, 'Change');
     await pick(page, 'War');
-    await stop(page, 'editor');
     await tap(page, 'Publish');
     await see(page, 'already has this link');
     await stop(page, 'editor-duplicate');
 
     await page.goto('/app/console/shelf/layout');
     await see(page, 'Old island');
+    await tap(page, 'Select Box base', 'checkbox');
     await stop(page, 'shelf');
+
+    await page.goto('/app/console/coverage');
+    await see(page, 'Town Hall 19');
+    await stop(page, 'gaps');
+    await tap(page, /^Town Hall 12, War/);
+    await see(page, 'Ring road');
+    await stop(page, 'shelf-filtered');
+    await tap(page, /Ring road.*Town Hall 12/);
+    await fill(page, 'Layout link', madeUpLayoutLink('moved', { hall: 13 }));
+    await see(page, 'This link moves the layout');
+    await stop(page, 'editor-move');
+    await fill(page, 'Layout link', ring.gameLink);
 
     await page.goto('/app/console/attention');
     await see(page, '1 report');
@@ -63,7 +77,7 @@ export default async function curationTour({ t, open, stop }) {
     await stop(page, 'replace');
     await tap(page, 'Close');
     await pick(page, 'Not copied');
-    await see(page, 'Spiral garden');
+    await see(page, 'Idle since');
     await tap(page, 'Select Ring road', 'checkbox');
     await stop(page, 'idle');
 
@@ -88,10 +102,5 @@ export default async function curationTour({ t, open, stop }) {
         name: 'editor',
         path: `/app/console/layout/${ring.id}`,
         calls: `/layouts/${ring.id}`,
-    });
-    await visitTroubles(page, stop, {
-        name: 'attention',
-        path: '/app/console/attention',
-        calls: '/console/attention',
     });
 }

@@ -25,7 +25,8 @@ function prepare(entries, tables) {
 
         const repeatOf = rowOfLink.get(columns.linkId);
         if (!repeatOf) rowOfLink.set(columns.linkId, row);
-        return { ...entry, title: fields.title, columns, repeatOf };
+        // In place, since a large file's rows would otherwise be held twice.
+        return Object.assign(entry, { title: fields.title, fields: null, columns, repeatOf });
     });
 }
 

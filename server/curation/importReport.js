@@ -18,10 +18,10 @@ function toLine({ row, title, error, columns, repeatOf, hiddenState, notices }, 
 /** Each category that the file names, with ours for it and its count of rows, largest first. */
 function listCategories(entries) {
     const byKey = new Map();
-    for (const { theirCategory: name, isCategoryChosen: isChosen, fields } of entries) {
+    for (const { theirCategory: name, isCategoryChosen: isChosen, columns } of entries) {
         const key = categoryKey(name);
         if (!byKey.has(key))
-            byKey.set(key, { name, category: fields.category, isChosen, count: 0 });
+            byKey.set(key, { name, category: columns.category, isChosen, count: 0 });
         byKey.get(key).count += 1;
     }
     return [...byKey.values()].sort((a, b) => b.count - a.count);

@@ -1,6 +1,7 @@
 import ImportOptions from '../../components/console/ImportOptions';
 import ImportReport from '../../components/console/ImportReport';
 import ImportSource from '../../components/console/ImportSource';
+import PictureOffer from '../../components/setup/PictureOffer';
 import ActionButton from '../../components/ui/ActionButton';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
@@ -51,6 +52,7 @@ export default function ImportLayoutsScreen({ navigation }) {
                 fileName={flow.fileName}
                 hasDateOrder={Boolean(flow.options.dates)}
             >
+                {isDone && report.picturesToDownload > 0 && <PictureOffer />}
                 {!isDone && report.added > 0 && (
                     <ImportOptions
                         report={report}

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AccessibilityInfo } from 'react-native';
 
+import { askToConfirm } from '../../lib/dialogs';
 import { useSession } from '../../store/session';
 import { layoutOf } from '../../testing/fixtures';
 import { listOf, openApp, profileOf, refusal } from '../../testing/openApp';
@@ -10,6 +11,7 @@ import { press } from '../../testing/player';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../../lib/dialogs', () => ({ ...jest.requireActual('../../lib/dialogs'), askToConfirm: jest.fn() }));
 jest.mock('../../lib/fileOfAsset', () => ({
     fileOfAsset: ({ size }) => new Blob([new Uint8Array(size)]),
 }));
@@ -78,6 +80,55 @@ test('retiring an unedited layout sends only its state and version', async () =>
 
     await screen.findByText('Load newer version');
     expect(sent(calls, route)[0].body).toEqual({ state: 'retired', version: 1 });
+});
+
+test('Publish after a lost answer sends the same id', async () => {
+    const calls = openAsCurator('layout', { 'POST /layouts': refusal(502, 'serverFault') });
+    fireEvent.changeText(await screen.findByLabelText('Layout link'), layout.gameLink);
+    await press('War', 'radio');
+    await press('Publish');
+    await screen.findByText(/^The server had a problem/);
+    await press('Publish');
+
+    await waitFor(() => expect(sent(calls, 'POST /layouts')).toHaveLength(2));
+    const [first, again] = sent(calls, 'POST /layouts').map(({ body }) => body.newId);
+    expect(first).toHaveLength(36);
+    expect(again).toBe(first);
+});
+
+test('a link for another hall moves the layout only after a yes', async () => {
+    const route = `PATCH /layouts/${layout.id}`;
+    const calls = openAsCurator(`layout/${layout.id}`, { [`GET /layouts/${layout.id}`]: layout, [route]: layout });
+    const link = await screen.findByLabelText('Layout link');
+    fireEvent.changeText(link, layout.gameLink.replace('TH12', 'TH13'));
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Rebuilt');
+
+    askToConfirm.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+    await press('Save');
+    expect(askToConfirm.mock.lastCall[0].title).toBe('Move it to Town Hall 13?');
+    expect(sent(calls, route)).toEqual([]);
+    await press('Save');
+    await screen.findByText('Saved.');
+    expect(sent(calls, route)[0].body.note).toBe('Rebuilt');
+});
+
+test('a selection of any size is sent in parts, under the filters of the address', async () => {
+    const ids = [layout.id, ...Array.from({ length: 1500 }, (_, index) => `id ${index}`)];
+    const calls = openAsCurator('shelf/layout?state=draft&village=main&level=12&category=nonsense', {
+        'GET /console/layouts': ({ query }) => query.cursor ? refusal(500, 'serverFault') : { items: [{ ...layout, state: 'draft' }], next: 'more' },
+        'GET /console/layouts/ids': ({ query }) =>
+            query.cursor ? listOf(ids.slice(1200)) : { items: ids.slice(0, 1200), next: 'more' },
+        'POST /console/layouts/state': ({ body }) => ({ count: body.ids.length, refused: 0, undoId: 'u' }),
+    });
+    await press(`Select ${layout.title}`, 'checkbox');
+    await press('Select all');
+    await screen.findByText('1,501 selected');
+    askToConfirm.mockResolvedValueOnce(true);
+    await press('Publish');
+
+    await screen.findByText('1,501 published.');
+    expect(sent(calls, 'GET /console/layouts/ids')[0].query).toEqual({ state: 'draft', village: 'main', level: '12' });
+    expect(sent(calls, 'POST /console/layouts/state').flatMap(({ body }) => body.ids)).toEqual(ids);
 });
 
 test('the list of armies gives the level and difficulty', async () => {
