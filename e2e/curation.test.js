@@ -86,7 +86,7 @@ test('leaving an edited form asks first', async (t) => {
     assert.equal(await field(page, 'Title').inputValue(), 'Half done');
 });
 
-test("a cell of the grid leads to its list, where Select all reaches past what is loaded", async (t) => {
+test('a cell of the grid leads to its list, where Select all reaches past what is loaded', async (t) => {
     const site = await startSite(t);
     const links = Array.from({ length: 130 }, (_, seed) => madeUpLayoutLink(seed, { hall: 19 }));
     await site.curator.post('/console/layouts/import', asForm(links.join('\n')));
@@ -114,14 +114,16 @@ test("a cell of the grid leads to its list, where Select all reaches past what i
     await see(page, 'Published.');
 });
 
-test("pasted rows are previewed, then imported as the curator reads their categories and dates", async (t) => {
+test('pasted rows are previewed, then imported as the curator reads their categories and dates', async (t) => {
     const site = await startSite(t);
     const page = await openConsole(t, site, '/import');
     await fill(page, 'Links or spreadsheet rows', 'nothing here');
     await tap(page, 'Preview');
     await see(page, 'No layout links were found');
 
-    const rows = ['Legend', 'Farming base'].map((type) => `${madeUpLayoutLink(type)}\t${type}\t01/02/2026`);
+    const rows = ['Legend', 'Farming base'].map(
+        (type) => `${madeUpLayoutLink(type)}\t${type}\t01/02/2026`,
+    );
     await fill(page, 'Links or spreadsheet rows', ['Link\tType\tDate', ...rows].join('\n'));
     await tap(page, 'Preview');
     await see(page, '2 layouts have no title');
@@ -134,7 +136,9 @@ test("pasted rows are previewed, then imported as the curator reads their catego
     await tap(page, 'Import');
     await see(page, '2 added');
     assert.deepEqual(
-        (await allLayouts(site)).map(({ state, category, listedOn }) => `${state} ${category} ${listedOn}`),
+        (await allLayouts(site)).map(
+            ({ state, category, listedOn }) => `${state} ${category} ${listedOn}`,
+        ),
         ['draft topLeague 2026-02-01', 'draft farming 2026-02-01'],
     );
 });

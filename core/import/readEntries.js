@@ -41,7 +41,8 @@ function findPassedOver(text, entries) {
     const passedOver = [];
     for (const [index, line] of text.split(LINE_END).entries()) {
         for (const code of codesIn(line)) {
-            if (!taken.has(code)) passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
+            if (!taken.has(code))
+                passedOver.push({ row: index + 1, texts: {}, link: code, isPassedOver: true });
             taken.add(code);
         }
     }

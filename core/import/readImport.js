@@ -130,6 +130,14 @@ export function readImport(text, options = {}, tables = bundledTables) {
         };
         const hiddenState = readHiddenState(entry, notice);
         const isTitleSupplied = title === '';
-        return { row, fields, notices, hiddenState, isTitleSupplied, theirCategory, isCategoryChosen };
+        return {
+            row,
+            fields,
+            notices,
+            hiddenState,
+            isTitleSupplied,
+            theirCategory,
+            isCategoryChosen,
+        };
     });
 }

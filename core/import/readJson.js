@@ -90,7 +90,9 @@ function readRecord(record, headings, depth) {
     const isOneLayout = links.length > 0 || parts.some(({ isOwn }) => isOwn);
     const texts = { ...(isOneLayout && details.length > 0 && textsOf(details)), ...textsOf(plain) };
     for (const { entries, isOwn } of parts) {
-        for (const field of isOwn ? Object.keys(texts) : SHARED_FIELDS.filter((name) => texts[name])) {
+        for (const field of isOwn
+            ? Object.keys(texts)
+            : SHARED_FIELDS.filter((name) => texts[name])) {
             for (const entry of entries) entry.texts[field] ??= texts[field];
         }
     }

@@ -17,8 +17,8 @@ const CSV = [
 export default async function curationTour({ t, open, stop }) {
     const site = await startSite(t);
     for (const [seed, hall] of [19, 18, 18, 18, 18, 18, 17].entries()) {
-await site.addLayout({ title: `Keep ${seed}`, gameLink: madeUpLayoutLink(seed, { hall }) });
-}
+        await site.addLayout({ title: `Keep ${seed}`, gameLink: madeUpLayoutLink(seed, { hall }) });
+    }
     const ring = await site.addLayout({ title: 'Ring road', gameLink: madeUpLayoutLink('ring') });
     await site.addLayout({ title: 'Spiral garden with a rather long name', category: 'artistic' });
     await site.addLayout({ title: 'Box base', state: 'draft', category: 'trophy' });

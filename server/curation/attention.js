@@ -3,7 +3,8 @@ import { DAY_MS, isoAfter } from '../../core/time.js';
 import { countRows } from '../db/helpers.js';
 import { fetchPage } from '../db/keyset.js';
 import { layoutShelf } from '../layouts/shelf.js';
-import { ORDERS, publishedAmong, toCuratorItem } from '../library/queries.js';
+import { toCuratorItem } from '../library/items.js';
+import { ORDERS, publishedAmong } from '../library/queries.js';
 
 // Each of these shows that the link was alive at the time.
 const SIGNS_OF_LIFE = ['publishedAt', 'lastCopiedAt', 'checkedAt'];

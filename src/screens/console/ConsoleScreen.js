@@ -72,7 +72,7 @@ export default function ConsoleScreen({ navigation }) {
             </Panel>
             <Panel>
                 {screenRow(SCREEN.importLayouts, 'cloud-upload')}
-                {screenRow(SCREEN.pictureDownloads, 'images')}
+                {screenRow(SCREEN.pictureDownloads, 'cloud-download')}
                 {screenRow(SCREEN.tables, 'list')}
             </Panel>
         </ScreenFrame>

@@ -11,7 +11,10 @@ import { press } from '../../testing/player';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('../../lib/dialogs', () => ({ ...jest.requireActual('../../lib/dialogs'), askToConfirm: jest.fn() }));
+jest.mock('../../lib/dialogs', () => ({
+    ...jest.requireActual('../../lib/dialogs'),
+    askToConfirm: jest.fn(),
+}));
 jest.mock('../../lib/fileOfAsset', () => ({
     fileOfAsset: ({ size }) => new Blob([new Uint8Array(size)]),
 }));
@@ -98,7 +101,10 @@ test('Publish after a lost answer sends the same id', async () => {
 
 test('a link for another hall moves the layout only after a yes', async () => {
     const route = `PATCH /layouts/${layout.id}`;
-    const calls = openAsCurator(`layout/${layout.id}`, { [`GET /layouts/${layout.id}`]: layout, [route]: layout });
+    const calls = openAsCurator(`layout/${layout.id}`, {
+        [`GET /layouts/${layout.id}`]: layout,
+        [route]: layout,
+    });
     const link = await screen.findByLabelText('Layout link');
     fireEvent.changeText(link, layout.gameLink.replace('TH12', 'TH13'));
     fireEvent.changeText(screen.getByLabelText('Note'), 'Rebuilt');
@@ -114,12 +120,24 @@ test('a link for another hall moves the layout only after a yes', async () => {
 
 test('a selection of any size is sent in parts, under the filters of the address', async () => {
     const ids = [layout.id, ...Array.from({ length: 1500 }, (_, index) => `id ${index}`)];
-    const calls = openAsCurator('shelf/layout?state=draft&village=main&level=12&category=nonsense', {
-        'GET /console/layouts': ({ query }) => query.cursor ? refusal(500, 'serverFault') : { items: [{ ...layout, state: 'draft' }], next: 'more' },
-        'GET /console/layouts/ids': ({ query }) =>
-            query.cursor ? listOf(ids.slice(1200)) : { items: ids.slice(0, 1200), next: 'more' },
-        'POST /console/layouts/state': ({ body }) => ({ count: body.ids.length, refused: 0, undoId: 'u' }),
-    });
+    const calls = openAsCurator(
+        'shelf/layout?state=draft&village=main&level=12&category=nonsense',
+        {
+            'GET /console/layouts': ({ query }) =>
+                query.cursor
+                    ? refusal(500, 'serverFault')
+                    : { items: [{ ...layout, state: 'draft' }], next: 'more' },
+            'GET /console/layouts/ids': ({ query }) =>
+                query.cursor
+                    ? listOf(ids.slice(1200))
+                    : { items: ids.slice(0, 1200), next: 'more' },
+            'POST /console/layouts/state': ({ body }) => ({
+                count: body.ids.length,
+                refused: 0,
+                undoId: 'u',
+            }),
+        },
+    );
     await press(`Select ${layout.title}`, 'checkbox');
     await press('Select all');
     await screen.findByText('1,501 selected');
@@ -127,7 +145,11 @@ test('a selection of any size is sent in parts, under the filters of the address
     await press('Publish');
 
     await screen.findByText('1,501 published.');
-    expect(sent(calls, 'GET /console/layouts/ids')[0].query).toEqual({ state: 'draft', village: 'main', level: '12' });
+    expect(sent(calls, 'GET /console/layouts/ids')[0].query).toEqual({
+        state: 'draft',
+        village: 'main',
+        level: '12',
+    });
     expect(sent(calls, 'POST /console/layouts/state').flatMap(({ body }) => body.ids)).toEqual(ids);
 });
 
