@@ -1,94 +1,93 @@
+// A heart changes the device at once. An account hears of it when it can, as an addition or a
+// removal, so that two devices never undo each other.
 import { RuleError } from '../../core/RuleError.js';
 import { FAVOURITES_LIMIT } from '../../core/library/vocabulary.js';
-import { serverAddress } from '../api/callServer';
 import { favouriteCalls } from '../api/favourites';
-import { pictureVault } from '../lib/pictureVault';
+import { i18next } from '../i18n';
+import { describeError } from '../i18n/describeError';
 import { changeFavourites, findFavourite, useFavourites } from '../store/favourites';
-import { isSignedIn } from '../store/session';
-import { showFailure } from '../store/toasts';
+import { isSignedIn, useSession } from '../store/session';
+import { offerUndo, showFailure, showToast } from '../store/toasts';
 import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
+import { learnFrom, lookUpItems, withLatest } from './items';
+import { keepPictures } from './keptPictures';
 
 const inTurn = makeQueue();
-const inPictureTurn = makeQueue();
-
-// Hearts that the server has yet to answer, by item: the entry that it last confirmed, if any, and
-// how many taps are on their way.
-const unanswered = new Map();
 
 const storedEntries = () => useFavourites.getState().entries;
 const deviceOnly = (entries) => entries.filter((entry) => !entry.isSynced);
+const currentUserId = () => useSession.getState().profile?.id;
+const ownUnsent = () =>
+    useFavourites.getState().unsent.filter(({ userId }) => userId === currentUserId());
+const dropUnsent = (isDropped) =>
+    useFavourites.setState(({ unsent }) => ({ unsent: unsent.filter((tap) => !isDropped(tap)) }));
+const isSameHeart = (a, b) => a.userId === b.userId && a.itemId === b.itemId;
 
-/** Puts an item's entry on top, or with no `entry` takes it away. */
-const showEntry = (itemId, entry) =>
-    changeFavourites((entries) => [
-        ...(entry ? [entry] : []),
-        ...entries.filter((other) => other.itemId !== itemId),
-    ]);
-
-/** Makes the vault hold the favourites' pictures and no others. Any it misses, the next sync gets. */
-const keepPictures = () =>
-    inPictureTurn(async () => {
-        const paths = storedEntries().flatMap(({ item }) => [item?.thumbUrl, item?.imageUrl]);
-        const wanted = [...new Set(paths)].filter(Boolean).map(serverAddress);
-        const kept = new Set(await pictureVault.names());
-
-        const missing = wanted.filter((url) => !kept.delete(pictureVault.nameOf(url)));
-        for (const unwanted of kept) await pictureVault.remove(unwanted);
-        // One that fails must not keep back the rest.
-        for (const url of missing) await pictureVault.add(url).catch(() => {});
-    }).catch(() => {});
-
-/** An account's change needs the server. After the last tap, a heart shows what the server has. */
-async function sendHeart(itemId, before, after) {
-    const heart = unanswered.get(itemId) ?? { confirmed: before, taps: 0 };
-    unanswered.set(itemId, heart);
-    heart.taps += 1;
-
-    const change = after ? { add: [after] } : { remove: [before] };
-    let failure;
-    try {
-        await inTurn(forThisPlayer(() => favouriteCalls.change(change)));
-        heart.confirmed = after;
-    } catch (error) {
-        failure = error;
+async function sendUnsent(own) {
+    for (let [tap] = ownUnsent(); tap; [tap] = ownUnsent()) {
+        try {
+            await own(favouriteCalls.change(tap.isKept ? { add: [tap] } : { remove: [tap] }));
+        } catch (error) {
+            if (error.isPassing) throw error;
+            // What the account has no room for stays on the device.
+            showFailure(error);
+            changeFavourites((entries) =>
+                entries.map((entry) =>
+                    entry.itemId === tap.itemId ? { ...entry, isSynced: false } : entry,
+                ),
+            );
+        }
+        // A heart that was tapped again meanwhile still waits.
+        dropUnsent((other) => isSameHeart(other, tap) && other.isKept === tap.isKept);
     }
-
-    // A sign-out forgets the hearts on their way.
-    if (unanswered.get(itemId) !== heart) return;
-    if (failure) showFailure(failure);
-    heart.taps -= 1;
-    if (heart.taps > 0) return;
-    unanswered.delete(itemId);
-    if (failure) showEntry(itemId, heart.confirmed);
 }
 
-async function setFavourite(itemId, entry) {
-    const before = findFavourite(itemId);
-    showEntry(itemId, entry);
-    if (isSignedIn() && (before || entry)) await sendHeart(itemId, before, entry);
-    await keepPictures();
+export async function resendFavourites() {
+    if (ownUnsent().length > 0) await inTurn(forThisPlayer(sendUnsent));
 }
 
-export const removeFavourite = ({ itemId }) => setFavourite(itemId, undefined);
+/** One write holds the heart and its tap, so closing the app cannot part them. */
+function setFavourite({ itemType, itemId, item, isGone }, isKept, place = 0) {
+    const tap = { userId: currentUserId(), itemType, itemId, isKept };
+    const entry = withLatest({ itemType, itemId, item, isGone, isSynced: isSignedIn() });
+    useFavourites.setState(({ entries, unsent }) => {
+        const others = entries.filter((other) => other.itemId !== itemId);
+        if (isKept) others.splice(place, 0, entry);
+        return {
+            entries: others,
+            unsent: isSignedIn()
+                ? [...unsent.filter((other) => !isSameHeart(other, tap)), tap]
+                : unsent,
+        };
+    });
+    keepPictures();
+    return resendFavourites();
+}
+
+function sayItWaits(error) {
+    if (error.code === 'sessionEnded') return;
+    showToast(`${describeError(error)} ${i18next.t('favourites.sentLater')}`, 'amber');
+}
+
+export function removeFavourite(entry) {
+    const place = storedEntries().findIndex(({ itemId }) => itemId === entry.itemId);
+    const userId = currentUserId();
+    offerUndo(i18next.t('favourites.removed'), () => {
+        if (userId === currentUserId()) setFavourite(entry, true, place).catch(sayItWaits);
+    });
+    // It is sent later too, and saying so would take the place of Undo.
+    return setFavourite(entry, false).catch(() => {});
+}
 
 export async function toggleFavourite(itemType, item) {
-    if (findFavourite(item.id)) return setFavourite(item.id, undefined);
+    const kept = findFavourite(item.id);
+    if (kept) return removeFavourite(kept);
     if (storedEntries().length >= FAVOURITES_LIMIT) {
         return showFailure(new RuleError('favouritesFull', { limit: FAVOURITES_LIMIT }));
     }
-    const entry = { itemType, itemId: item.id, item, isGone: false, isSynced: isSignedIn() };
-    return setFavourite(item.id, entry);
+    return setFavourite({ itemType, itemId: item.id, item, isGone: false }, true).catch(sayItWaits);
 }
-
-/** A retired item keeps its last known title, so the player can tell which one went. */
-const refreshed = ({ itemType, itemId, item }, isSynced) => ({
-    itemType,
-    itemId,
-    item: item ?? findFavourite(itemId)?.item ?? null,
-    isGone: item === null,
-    isSynced,
-});
 
 function lackingIn(items, entries) {
     const held = new Set(items.map(({ itemId }) => itemId));
@@ -97,25 +96,25 @@ function lackingIn(items, entries) {
 
 /** Favourites that the account has no room for stay on the device. */
 async function syncWithAccount(own) {
-    let { items } = await own(favouriteCalls.list());
+    await sendUnsent(own);
+    let { items } = await own(learnFrom(favouriteCalls.list));
     const add = lackingIn(items, storedEntries()).slice(0, FAVOURITES_LIMIT - items.length);
-    if (add.length > 0) ({ items } = await own(favouriteCalls.addAndList(add)));
+    if (add.length > 0) ({ items } = await own(learnFrom(() => favouriteCalls.addAndList(add))));
 
     // The answer knows nothing of taps made since it was asked for.
-    const isSettled = ({ itemId }) => !unanswered.has(itemId);
+    const tapped = new Set(ownUnsent().map(({ itemId }) => itemId));
+    const isSettled = ({ itemId }) => !tapped.has(itemId);
+    const fromAccount = ({ itemType, itemId, item }) =>
+        withLatest({ itemType, itemId, item, isGone: item === null, isSynced: true });
     changeFavourites((entries) => [
         ...entries.filter((entry) => !isSettled(entry)),
         ...lackingIn(items, entries).filter(isSettled),
-        ...items.filter(isSettled).map((entry) => refreshed(entry, true)),
+        ...items.filter(isSettled).map(fromAccount),
     ]);
+    await lookUpItems(deviceOnly(storedEntries()));
 }
 
-async function refreshAsGuest(own) {
-    if (storedEntries().length === 0) return;
-    const { items } = await own(favouriteCalls.lookUp(storedEntries()));
-    const latest = new Map(items.map((entry) => [entry.itemId, refreshed(entry, false)]));
-    changeFavourites((current) => current.map((entry) => latest.get(entry.itemId) ?? entry));
-}
+const refreshAsGuest = () => lookUpItems(storedEntries());
 
 /** Joins a guest's favourites to the account, and learns of edits and retirements. */
 export async function syncFavourites() {
@@ -123,8 +122,9 @@ export async function syncFavourites() {
     keepPictures();
 }
 
-export function forgetAccountFavourites() {
-    unanswered.clear();
+/** Unsent taps wait unseen for their player's next sign-in, unless the account is no more. */
+export function forgetAccountFavourites({ userId, isDeleted } = {}) {
+    if (isDeleted) dropUnsent((tap) => tap.userId === userId);
     changeFavourites(deviceOnly);
     keepPictures();
 }

@@ -10,6 +10,9 @@ export const libraryCalls = {
     read: (itemType, id) => callServer('GET', pathOf(itemType, id)),
     countCopy: ({ itemType, itemId, copiedAt }) =>
         callServer('POST', pathOf(itemType, itemId, 'copy'), { query: { copiedAt } }),
+    check: (itemType, items) => callServer('POST', pathOf(itemType, 'check'), { body: { items } }),
+    confirmLink: (id, query) => callServer('POST', pathOf('layout', id, 'confirm'), { query }),
+    reportLink: (id, query) => callServer('POST', pathOf('layout', id, 'report'), { query }),
 
     listAll: (itemType, query) => callServer('GET', `/console${pathOf(itemType)}`, { query }),
     create: (itemType, body) => callServer('POST', pathOf(itemType), { body }),

@@ -10,7 +10,7 @@ const seenCache = createQueryPersister({
     prefix: CACHE_PREFIX,
     maxAge: 7 * DAY_MS,
     // Raise this when a cached answer changes shape.
-    buster: '1',
+    buster: '2',
 });
 
 /** Query options that show the last answer at once, and offline, for 7 days. */

@@ -16,6 +16,20 @@ export const CATEGORY_LOOK = {
     topLeague: { tone: 'violet', icon: 'diamond' },
 };
 
+export const TRAIT_ICON = {
+    'all-round': 'aperture',
+    'anti-air': 'airplane',
+    'anti-ground': 'footsteps',
+    'anti-2-star': 'star-half',
+    'anti-3-star': 'star',
+    'star-denial': 'star-outline',
+    hybrid: 'git-merge',
+    'game-default': 'home',
+};
+
 // Screenshots are about this shape. The base is a diamond in the middle, with scenery to each side.
 export const PICTURE_RATIO = 16 / 9;
 export const BASE_RATIO = 4 / 3;
+
+/** A layout's date as a time. It names a day, which must not shift with the player's time zone. */
+export const listedTime = ({ listedOn }) => `${listedOn}T12:00`;

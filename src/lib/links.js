@@ -6,7 +6,7 @@ import { GAME_SCHEME } from '../../core/links/gameLinks.js';
 
 export const openAddress = (url) => Linking.openURL(url);
 
-/** Opens a game link at once, and resolves to whether the game is known to be installed. */
+/** Opens a game link at once, and resolves to whether the game is installed. */
 export async function openInGame(url) {
     // The https link opens either way, in the game or the browser. Only the scheme tells which.
     const [, isInstalled] = await Promise.all([
@@ -17,8 +17,8 @@ export async function openInGame(url) {
 }
 
 /** Resolves to whether a share sheet was offered. */
-export const offerShareSheet = ({ title, url }) =>
-    Share.share({ title, message: `${title}\n${url}` }).then(
+export const offerShareSheet = (title, message) =>
+    Share.share({ title, message }).then(
         () => true,
         () => false,
     );

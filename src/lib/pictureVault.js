@@ -1,8 +1,18 @@
 // Favourites' pictures, kept as files: the image cache drops what has not been shown lately.
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-const vault = () => new Directory(Paths.document, 'favourite-pictures');
+// They stay out of the phone's backup, where they would crowd out plans. Android has a rule for this
+// folder, in plugins/. On iOS only the caches are left out, which it empties when the phone is full.
+const home = () => (Platform.OS === 'ios' ? Paths.cache : Paths.document);
+const vault = () => new Directory(home(), 'favourite-pictures');
 const fileName = (url) => url.split('/').slice(-2).join('-');
+const fileOf = (url) => new File(vault(), fileName(url));
+
+function keptAddress(url) {
+    const file = fileOf(url);
+    return file.exists ? file.uri : null;
+}
 
 /** The addresses' kept copies, by the names that this vault gives them. */
 export const pictureVault = {
@@ -15,17 +25,18 @@ export const pictureVault = {
             .map(({ name }) => name);
     },
 
-    /** Moved in only when whole: on Android, a download that breaks off leaves half a file. */
+    /** Gives its size. It is moved in only when whole: on Android, a broken download leaves half a file. */
     async add(url) {
         const arriving = new File(Paths.cache, fileName(url));
         await File.downloadFileAsync(url, arriving, { idempotent: true });
         await arriving.move(vault());
+        return fileOf(url).size;
     },
 
+    sizeOf: async (url) => fileOf(url).size,
     remove: async (name) => new File(vault(), name).delete(),
 
-    async find(url) {
-        const file = new File(vault(), fileName(url));
-        return file.exists ? file.uri : null;
-    },
+    /** The kept copy to show in place of `url`, so that the image cache does not store a second. */
+    peek: keptAddress,
+    find: async (url) => keptAddress(url),
 };

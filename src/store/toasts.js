@@ -10,6 +10,8 @@ export const showFailure = (error) => showToast(describeError(error), 'red');
 /** Says what was removed or changed, with an Undo button that calls `undo`. */
 export const offerUndo = (text, undo) =>
     useToast.setState({ toast: { text, tone: 'slate', undo } });
+/** Says something in a low voice, with a button that calls `dismiss` so that it is never said again. */
+export const showHint = (text, dismiss) => useToast.setState({ toast: { text, dismiss } });
 export const hideToast = () => useToast.setState({ toast: null });
 
 export async function takeUndo() {

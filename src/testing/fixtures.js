@@ -14,6 +14,10 @@ export const layoutOf = (changes) => ({
     copyCount: 4,
     state: 'published',
     publishedAt: '2026-03-05T12:00:00.000Z',
+    listedOn: '2026-03-05',
+    newSince: null,
+    lastOpenedAt: null,
+    note: '',
     version: 1,
     ...changes,
 });

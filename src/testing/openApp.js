@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import App from '../../App';
 import { queryClient } from '../api/queryClient';
+import { useSeenItems } from '../store/seenItems';
 import { hideToast } from '../store/toasts';
 import { DEVICE_STORES } from './deviceStores';
 
@@ -19,6 +20,7 @@ beforeEach(async () => {
     jest.clearAllMocks();
     queryClient.clear();
     hideToast();
+    useSeenItems.setState(useSeenItems.getInitialState());
     DEVICE_STORES.forEach((store) => store.setState(store.getInitialState()));
     await AsyncStorage.clear();
 });

@@ -1,58 +1,80 @@
-// Draws the current toast. Only its Undo takes a tap from what lies under it.
+// Draws the current toast. Only its button takes a tap from what lies under it.
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import { takeUndo, useToast } from '../../store/toasts';
+import { hideToast, takeUndo, useToast } from '../../store/toasts';
 import { CARD_LIFT, CORNER, GAP, THEME, TOUCH_SIZE } from '../../theme';
 import AppText from '../ui/AppText';
 import Tappable from '../ui/Tappable';
 
 const CLEAR_OF_BARS = 120;
+const UNDER_HEADER = 60;
+
+function Message({ text, tone, undo }) {
+    const { t } = useWords();
+    const theme = useTheme();
+    const styles = useStyles();
+    const backgroundColor = tone === 'slate' ? theme.stage : theme.tones[tone].fill;
+    return (
+        <View style={[styles.toast, { backgroundColor }]}>
+            <AppText size="small" tone="onFill" bold center={!undo} style={styles.text}>
+                {text}
+            </AppText>
+            {undo && (
+                <Tappable style={styles.button} onPress={takeUndo}>
+                    <AppText size="small" bold style={styles.undoText}>
+                        {t('common.undo')}
+                    </AppText>
+                </Tappable>
+            )}
+        </View>
+    );
+}
+
+function Hint({ text, dismiss }) {
+    const { t } = useWords();
+    const styles = useStyles();
+    function hideForGood() {
+        hideToast();
+        dismiss();
+    }
+    return (
+        <View style={[styles.toast, styles.hint]}>
+            <AppText size="caption" style={[styles.text, styles.hintText]}>
+                {text}
+            </AppText>
+            <Tappable style={[styles.button, styles.hintButton]} onPress={hideForGood}>
+                <AppText size="caption" tone="violet" bold center>
+                    {t('library.dontShowAgain')}
+                </AppText>
+            </Tappable>
+        </View>
+    );
+}
 
 /** The app has one layer, and each open sheet its own, named `sheet`. The top one draws. */
 export default function ToastLayer({ sheet }) {
-    const { t } = useWords();
-    const theme = useTheme();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const toast = useToast((state) => (state.sheets.at(-1) === sheet ? state.toast : null));
 
-    const fill = toast?.tone === 'slate' ? theme.stage : theme.tones[toast?.tone]?.fill;
-    // A sheet fills the foot of the screen, so there the toast stands at the top.
-    const place = sheet
-        ? { marginTop: insets.top + GAP.small }
-        : { marginTop: 'auto', marginBottom: insets.bottom + CLEAR_OF_BARS };
+    // A sheet fills the foot of the screen, and a hint must cover no Copy, so both stand at the top.
+    const place =
+        sheet || toast?.dismiss
+            ? { marginTop: insets.top + (sheet ? GAP.small : UNDER_HEADER) }
+            : { marginTop: 'auto', marginBottom: insets.bottom + CLEAR_OF_BARS };
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
             <View role="status" style={[styles.host, place]}>
-                {toast && (
-                    <View style={[styles.toast, { backgroundColor: fill }]}>
-                        <AppText
-                            size="small"
-                            tone="onFill"
-                            bold
-                            center={!toast.undo}
-                            style={styles.text}
-                        >
-                            {toast.text}
-                        </AppText>
-                        {toast.undo && (
-                            <Tappable style={styles.undo} onPress={takeUndo}>
-                                <AppText size="small" bold style={styles.undoText}>
-                                    {t('common.undo')}
-                                </AppText>
-                            </Tappable>
-                        )}
-                    </View>
-                )}
+                {toast && (toast.dismiss ? <Hint {...toast} /> : <Message {...toast} />)}
             </View>
         </KeyboardAvoidingView>
     );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((theme) => ({
     overlay: {
         position: 'absolute',
         top: 0,
@@ -76,7 +98,10 @@ const useStyles = themedStyles(() => ({
         paddingVertical: GAP.small + GAP.tiny,
         pointerEvents: 'none',
     },
-    undo: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: GAP.medium },
+    hint: { borderWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    hintText: { paddingVertical: GAP.tiny, paddingRight: 0 },
+    hintButton: { maxWidth: '42%' },
+    button: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: GAP.medium },
     // The toast is dark in both themes.
     undoText: { color: THEME.dark.tones.violet.ink },
 }));

@@ -1,48 +1,80 @@
-// Layout Detail's large picture, which opens to zoom.
+// Layout Detail's large picture, with its controls under it so that nothing covers the base.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { SCREEN } from '../../constants/screens';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, GAP } from '../../theme';
 import { loadedOnDemand } from '../app/loadedOnDemand';
-import Glyph from '../ui/Glyph';
+import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
+import IconAction from '../ui/IconAction';
+import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import LayoutPicture from './LayoutPicture';
 
 const PictureZoom = loadedOnDemand(() => import('./PictureZoom'));
 
-export default function DetailPicture({ layout }) {
-    const { t } = useWords();
-    const theme = useTheme();
-    const styles = useStyles();
-    const [isZooming, setZooming] = useState(false);
-
-    const picture = (
-        <LayoutPicture large whole={!layout.imageUrl} layout={layout} style={styles.picture} />
-    );
-    if (!layout.imageUrl) return picture;
+function Pager({ place, count, hasMore, toPrevious, toNext }) {
+    const { t, format } = useWords();
     return (
-        <View>
-            <Tappable label={t('layouts.zoom')} onPress={() => setZooming(true)}>
-                {picture}
-                <View style={styles.hint}>
-                    <Glyph name="expand" color={theme.onFill} />
-                </View>
-            </Tappable>
+        <Row gap={0}>
+            <IconAction
+                icon="chevron-back"
+                label={t('layouts.previous')}
+                disabled={!toPrevious}
+                onPress={toPrevious}
+            />
+            <AppText size="small" tone="soft">
+                {`${format.number(place)} / ${format.number(count)}${hasMore ? '+' : ''}`}
+            </AppText>
+            <IconAction
+                icon="chevron-forward"
+                label={t('layouts.next')}
+                disabled={!toNext}
+                onPress={toNext}
+            />
+        </Row>
+    );
+}
+
+/** `neighbours` is what useNeighbours gives. */
+export default function DetailPicture({ layout, neighbours }) {
+    const { t } = useWords();
+    const navigation = useNavigation();
+    const [isZooming, setZooming] = useState(false);
+    const zoom = () => setZooming(true);
+
+    const picture = <LayoutPicture large layout={layout} style={styles.picture} />;
+    const action = layout.imageUrl
+        ? { icon: 'expand', title: t('layouts.enlarge'), onPress: zoom }
+        : {
+              title: t('submit.addScreenshot'),
+              onPress: () => navigation.navigate(SCREEN.submit, { layoutId: layout.id }),
+          };
+
+    return (
+        <View style={styles.stage}>
+            {layout.imageUrl ? (
+                // Keyed, so that a mouse's swipe does not end as a click on the next picture.
+                <Tappable key={layout.id} label={t('layouts.zoom')} onPress={zoom}>
+                    {picture}
+                </Tappable>
+            ) : (
+                picture
+            )}
+            <Row spread gap={0}>
+                {neighbours ? <Pager {...neighbours} /> : <View />}
+                <ActionButton compact kind="plain" style={styles.action} {...action} />
+            </Row>
             {isZooming && <PictureZoom layout={layout} onClose={() => setZooming(false)} />}
         </View>
     );
 }
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
+    stage: { gap: GAP.tiny, marginBottom: -GAP.small },
     picture: { borderRadius: CORNER.medium },
-    hint: {
-        position: 'absolute',
-        right: GAP.small,
-        bottom: GAP.small,
-        padding: GAP.small,
-        borderRadius: CORNER.small,
-        backgroundColor: theme.scrim,
-    },
-}));
+    action: { flexShrink: 1 },
+});

@@ -1,48 +1,73 @@
-// A layout's picture; failing that, the copy kept for a favourite; failing that, its cover.
-import { Image } from 'expo-image';
+// A layout's picture or, if it has none, its cover.
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { serverAddress } from '../../api/callServer';
 import { BASE_RATIO, PICTURE_RATIO } from '../../constants/library';
 import { themedStyles } from '../../hooks/useTheme';
-import { pictureVault } from '../../lib/pictureVault';
+import { useWords } from '../../hooks/useWords';
+import { GAP } from '../../theme';
+import AppText from '../ui/AppText';
+import Glyph from '../ui/Glyph';
 import LayoutCover from './LayoutCover';
+import RetriedImage from './RetriedImage';
 
-/** It is cropped to the base, unless `whole`. `large` settles for the thumbnail offline. */
+/** A large cover has less to show than a base, so it takes less room. */
+export const ratioOf = (layout, large) => (large && !layout.imageUrl ? PICTURE_RATIO : BASE_RATIO);
+
+/**
+ * It is cropped to the base, unless `whole`. `large` draws the full size over the thumbnail, which
+ * comes sooner and is what is left offline. Below a `coverScale` of 1 there is no room for words.
+ */
 export default function LayoutPicture({ layout, large, whole, coverScale = large ? 2 : 1, style }) {
+    const { t } = useWords();
     const styles = useStyles();
-    const paths = [large && layout.imageUrl, layout.thumbUrl].filter(Boolean);
-    // What to show in place of each address that failed: a kept copy, or null.
-    const [substitutes, setSubstitutes] = useState({});
+    const [failures, setFailures] = useState({});
+    const paths = [...new Set([layout.thumbUrl, large && layout.imageUrl])].filter(Boolean);
+    const frame = [
+        styles.frame,
+        { aspectRatio: whole ? PICTURE_RATIO : ratioOf(layout, large) },
+        style,
+    ];
 
-    const address = paths.map(serverAddress).find((url) => substitutes[url] !== null);
-    async function giveWay() {
-        const kept =
-            address in substitutes ? null : await pictureVault.find(address).catch(() => null);
-        setSubstitutes((known) => ({ ...known, [address]: kept }));
-    }
-
-    return (
-        <View style={[styles.frame, whole && styles.whole, style]}>
-            {address ? (
-                <Image
-                    source={{ uri: substitutes[address] ?? address }}
-                    accessibilityLabel={layout.title}
-                    cachePolicy="memory-disk"
-                    contentFit={whole ? 'contain' : 'cover'}
-                    style={styles.picture}
-                    onError={giveWay}
-                />
-            ) : (
+    if (paths.length === 0) {
+        return (
+            <View style={frame}>
                 <LayoutCover layout={layout} scale={coverScale} />
+            </View>
+        );
+    }
+    return (
+        <View style={frame}>
+            {paths.every((path) => failures[path]) && (
+                <View style={[StyleSheet.absoluteFill, styles.failure]}>
+                    <Glyph name="cloud-offline-outline" size={24} />
+                    {coverScale >= 1 && (
+                        <AppText size="caption" tone="soft" center maxFontSizeMultiplier={1.2}>
+                            {t('layouts.pictureFailed')}
+                        </AppText>
+                    )}
+                </View>
             )}
+            {paths.map((path, index) => (
+                <RetriedImage
+                    key={path}
+                    path={path}
+                    label={index === 0 ? layout.title : ''}
+                    contentFit={whole ? 'contain' : 'cover'}
+                    onOutcome={(hasFailed) =>
+                        setFailures((known) =>
+                            Boolean(known[path]) === hasFailed
+                                ? known
+                                : { ...known, [path]: hasFailed },
+                        )
+                    }
+                />
+            ))}
         </View>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
-    frame: { aspectRatio: BASE_RATIO, backgroundColor: theme.stage, overflow: 'hidden' },
-    whole: { aspectRatio: PICTURE_RATIO },
-    picture: { flex: 1 },
+    frame: { backgroundColor: theme.sunken, overflow: 'hidden' },
+    failure: { alignItems: 'center', justifyContent: 'center', gap: GAP.tiny, padding: GAP.small },
 }));

@@ -40,7 +40,7 @@ export default function PictureZoom({ layout, onClose }) {
                             testID="zoomed-picture"
                             style={[styles.untouchable, { width }, transform]}
                         >
-                            <LayoutPicture large whole layout={layout} />
+                            <LayoutPicture large whole layout={layout} style={styles.backdrop} />
                         </Animated.View>
                     </Animated.View>
                 </GestureDetector>
@@ -69,6 +69,7 @@ export default function PictureZoom({ layout, onClose }) {
 
 const useStyles = themedStyles((theme) => ({
     stage: { flex: 1, backgroundColor: theme.stage, overflow: 'hidden' },
+    backdrop: { backgroundColor: theme.stage },
     centred: { alignItems: 'center', justifyContent: 'center' },
     // A browser would drag the image itself instead of panning.
     untouchable: { pointerEvents: 'none' },

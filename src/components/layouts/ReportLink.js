@@ -1,7 +1,7 @@
 // Links die unseen, so a player who meets a dead one can tell the curators.
 import { useMutation } from '@tanstack/react-query';
 
-import { curationCalls } from '../../api/curation';
+import { reportLink } from '../../actions/answers';
 import { useWords } from '../../hooks/useWords';
 import { showFailure } from '../../store/toasts';
 import ActionButton from '../ui/ActionButton';
@@ -10,12 +10,11 @@ import Notice from '../ui/Notice';
 export default function ReportLink({ layout }) {
     const { t } = useWords();
     const { data, variables, isPending, mutate } = useMutation({
-        mutationFn: curationCalls.reportLink,
+        mutationFn: reportLink,
         onError: showFailure,
     });
 
-    if (layout.state !== 'published') return null;
-    if (data && variables === layout.id) {
+    if (data && variables.gameLink === layout.gameLink) {
         return <Notice tone="green" text={t(data.counted ? 'report.thanks' : 'report.already')} />;
     }
     return (
@@ -25,7 +24,7 @@ export default function ReportLink({ layout }) {
             icon="flag-outline"
             title={t('report.action')}
             busy={isPending}
-            onPress={() => mutate(layout.id)}
+            onPress={() => mutate(layout)}
         />
     );
 }

@@ -1,4 +1,4 @@
-// The header's heart, one tap from either shelf to the favourites.
+// The header's heart, one tap from either shelf to the favourites and all else that is saved.
 import { useNavigation } from '@react-navigation/native';
 
 import { SCREEN } from '../../constants/screens';
@@ -11,7 +11,7 @@ export default function FavouritesLink({ itemType }) {
     return (
         <HeaderAction
             icon="heart"
-            label={t('screens.Favourites')}
+            label={t('saved.sections.favourites')}
             onPress={() => navigation.navigate(SCREEN.favourites, { itemType })}
         />
     );

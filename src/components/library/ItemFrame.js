@@ -2,11 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { shareAddress } from '../../actions/copying';
+import { readItemId } from '../../../core/library/itemId.js';
+import { shareItem } from '../../actions/copying';
 import { removeFavourite } from '../../actions/favourites';
-import { serverAddress } from '../../api/callServer';
-import { SHELF } from '../../constants/library';
-import { useShelfItem } from '../../hooks/useLibrary';
+import { useShelfItem } from '../../hooks/useItems';
 import { useWords } from '../../hooks/useWords';
 import IconAction from '../ui/IconAction';
 import Placeholder from '../ui/Placeholder';
@@ -16,24 +15,23 @@ import ScreenFrame from '../ui/ScreenFrame';
 import CopyButton from './CopyButton';
 import HeartButton from './HeartButton';
 
-/** `children` is a function of the item. */
-export default function ItemFrame({ itemType, id, children }) {
+/** `children` is a function of the item. `id` may be as mangled as an address in a chat. */
+export default function ItemFrame({ itemType, id, aboveActions, children }) {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { query, item, isGone, favourite } = useShelfItem(itemType, id);
+    const { query, item, isGone, isUnknown, favourite } = useShelfItem(itemType, readItemId(id));
 
-    if (isGone) {
+    // Only the answer tells a retired item from a mangled address.
+    if (isGone && (item || !query.isPending)) {
         const action = favourite
             ? { title: t('common.remove'), onPress: () => removeFavourite(favourite) }
             : { title: t('common.back'), onPress: navigation.goBack };
+        const why = isUnknown
+            ? { icon: 'unlink', title: t('library.unknown'), line: t('library.unknownLine') }
+            : { icon: 'archive', title: t('library.gone'), line: t('library.goneLine') };
         return (
             <ScreenFrame>
-                <Placeholder
-                    icon="archive"
-                    title={t('library.gone')}
-                    line={t('library.goneLine')}
-                    action={action}
-                />
+                <Placeholder {...why} action={action} />
             </ScreenFrame>
         );
     }
@@ -45,14 +43,16 @@ export default function ItemFrame({ itemType, id, children }) {
         );
     }
 
-    const { path, titleOf } = SHELF[itemType];
-    const share = () => shareAddress(titleOf(item), serverAddress(`/app${path}/${id}`));
+    const share = () => shareItem(itemType, item);
     const actions = (
-        <Row>
-            <HeartButton itemType={itemType} item={item} />
-            <IconAction icon="share-social-outline" label={t('common.share')} onPress={share} />
-            <CopyButton itemType={itemType} item={item} style={styles.copy} />
-        </Row>
+        <>
+            {aboveActions}
+            <Row>
+                <HeartButton itemType={itemType} item={item} />
+                <IconAction icon="share-social-outline" label={t('common.share')} onPress={share} />
+                <CopyButton itemType={itemType} item={item} style={styles.copy} />
+            </Row>
+        </>
     );
     return <ScreenFrame footer={actions}>{children(item)}</ScreenFrame>;
 }

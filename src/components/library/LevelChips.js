@@ -4,7 +4,7 @@ import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import ChipRow from '../ui/ChipRow';
 
-export default function LevelChips({ village = 'main', value, countOf, onChange }) {
+export default function LevelChips({ village = 'main', countOf, ...props }) {
     const { t, terms } = useWords();
     const options = libraryLevels(village, useTables()).map((level) => ({
         value: level,
@@ -12,13 +12,5 @@ export default function LevelChips({ village = 'main', value, countOf, onChange 
         label: terms.level(village, level),
         count: countOf?.(level),
     }));
-    return (
-        <ChipRow
-            key={village}
-            label={t('library.level')}
-            options={options}
-            value={value}
-            onChange={onChange}
-        />
-    );
+    return <ChipRow key={village} label={t('library.level')} options={options} {...props} />;
 }

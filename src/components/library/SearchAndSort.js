@@ -8,8 +8,8 @@ import SearchField from '../ui/SearchField';
 
 const LEAST_WIDTH_FOR_LABEL = 375;
 
-/** It takes SearchField's props. The order is a preference that both shelves share. */
-export default function SearchAndSort(props) {
+/** It takes SearchField's props, and one more button `beside` them. Both shelves share the order. */
+export default function SearchAndSort({ beside, ...props }) {
     const { t } = useWords();
     const sort = usePreferences((preferences) => preferences.sort);
     const isNarrow = useWindowDimensions().width < LEAST_WIDTH_FOR_LABEL;
@@ -32,6 +32,7 @@ export default function SearchAndSort(props) {
                     usePreferences.setState({ sort: sort === 'newest' ? 'copies' : 'newest' })
                 }
             />
+            {beside}
         </Row>
     );
 }

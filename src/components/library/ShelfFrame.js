@@ -1,6 +1,6 @@
 // The frame of the Layouts and Armies tabs: the level as the title, the filters, and the cards.
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useIsLow, useIsSideways } from '../../hooks/useIsLow';
 import { useWords } from '../../hooks/useWords';
@@ -11,11 +11,23 @@ import FavouritesLink from './FavouritesLink';
 import SearchAndSort from './SearchAndSort';
 
 /**
- * `strip` continues the header, `search` holds SearchAndSort's props, and the rest are PagedList's.
+ * `strip` continues the header, `search` holds SearchAndSort's props, `note` stands under it, and the
+ * rest are PagedList's.
  * A new `listKey` starts the list at its top. What would push the first Copy out of view waits behind
- * a header button: the search row on a low screen, and sideways the strip and the filters too.
+ * a header button: the search row and `finerFilters` on a low screen, and sideways all the rest too.
  */
-export default function ShelfFrame({ itemType, title, strip, filters, search, listKey, ...list }) {
+export default function ShelfFrame({
+    itemType,
+    title,
+    strip,
+    filters,
+    finerFilters,
+    onHideFinerFilters,
+    search,
+    note,
+    listKey,
+    ...list
+}) {
     const { t } = useWords();
     const navigation = useNavigation();
     const isLow = useIsLow();
@@ -23,14 +35,21 @@ export default function ShelfFrame({ itemType, title, strip, filters, search, li
     const [isOpened, setOpened] = useState(false);
     const showsSearch = !isLow || isOpened;
     const showsFilters = !isSideways || isOpened;
-    const { onChangeText } = search;
     const scroller = useRef(null);
     useScrollToTop(scroller);
+
+    // What is hidden must not go on narrowing the list.
+    const clearHidden = useEffectEvent(() => {
+        search.onChangeText('');
+        onHideFinerFilters?.();
+    });
+    useEffect(() => {
+        if (!showsSearch) clearHidden();
+    }, [showsSearch]);
 
     useLayoutEffect(() => {
         function toggleSearch() {
             setOpened(!showsSearch);
-            onChangeText('');
             scroller.current.scrollToOffset({ offset: 0 });
         }
         const [icon, label] = isSideways
@@ -49,13 +68,15 @@ export default function ShelfFrame({ itemType, title, strip, filters, search, li
                 ),
             headerRight: () => <FavouritesLink itemType={itemType} />,
         });
-    }, [navigation, title, itemType, isLow, isSideways, showsSearch, onChangeText, t]);
+    }, [navigation, title, itemType, isLow, isSideways, showsSearch, t]);
 
     // Once it is typed into, the row stays when the phone is turned on its side.
     const header = showsFilters && (
         <>
             {filters}
+            {showsSearch && finerFilters}
             {showsSearch && <SearchAndSort {...search} onFocus={() => setOpened(true)} />}
+            {note}
         </>
     );
     return (

@@ -6,14 +6,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { GAP } from '../../theme';
 import ChoiceTile from './ChoiceTile';
+import SwitchPill from './SwitchPill';
 
-export default function ChipRow({ label, options, value, onChange }) {
+/** An array as `value` makes the chips switches. With nothing picked, the choice `near` is in view. */
+export default function ChipRow({ label, options, value, near, onChange }) {
     const isWide = useIsWide();
     const scroller = useRef(null);
     const hasScrolled = useRef(false);
     const [width, setWidth] = useState(0);
     const [centres, setCentres] = useState({});
-    const centre = centres[value];
+    const areSwitches = Array.isArray(value);
+    const Chip = areSwitches ? SwitchPill : ChoiceTile;
+    const picked = areSwitches ? value : [value];
+    const centre = centres[picked[0]] ?? centres[near];
 
     useEffect(() => {
         if (!width || !centre) return;
@@ -32,15 +37,15 @@ export default function ChipRow({ label, options, value, onChange }) {
 
     const chips = (
         <View
-            role="radiogroup"
+            role={areSwitches ? 'group' : 'radiogroup'}
             aria-label={label}
             style={[styles.chips, isWide ? styles.wrapped : styles.inset]}
         >
             {options.map((option) => (
-                <ChoiceTile
+                <Chip
                     key={String(option.value)}
                     option={option}
-                    isPicked={option.value === value}
+                    isPicked={picked.includes(option.value)}
                     style={isWide && styles.snug}
                     onLayout={measure(option)}
                     onPress={() => onChange(option.value)}

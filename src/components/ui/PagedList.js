@@ -1,4 +1,6 @@
 // A CardList over `usePagedList`: it pages, refreshes, and says when it shows an old copy.
+import { useState } from 'react';
+
 import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
 import CardList from './CardList';
@@ -6,15 +8,24 @@ import Notice from './Notice';
 import QueryPlaceholder from './QueryPlaceholder';
 import Spinner from './Spinner';
 
+/** A query with no answer forgets its error while it tries again, and the cards would jump. */
+function useStandingError({ error, isPending, isFetched }) {
+    const [lastError, setLastError] = useState(error);
+    if (error && error !== lastError) setLastError(error);
+    return isPending && isFetched ? lastError : error;
+}
+
 /** `empty` holds a Placeholder's props. */
 export default function PagedList({ list: { query, items }, header, empty, onRefresh, ...props }) {
     const { t } = useWords();
-    const { error, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
+    const error = useStandingError(query);
+    const { hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
     const retry = (onPress) => ({ title: t('common.retry'), onPress });
     const isOldCopy = error && items.length > 0 && !isFetchNextPageError;
 
     function renderFooter() {
-        if (isFetchingNextPage) return <Spinner />;
+        // Cards that the device holds show while the first page is on its way.
+        if (isFetchingNextPage || (query.isPending && items.length > 0)) return <Spinner />;
         if (isFetchNextPageError)
             return <Notice error={error} action={retry(query.fetchNextPage)} />;
         return null;

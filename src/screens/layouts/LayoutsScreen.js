@@ -1,67 +1,62 @@
-// The core job: it opens on the last village and level, one tap from the game.
-import { CATEGORIES, TRAITS, VILLAGES } from '../../../core/library/vocabulary.js';
-import { matchesSearch } from '../../../core/text.js';
-import LayoutCard, { LAYOUT_CARD_WIDTH } from '../../components/layouts/LayoutCard';
+// The core job: it opens on the player's hall, or the last one looked at, one tap from the game.
+import { VILLAGES } from '../../../core/library/vocabulary.js';
+import CardSizeButton from '../../components/layouts/CardSizeButton';
+import CategoryChips from '../../components/layouts/CategoryChips';
+import HallQuestion from '../../components/layouts/HallQuestion';
+import LayoutCard, { layoutCardWidth } from '../../components/layouts/LayoutCard';
+import TraitChips from '../../components/layouts/TraitChips';
 import LevelChips from '../../components/library/LevelChips';
 import ShelfFrame from '../../components/library/ShelfFrame';
-import ChipRow from '../../components/ui/ChipRow';
 import SectionTabs from '../../components/ui/SectionTabs';
-import { CATEGORY_LOOK } from '../../constants/library';
-import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
-import { useListFilter } from '../../hooks/useListFilter';
+import { useIsLow } from '../../hooks/useIsLow';
+import { useLayoutFilter } from '../../hooks/useLayoutFilter';
+import { useShelfCounts } from '../../hooks/useLibrary';
+import { useOfferSwipeOrder } from '../../hooks/useSwipeOrder';
+import { useActiveVillage } from '../../hooks/useVillages';
 import { useWords } from '../../hooks/useWords';
-import { chooseLevel, usePreferences } from '../../store/preferences';
-
-const renderCard = (layout) => <LayoutCard layout={layout} />;
-
-/** The server knows traits by their English names, so one typed in another language is swapped. */
-function asServerSearch(text, t) {
-    const named = TRAITS.filter((trait) => matchesSearch(t(`layouts.traits.${trait}`), text));
-    const isForeignTrait = text.length > 3 && named.length === 1 && !matchesSearch(named[0], text);
-    return isForeignTrait ? named[0] : text;
-}
+import { useBrowsing } from '../../store/browsing';
 
 export default function LayoutsScreen() {
     const { t, terms } = useWords();
-    const { village, levels, sort } = usePreferences();
-    const level = levels[village];
-    const { choice: category, search, chips, field, showAll } = useListFilter();
-    const q = asServerSearch(search, t);
-
-    const list = useShelfList('layout', { village, level, category, sort, q });
+    const filter = useLayoutFilter();
+    const { search, list } = filter;
+    const { village, level, category, q } = search;
     const { countOf, refetchCounts } = useShelfCounts('layout');
+    const { showsLargeCards: large, hidesHallQuestion } = useBrowsing();
+    const asksHall = !useActiveVillage() && !hidesHallQuestion && village === 'main';
+    // The question would push the first Copy off a low screen, so there the categories wait for it.
+    const showsCategories = !(useIsLow() && asksHall);
+    useOfferSwipeOrder(list.items, list.query);
 
-    const categories = [null, ...CATEGORIES].map((value) => ({
-        value,
-        title: value ? t(`layouts.categories.${value}`) : t('common.all'),
-        count: countOf({ village, level, category: value }),
-        showsCount: true,
-        ...CATEGORY_LOOK[value],
-    }));
     const empty = {
         icon: q ? 'search' : 'grid',
-        title: t(q ? 'common.noMatches' : 'layouts.empty'),
+        title: t(q || search.trait || search.confirmed ? 'common.noMatches' : 'layouts.empty'),
         line: t(q ? 'layouts.noMatchesLine' : 'layouts.emptyLine'),
-        action: q || category ? showAll : undefined,
+        action: filter.isNarrowed ? filter.showAll : undefined,
     };
-
-    const villages = (
+    const realms = (
         <SectionTabs
             label={t('layouts.village')}
             options={VILLAGES.map((value) => ({ value, title: t(`layouts.villages.${value}`) }))}
             value={village}
-            onChange={(chosen) => usePreferences.setState({ village: chosen })}
+            onChange={filter.chooseRealm}
         />
     );
     const filters = (
         <>
-            <LevelChips
-                village={village}
-                value={level}
-                countOf={(other) => countOf({ village, level: other, category })}
-                onChange={(chosen) => chooseLevel(village, chosen)}
-            />
-            <ChipRow label={t('layouts.category')} options={categories} {...chips} />
+            {asksHall ? (
+                <HallQuestion shownLevel={level} />
+            ) : (
+                <LevelChips
+                    village={village}
+                    value={level}
+                    countOf={(other) => countOf({ village, level: other, category })}
+                    onChange={filter.chooseLevel}
+                />
+            )}
+            {showsCategories && (
+                <CategoryChips search={search} countOf={countOf} onChange={filter.chooseCategory} />
+            )}
         </>
     );
 
@@ -69,15 +64,17 @@ export default function LayoutsScreen() {
         <ShelfFrame
             itemType="layout"
             title={terms.level(village, level)}
-            strip={villages}
+            strip={realms}
             listKey={village}
             testID="layout-grid"
             list={list}
             filters={filters}
-            search={{ label: t('layouts.search'), ...field }}
+            finerFilters={<TraitChips search={search} countOf={countOf} onChange={filter.refine} />}
+            onHideFinerFilters={filter.unrefine}
+            search={{ label: t('layouts.search'), beside: <CardSizeButton />, ...filter.field }}
             empty={empty}
-            minCardWidth={LAYOUT_CARD_WIDTH}
-            renderCard={renderCard}
+            minCardWidth={layoutCardWidth(large)}
+            renderCard={(layout) => <LayoutCard layout={layout} large={large} />}
             onRefresh={refetchCounts}
         />
     );

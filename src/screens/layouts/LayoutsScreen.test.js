@@ -1,13 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
 
+import { DAY_MS } from '../../../core/time.js';
+import { VILLAGES } from '../../../core/villages/villageKind.js';
 import { PATIENCE_MS } from '../../config/server';
-import { useUnsentCopies } from '../../store/copies';
-import { useFavourites } from '../../store/favourites';
+import { useCopies } from '../../store/copies';
 import { usePreferences } from '../../store/preferences';
+import { storedRecords } from '../../store/records';
 import { layoutOf } from '../../testing/fixtures';
-import { listOf, openApp, refusal } from '../../testing/openApp';
+import { listOf, openApp } from '../../testing/openApp';
+import { press, type } from '../../testing/player';
 
 // A list's own timers then fire only while a test waits, not in between.
 jest.useFakeTimers();
@@ -17,6 +21,7 @@ const library = { 'GET /layouts': listOf([layout]) };
 const copyRoute = `POST /layouts/${layout.id}/copy`;
 const tapCopy = async () =>
     fireEvent.press(await screen.findByRole('button', { name: 'Copy Amber Falcon' }));
+const lastSearch = (calls) => calls.findLast(({ route }) => route === 'GET /layouts').query;
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const moveApp = (state) =>
     act(async () =>
@@ -94,7 +99,7 @@ test('copies made offline wait on the device, one for the day', async () => {
     await tapCopy();
     await tapCopy();
 
-    await waitFor(() => expect(useUnsentCopies.getState().copies).toHaveLength(1));
+    await waitFor(() => expect(useCopies.getState().copies).toHaveLength(1));
     expect(Linking.openURL).toHaveBeenCalledTimes(2);
 });
 
@@ -104,30 +109,146 @@ test('it opens on the last village and level, and says when that is empty', asyn
 
     await screen.findByText('No layouts yet for this level.');
     expect(screen.getByText('Builder Hall 5')).toBeOnTheScreen();
-    expect(calls.find(({ route }) => route === 'GET /layouts').query).toMatchObject({
+    expect(lastSearch(calls)).toMatchObject({
         village: 'second',
         level: '5',
     });
 });
 
-test('a deep link opens one layout with its facts', async () => {
-    openApp(`layouts/${layout.id}`, { [`GET /layouts/${layout.id}`]: layout });
+test('the first launch asks for the hall above the cards, and only until it is answered', async () => {
+    const calls = openApp('layouts', library);
+    await screen.findByRole('button', { name: 'Copy Amber Falcon' });
+    expect(screen.getByText('Which Town Hall is yours?')).toBeOnTheScreen();
 
-    await screen.findByText('5 Mar 2026');
-    expect(screen.getByText('cocbases.com')).toBeOnTheScreen();
+    await press('Town Hall 15', 'radio');
+    expect(screen.queryByText('Which Town Hall is yours?')).toBeNull();
+    expect(lastSearch(calls).level).toBe('15');
+
+    await press('Town Hall 16', 'radio');
+    expect(lastSearch(calls).level).toBe('16');
+    expect(storedRecords(VILLAGES)).toMatchObject([{ hall: 15 }]);
 });
 
-test('a deep link to a retired layout says that it is gone', async () => {
-    openApp('layouts/old', { 'GET /layouts/old': refusal(404, 'itemNotFound') });
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+test('chips narrow by trait and to confirmed links, and no choice follows into another realm', async () => {
+    const tally = { level: 12, count: 2, traits: { 'anti-air': 1 }, confirmed: 1 };
+    const calls = openApp('layouts', {
+        ...library,
+        'GET /layouts/counts': listOf([
+            { ...tally, village: 'main', category: 'war' },
+            { ...tally, village: 'second', category: 'trophy' },
+        ]),
+    });
+    await press('War', 'radio');
+    await press('Anti-air', 'checkbox');
+    await press('Confirmed', 'checkbox');
+    expect(lastSearch(calls)).toMatchObject({
+        category: 'war',
+        trait: 'anti-air',
+        confirmed: 'true',
+    });
+    expect(screen.queryByRole('checkbox', { name: 'Hybrid' })).toBeNull();
+
+    await press('Second', 'tab');
+    expect(lastSearch(calls)).toEqual({ village: 'second', level: '10', sort: 'newest' });
+    expect(screen.getByRole('radio', { name: 'Trophy' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'War' })).toBeNull();
 });
 
-test('a retired favourite can be removed', async () => {
-    const entry = { itemType: 'layout', itemId: layout.id, item: layout, isSynced: false };
-    useFavourites.setState({ entries: [entry] });
-    openApp('favourites', { 'POST /favourites/lookup': listOf([{ ...entry, item: null }]) });
+test('a search that names a hall looks there', async () => {
+    const calls = openApp('layouts', library);
+    await type('Title or trait', 'TH17 anti-air');
+    await screen.findByText('Town Hall 17');
+    expect(lastSearch(calls)).toMatchObject({ level: '17', q: 'TH17 anti-air' });
+});
 
-    await screen.findByText('No longer available');
-    fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
-    await screen.findByText('No favourites yet');
+test('only what is really new is marked, and a confirmed link says when it opened', async () => {
+    const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+    const items = [
+        layoutOf({ id: 'seeded', publishedAt: daysAgo(0), lastOpenedAt: daysAgo(2) }),
+        layoutOf({ id: 'fresh', newSince: daysAgo(1), lastOpenedAt: daysAgo(100) }),
+    ];
+    openApp('layouts', { 'GET /layouts': listOf(items) });
+    await screen.findByText('Opened 2 days ago');
+    expect(screen.getAllByText(/^Opened/)).toHaveLength(1);
+    expect(screen.getAllByText('New')).toHaveLength(1);
+});
+
+test('a picture that fails says so, and is tried again', async () => {
+    openApp('layouts', {
+        'GET /layouts': listOf([layoutOf({ thumbUrl: '/pictures/a/thumb.webp' })]),
+    });
+    await screen.findByText('Amber Falcon');
+    const picture = () => screen.UNSAFE_queryByType(Image);
+    await act(() => picture().props.onError());
+    expect(screen.getByText(/didn't load/)).toBeOnTheScreen();
+    expect(screen.queryByText('No picture yet')).toBeNull();
+
+    await wait(5000);
+    await act(async () => picture().props.onLoad());
+    expect(screen.queryByText(/didn't load/)).toBeNull();
+});
+
+test('a cover gives way to a picture that arrives while the player looks', async () => {
+    const changed = [];
+    openApp('layouts', { ...library, 'POST /layouts/check': () => ({ changed, gone: [] }) });
+    await screen.findByText('No picture yet');
+
+    changed.push(layoutOf({ thumbUrl: '/pictures/a/thumb.webp', version: 2 }));
+    await wait(10_000);
+    expect(screen.queryByText('No picture yet')).toBeNull();
+});
+
+describe('"Did it open?"', () => {
+    const confirmRoute = `POST /layouts/${layout.id}/confirm`;
+    async function copyAndReturn() {
+        await tapCopy();
+        await moveApp('background');
+        expect(screen.queryByText('Did it open?')).toBeNull();
+        await moveApp('active');
+    }
+
+    test('Yes confirms the link that was tried, and is not asked for again that day', async () => {
+        const lastOpenedAt = new Date().toISOString();
+        const calls = openApp('layouts', { ...library, [confirmRoute]: { lastOpenedAt } });
+        await copyAndReturn();
+        await press('Yes');
+
+        await screen.findByText('Opened today');
+        expect(calls.find(({ route }) => route === confirmRoute).query.gameLink).toBe(
+            layout.gameLink,
+        );
+        await copyAndReturn();
+        expect(screen.queryByText('Did it open?')).toBeNull();
+    });
+
+    test('No is a report, which waits out an outage along with the copy', async () => {
+        const routes = { ...library };
+        const calls = openApp('layouts', routes);
+        await copyAndReturn();
+        await press('No');
+
+        const reportRoute = `POST /layouts/${layout.id}/report`;
+        Object.assign(routes, { [reportRoute]: { counted: true }, [copyRoute]: { copyCount: 5 } });
+        calls.length = 0;
+        await wait(60_000);
+        expect(calls.filter(({ route }) => route === reportRoute)).toHaveLength(1);
+        expect(screen.getByText('5 copies')).toBeOnTheScreen();
+    });
+
+    test('unanswered, it is asked once', async () => {
+        openApp('layouts', library);
+        await copyAndReturn();
+        expect(screen.getByText('Did it open?')).toBeOnTheScreen();
+
+        await moveApp('background');
+        await moveApp('active');
+        expect(screen.queryByText('Did it open?')).toBeNull();
+    });
+
+    test('it is not asked on a phone without the game', async () => {
+        Linking.canOpenURL.mockResolvedValueOnce(false);
+        openApp('layouts', library);
+        await copyAndReturn();
+        expect(screen.queryByText('Did it open?')).toBeNull();
+    });
 });
