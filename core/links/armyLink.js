@@ -1,5 +1,5 @@
 // An army link's code: h<heroes> i<castle troops> d<castle spells> u<troops> s<spells>.
-import { RuleError } from '../RuleError.js';
+import { RuleError, attempt } from '../RuleError.js';
 import { checkCount, emptyArmy, wholeArmy } from '../armies/armyShape.js';
 import { findGameLinks, writeGameLink } from './gameLinks.js';
 
@@ -11,10 +11,13 @@ const SECTIONS = { h: 'heroes', i: 'castleTroops', d: 'castleSpells', u: 'troops
 const STACK = /^(\d+)x(\d{1,6})$/;
 const HERO = /^(\d{1,6})(?:m(\d{1,6}))?(?:p(\d{1,6}))?(?:e(\d{1,6})(?:_(\d{1,6}))?)?$/;
 const BARE_CODE = /^(?:army=)?([hidus]\d\S*)$/i;
-// What a sentence or Markdown leaves on the end of a link. Three dots are not that, but a cut.
-const CLOSING_MARKS = /[.:~]{1,2}$|(?<=x\d{1,6})_{1,2}$/;
-// A link that a chat app shortened, or mail wrapped, would otherwise read as a smaller army.
-const CUT_SHORT = /^(?:…|\r?\n[-_\dhidusmpex]{0,40}\dx\d)/;
+// Where a sentence goes on without a space: "LINK...works" and "LINK-my army".
+const SENTENCE_RESUMES = /…|\.{3}|\.+(?=[a-z]{2})|-+(?=[a-z]{2})/;
+// What a sentence or Markdown leaves on the end of a link.
+const CLOSING_MARKS = /[.:~]{1,2}$|(?<=x\d{1,6})_{1,2}$|-{1,3}$/;
+const ELLIPSIS = /^(?:…|\.{3})/;
+// Lines that open with nothing but a code's characters, as the rest of a link wrapped by mail does.
+const CODE_LINES = /^(?:\r?\n[-_\dhidusmpex]+(?![a-z]))+/;
 
 function checkVariety({ heroes, ...stacked }) {
     const kinds = Object.values(stacked).reduce(
@@ -54,6 +57,7 @@ function readCode(code) {
     return army;
 }
 
+/** The one army `code` in pasted text, and the `rest` of the text after it. */
 function findCode(pasted) {
     const { text, links } = findGameLinks(pasted);
     const found =
@@ -67,18 +71,51 @@ function findCode(pasted) {
         throw new RuleError(isLayout ? 'armyLinkIsLayout' : 'armyLinkMissing');
     }
 
-    const codes = new Set(found.map((code) => code.toLowerCase().replace(CLOSING_MARKS, '')));
-    if (codes.size > 1) throw new RuleError('armyLinkSeveral');
-    const following = text.slice(text.lastIndexOf(found[0]) + found[0].length);
-    if (CUT_SHORT.test(following)) throw new RuleError('armyLinkDamaged');
-    return [...codes][0];
+    const [code, ...others] = found.map((value) =>
+        value.toLowerCase().split(SENTENCE_RESUMES)[0].replace(CLOSING_MARKS, ''),
+    );
+    if (others.some((other) => other !== code)) throw new RuleError('armyLinkSeveral');
+    return { code, rest: text.slice(text.lastIndexOf(found[0]) + code.length).toLowerCase() };
+}
+
+/** The code that carries on over a line break, or null. "15x15 war tonight" carries nothing on. */
+function continuationOf(code, rest) {
+    const [, dash, after] = /^(-?)(.*)/s.exec(rest);
+    const lines = CODE_LINES.exec(after)?.[0].split(/\r?\n/).slice(1) ?? [];
+    const more = dash + lines.join('');
+    const isProse = /^\d+x\d+$/.test(more) && /x\d+$|^h[^idus]+$/.test(code);
+    return /\dx\d/.test(more) && lines.length > 0 && !isProse ? more : null;
 }
 
 /**
- * Reads the one army link, or bare code, in pasted text. Units are `{id, count}` and heroes
+ * Reads the one army link, or bare code, in pasted text. A link that a chat app shortened, or mail
+ * wrapped, can read as a smaller army, so beside the `army` this gives a `doubt`: 'strong' where the
+ * text ends in an ellipsis or a dash, or the code carries on over a line break; 'slight' where
+ * words follow an ellipsis, but the spells, which come last, are missing.
+ */
+export function findArmy(pasted) {
+    const { code, rest } = findCode(pasted);
+    const more = continuationOf(code, rest);
+    if (more) {
+        const army = attempt(() => readCode(code + more)).value ?? readCode(code);
+        return { army, doubt: 'strong' };
+    }
+    const army = readCode(code);
+    const hasEllipsis = ELLIPSIS.test(rest);
+    const wordsFollow = /^.*[\p{L}\p{N}]/u.test(rest);
+    if ((hasEllipsis && !wordsFollow) || rest === '-') return { army, doubt: 'strong' };
+    return { army, doubt: hasEllipsis && army.spells.length === 0 ? 'slight' : null };
+}
+
+/**
+ * The army in pasted text, which is refused if it looks cut off. Units are `{id, count}` and heroes
  * `{id, mode, pet, equipment}`, in the link's order and with its repeats, so nothing is lost.
  */
-export const readArmyLink = (pasted) => readCode(findCode(pasted));
+export function readArmyLink(pasted) {
+    const { army, doubt } = findArmy(pasted);
+    if (doubt === 'strong') throw new RuleError('armyLinkDamaged');
+    return army;
+}
 
 const marked = (letter, id) => (id === null ? '' : letter + id);
 

@@ -6,6 +6,7 @@ import { checkArmy, lowestHall } from '../armies/checkArmy.js';
 import { listContents, measureContents } from '../armies/contents.js';
 import { fitArmy } from '../armies/fitArmy.js';
 import { libraryLevels, topHall } from '../library/levels.js';
+import { bundledTables } from '../tables/index.js';
 import { sampleJson } from '../testing/samples.js';
 import { readArmyLink, writeArmyLink } from './armyLink.js';
 
@@ -42,11 +43,13 @@ test('every real army has its expected totals and lowest hall', () => {
     }
 });
 
-test('every real army can be fitted to every hall', () => {
+test('every real army is fitted to a full, legal army at every hall', () => {
     for (const { link } of real) {
         for (const hall of libraryLevels('main')) {
             const { army } = fitArmy(readArmyLink(link), hall);
             assert.deepEqual(checkArmy(army, hall).problems, [], `${link} at ${hall}`);
+            const { used } = measureContents(listContents(army)).troops;
+            assert.ok(used >= 0.95 * bundledTables.hallCapacities[hall].troops, link);
         }
     }
 });

@@ -6,7 +6,7 @@ import { attempt } from '../RuleError.js';
 import { anyArmyWithUnknowns } from '../testing/armies.js';
 import { madeUpLayoutLink } from '../testing/links.js';
 import { forAll } from '../testing/property.js';
-import { KINDS_LIMIT, readArmyLink, writeArmyCode, writeArmyLink } from './armyLink.js';
+import { KINDS_LIMIT, findArmy, readArmyLink, writeArmyCode, writeArmyLink } from './armyLink.js';
 import { LINK_TEXT_LIMIT } from './gameLinks.js';
 
 const linkTo = (code) => `https://link.clashofclans.com/en?action=CopyArmy&army=${code}`;
@@ -44,6 +44,15 @@ test('a link reads the same however it was pasted', () => {
         `Try this: ${LINK}.`,
         `(${LINK}), 3x3 stars!\nGood luck`,
         `_${LINK}_`,
+        `try ${LINK}... works great`,
+        `try ${LINK}…works great`,
+        `try ${LINK}...works great`,
+        `${LINK}- my army`,
+        `${LINK}-my army`,
+        `${LINK}\n15x15 war tonight`,
+        `${LINK}\r\n30x30`,
+        `${LINK}\n2x Rage on the core`,
+        `${LINK}\nuse 2x2 walls`,
         `[${LINK}](${LINK})`,
         `${LINK}&utm_source=chat`,
         `https://example.com/out?q=${encodeURIComponent(LINK)}`,
@@ -69,6 +78,20 @@ test('bad text is refused with its cause', () => {
     };
     for (const [code, texts] of Object.entries(refusals)) {
         for (const text of texts) assert.throws(() => readArmyLink(text), { code }, text);
+    }
+});
+
+test('a link that may be cut is read with a doubt, and one wrapped by mail is joined', () => {
+    const doubts = [
+        ['u10x8-2x1…', 'u10x8-2x1', 'strong'],
+        ['u10x8-', 'u10x8', 'strong'],
+        ['u10x8-2x\n1s6x0 is good', 'u10x8-2x1s6x0', 'strong'],
+        ['u10x8-\n2x1\ns6x0', 'u10x8-2x1s6x0', 'strong'],
+        ['u10x8... works great', 'u10x8', 'slight'],
+        ['u10x8s6x0... works great', 'u10x8s6x0', null],
+    ];
+    for (const [text, code, doubt] of doubts) {
+        assert.deepEqual(findArmy(linkTo(text)), { army: readArmyLink(code), doubt }, text);
     }
 });
 
