@@ -1,6 +1,14 @@
 // What stops a hall from training an army. A problem is `{code, details}`, as a RuleError has.
 import { bundledTables } from '../tables/index.js';
-import { GROUPS, GROUP_NAMES, listContents, measureContents, allUnitsIn } from './contents.js';
+import {
+    GROUPS,
+    GROUP_NAMES,
+    allUnitsIn,
+    listContents,
+    mayShrinkAt,
+    measureContents,
+    totalSpace,
+} from './contents.js';
 import { capacityOf, hallsOf } from './units.js';
 
 const OVER_CAPACITY = {
@@ -61,7 +69,7 @@ function heroProblems(heroes, hall) {
 
 function problemsAt(contents, hall, tables) {
     const capacity = capacityOf(hall, tables);
-    const meters = measureContents(contents);
+    const meters = measureContents(contents, hall);
     const overflows = Object.entries(OVER_CAPACITY).map(([name, code]) => {
         const details = { used: meters[name].used, room: capacity[name], hall };
         return details.used > details.room && { code, details };
@@ -83,6 +91,23 @@ export function checkArmy(army, hall, tables = bundledTables) {
         .filter((unit) => unit.isUnknown)
         .map(({ id }) => ({ code: 'armyUnitUnknown', details: { id } }));
     return { problems: distinct(problemsAt(contents, hall, tables)), unknowns: distinct(unknowns) };
+}
+
+/** Known units whose size leaves it open whether the army fits a hall, as `{code, details}`. */
+export function doubtsAboutSize(army, hall, tables = bundledTables) {
+    const contents = listContents(army, tables);
+    const capacity = capacityOf(hall, tables);
+    const doubts = [];
+    for (const group of GROUP_NAMES) {
+        const isOverAtFullSize = totalSpace(contents[group]) > capacity[group];
+        for (const { unit } of contents[group].filter((stack) => !stack.unit.isUnknown)) {
+            if (!unit.space) doubts.push(problemWith(unit, 'armySpaceUnknown'));
+            else if (isOverAtFullSize && mayShrinkAt(hall, unit)) {
+                doubts.push(problemWith(unit, 'armySpaceMayFall'));
+            }
+        }
+    }
+    return distinct(doubts);
 }
 
 /** The lowest hall that can train an army, or null if none can. */

@@ -5,7 +5,7 @@ import { RuleError } from '../RuleError.js';
 import { readArmyLink } from '../links/armyLink.js';
 import { bundledTables, overlayTables } from '../tables/index.js';
 import { contentsAsText } from './armyText.js';
-import { checkArmy, lowestHall } from './checkArmy.js';
+import { checkArmy, doubtsAboutSize, lowestHall } from './checkArmy.js';
 import { listContents, measureContents } from './contents.js';
 
 const messagesAt = (hall, code) =>
@@ -48,13 +48,30 @@ test('the lowest hall follows locks and room, and some armies have none', () => 
 
 test('an unknown unit is kept and flagged, refuses nothing, and makes its meter uncertain', () => {
     const army = readArmyLink('u4x107-10x8');
-    assert.deepEqual(checkArmy(army, 7), {
+    assert.deepEqual(checkArmy(army, 9), {
         problems: [],
         unknowns: [{ code: 'armyUnitUnknown', details: { id: 107 } }],
     });
     const contents = listContents(army);
-    assert.deepEqual(measureContents(contents).troops, { used: 200, isUncertain: true });
+    assert.deepEqual(measureContents(contents).troops, { used: 204, isUncertain: true });
     assert.equal(contentsAsText(contents), 'Troops: 4× Unknown unit 107, 10× Dragon');
+});
+
+test('a unit of unknown size takes at least 1', () => {
+    assert.equal(lowestHall(readArmyLink('u400x107')), null);
+    assert.deepEqual(messagesAt(12, 'd2x5-1x153'), [
+        "The Clan Castle's spells take 3 space, and Town Hall 12 has 2.",
+    ]);
+});
+
+test('a squad that may shrink at a hall is in doubt there, and over elsewhere', () => {
+    const doubtsAt = (hall, code) =>
+        doubtsAboutSize(readArmyLink(code), hall).map((doubt) => doubt.code);
+    assert.deepEqual(messagesAt(19, 'u8x204'), []);
+    assert.deepEqual(doubtsAt(19, 'u8x204'), ['armySpaceMayFall']);
+    assert.deepEqual(doubtsAt(19, 'u7x204'), []);
+    assert.equal(messagesAt(18, 'u8x204').length, 1);
+    assert.equal(messagesAt(19, 'u9x204').length, 1);
 });
 
 test("a curator's new unit and hall are checked like any other", () => {

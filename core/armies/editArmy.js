@@ -1,7 +1,7 @@
 // The builder's steps, and what it offers. Each step gives a new army.
 import { EQUIPMENT_SLOTS } from './armyShape.js';
 import { problemInGroup } from './checkArmy.js';
-import { GROUPS, belongsIn } from './contents.js';
+import { GROUPS, belongsIn, sizeOf } from './contents.js';
 import { unitsOf } from './units.js';
 
 /** Sets how many of a unit a group holds. A unit that the link repeats keeps its first place. */
@@ -13,13 +13,20 @@ export function withCount(army, group, id, count) {
     return { ...army, [section]: stacks };
 }
 
-/** Adds a hero, wearing the equipment that comes with it. */
-export function withHero(army, id, tables) {
-    const equipment = unitsOf('equipment', tables)
-        .filter((piece) => piece.hero === id && piece.starter)
-        .map((piece) => piece.id)
+export const starterPieces = (heroId, tables) =>
+    unitsOf('equipment', tables)
+        .filter((piece) => piece.hero === heroId && piece.starter)
         .slice(0, EQUIPMENT_SLOTS);
-    return { ...army, heroes: [...army.heroes, { id, mode: null, pet: null, equipment }] };
+
+/**
+ * Adds a hero, wearing the equipment that comes with it, or as it was when it `left` the army.
+ * It gets its pet back unless another hero has taken that meanwhile.
+ */
+export function withHero(army, id, tables, left) {
+    const equipment = starterPieces(id, tables).map((piece) => piece.id);
+    const hero = left ?? { id, mode: null, pet: null, equipment };
+    const pet = army.heroes.some((other) => other.pet === hero.pet) ? null : hero.pet;
+    return { ...army, heroes: [...army.heroes, { ...hero, pet }] };
 }
 
 export const withoutHero = (army, id) => ({
@@ -36,18 +43,14 @@ export function withHeroChanged(army, id, change) {
     return { ...army, heroes };
 }
 
-/** Low halls have no room for spells or sieges, though a link may still bring some. */
-export const isInUse = (group, contents, capacity) =>
-    capacity[group] > 0 || contents[group].length > 0;
-
 export const unlockedUnits = (family, hall, tables) =>
     unitsOf(family, tables).filter((unit) => unit.hall <= hall);
 
-/** What a group can take at a hall with this `capacity`. */
+/** What a group can take at a hall with this `capacity`, or could once it is unlocked. */
 export const unitsOffered = (group, capacity, tables) =>
     unitsOf(GROUPS[group].family, tables).filter(
         (unit) =>
             belongsIn(group, unit) &&
-            (unit.space ?? 1) <= capacity[group] &&
-            !problemInGroup(group, unit, capacity.hall),
+            sizeOf(unit) <= capacity[group] &&
+            !problemInGroup(group, unit, Infinity),
     );

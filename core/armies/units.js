@@ -1,5 +1,6 @@
 // A link numbers each family of units from 0. The tables and the game's terms use the game's ids.
 import { RuleError } from '../RuleError.js';
+import { bundledTables } from '../tables/index.js';
 
 const ID_OFFSETS = {
     troop: 4_000_000,
@@ -19,7 +20,10 @@ export const hasModes = (hero) => hero.id === GRAND_WARDEN;
 export function findUnit(family, id, tables) {
     const gameId = ID_OFFSETS[family] + id;
     const row = tables.armyUnits[gameId];
-    return row ? { ...row, id, gameId } : { id, gameId, isUnknown: true };
+    if (!row) return { id, gameId, isUnknown: true };
+    // A curator's row that leaves these out, as older ones all do, keeps those that ship.
+    const { role, shrinks } = bundledTables.armyUnits[gameId] ?? {};
+    return { role, shrinks, ...row, id, gameId };
 }
 
 /** Every unit of a family that is in the game for good, earliest unlocked first. */

@@ -4,4 +4,3 @@ export const PURPOSES = ['war', 'farming'];
 export const DEFAULT_PURPOSE = 'war';
 
 export const NOTES_LIMIT = 4000;
-export const MY_ARMIES_LIMIT = 200;

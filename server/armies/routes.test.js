@@ -27,6 +27,10 @@ test('an army is published for war by default, with its units written from the l
         ...DRAGONS,
         units: 'Troops: 10× Dragon\nSpells: 6× Lightning Spell',
         purpose: 'war',
+        videoUrl: null,
+        isModelWritten: false,
+        newSince: publishedAt,
+        sentBy: null,
         copyCount: 0,
         version: 1,
     });
@@ -51,6 +55,61 @@ test('players find published armies by level, difficulty, purpose, name or unit'
     assert.deepEqual(await namesAt(guest, '/armies?purpose=farming'), ['Bacon']);
     assert.deepEqual(await namesAt(guest, '/armies?q=HOG+rider'), ['Bacon']);
     assert.deepEqual(await namesAt(guest, '/armies?q=high'), ['Higher']);
+});
+
+test('a search matches within one name, without dots, in plurals and in every language', async (t) => {
+    const { curator, guest } = await startTestServer(t);
+    const newcomer = { kind: 'troop', id: 107, name: 'Sand Worm', space: 4, hall: 14 };
+    await curator.put('/tables/armyUnits/4000107', { version: 0, value: newcomer });
+    const armies = { A: 'u2x95-5x8', B: 'u5x59-8x5', C: 'h1-2u4x9-1x107', D: 'u9x15-1x58-9x1s1x2' };
+    for (const [name, gameLink] of Object.entries(armies)) {
+        const purpose = name === 'C' ? 'farming' : 'war';
+        await curator.post('/armies', { ...DRAGONS, level: 14, name, gameLink, purpose });
+    }
+    const searches = {
+        A: ['electro titan', 'dragon titan'],
+        B: [
+            'Electro Dragon',
+            'electro dragons',
+            'dragon balloon',
+            'elektrodrachen',
+            'electro drag',
+        ],
+        AB: ['dragons', 'Drachen', 'dragões', 'draghi', 'драконы', 'ejderhalar'],
+        C: ['pekka', 'P.E.K.K.A.', 'pekkas', 'warden', 'archer queen', 'farming', 'sand worms'],
+        D: [
+            'witches',
+            'brujas',
+            'Hexen',
+            'streghe',
+            'ведьмы',
+            'CADILAR',
+            'archers',
+            'rage',
+            'golem',
+        ],
+        ABD: ['war', 'Krieg'],
+        '': ['4000008', '%', 'electro witch'],
+    };
+    for (const [expected, texts] of Object.entries(searches)) {
+        for (const q of texts) {
+            const names = await namesAt(guest, `/armies?q=${encodeURIComponent(q)}`);
+            assert.equal(names.sort().join(''), expected, q);
+        }
+    }
+});
+
+test('a video address is a web address, and can be taken off again', async (t) => {
+    const { curator } = await startTestServer(t);
+    const { id } = (await curator.post('/armies', DRAGONS)).body;
+    const save = async (videoUrl) => (await curator.patch(`/armies/${id}`, { videoUrl })).body;
+
+    assert.equal((await save(' youtu.be/abc?t=5\n')).videoUrl, 'https://youtu.be/abc?t=5');
+    for (const bad of ['javascript:alert(1)', 'see my channel', 'https://youtu.be@example.org/']) {
+        const { code, details } = await save(bad);
+        assert.deepEqual([code, details.field], ['armyVideoInvalid', 'videoUrl'], bad);
+    }
+    assert.equal((await save(null)).videoUrl, null);
 });
 
 test('an army that its level cannot train is refused with the reason', async (t) => {

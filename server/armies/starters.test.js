@@ -47,3 +47,15 @@ test('every starter has its own name and mix of units, and notes for each phase'
         assert.equal(notes.includes('\nSpells: '), readArmyLink(gameLink).spells.length > 0, name);
     }
 });
+
+test('a starter is marked as model-written until a curator edits it', async (t) => {
+    const { curator, guest } = await startTestServer(t, { starters: true });
+    const { items } = (await guest.get('/armies?limit=100')).body;
+    assert.equal(items.filter(({ isModelWritten }) => isModelWritten).length, starters.length);
+
+    const markAfter = async (change) =>
+        (await curator.patch(`/armies/${items[0].id}`, change)).body.isModelWritten;
+    assert.equal(await markAfter({ state: 'retired' }), true);
+    assert.equal(await markAfter({ state: 'published', notes: items[0].notes }), true);
+    assert.equal(await markAfter({ notes: 'Tried in three wars.' }), false);
+});
