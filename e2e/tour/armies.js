@@ -1,3 +1,4 @@
+import { bundledTables } from '../../core/tables/index.js';
 import { startSite } from '../support/browser.js';
 import { fill, pick, see, tap } from '../support/page.js';
 import { visitTroubles } from '../support/troubles.js';
@@ -5,8 +6,21 @@ import { visitTroubles } from '../support/troubles.js';
 const FAULTY =
     'Try https://link.clashofclans.com/en?action=CopyArmy&army=h0p4e17-1p4u4x107-16x110s5x2';
 
+// It has what Town Hall 14 unlocks, at level 5.
+const VILLAGE = {
+    id: 'rushed',
+    hall: 17,
+    levelsAt: 1,
+    levels: Object.fromEntries(
+        Object.entries(bundledTables.armyUnits)
+            .filter(([, { hall }]) => hall <= 14)
+            .map(([gameId]) => [gameId, 5]),
+    ),
+};
+
 export default async function armiesTour({ t, open, stop }) {
     const site = await startSite(t, { starters: true });
+    await site.curator.put('/villages', VILLAGE);
     const page = await open(site, { path: '/app/settings', as: site.curator });
     await visitTroubles(page, stop, { name: 'list', path: '/app/armies', calls: '/armies' });
     const [{ id }] = (await site.guest.get('/armies?level=5')).body.items;
@@ -23,25 +37,25 @@ export default async function armiesTour({ t, open, stop }) {
     await stop(page, 'list');
 
     await tap(page, /Mass Hydra/, 'link');
-    await see(page, 'Strategy');
+    await see(page, 'Against my village');
     await stop(page, 'detail');
 
     await tap(page, 'Open in builder');
     await tap(page, 'Level: Town Hall 17');
     await tap(page, 'Town Hall 14');
-    await see(page, 'is locked until');
-    await stop(page, 'builder-problems');
     await tap(page, 'Fit to my hall');
     await see(page, 'What changed');
     await stop(page, 'builder-fitted');
 
-    await pick(page, 'Troops');
-    await tap(page, 'Increase Dragon');
+    await tap(page, /^Troops:/, 'tab');
+    await tap(page, 'Add Dragon');
     await stop(page, 'builder-troops');
-    await tap(page, 'Decrease Dragon');
-    await pick(page, 'Heroes');
+    await tap(page, /^Heroes:/, 'tab');
     await stop(page, 'builder-heroes');
-    await pick(page, 'Clan Castle');
+    await tap(page, /^Pet:/);
+    await stop(page, 'builder-pets');
+    await tap(page, 'Close');
+    await tap(page, /Clan Castle/, 'tab');
     await stop(page, 'builder-castle');
     await tap(page, 'Save');
     await stop(page, 'builder-save');
@@ -58,9 +72,6 @@ export default async function armiesTour({ t, open, stop }) {
     await fill(page, 'Army link', FAULTY);
     await see(page, 'Unknown unit 107');
     await stop(page, 'check-faulty');
-    await fill(page, 'Army link', 'u10x8s6x0');
-    await see(page, 'Can be trained from');
-    await stop(page, 'check-sound');
 
     await page.goto('/app/console/army');
     await tap(page, 'Publish');

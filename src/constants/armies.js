@@ -1,6 +1,6 @@
 export const DIFFICULTY_TONE = { easy: 'green', medium: 'amber', hard: 'red' };
 
-/** With no game art, each part of an army is told by its tone and icon, the same everywhere. */
+/** Each part of an army is told by its tone and icon, the same everywhere. */
 export const PART_LOOK = {
     troops: { tone: 'blue', icon: 'people' },
     spells: { tone: 'pink', icon: 'flask' },
@@ -19,8 +19,6 @@ export const PART_MEASURED = {
     castleSpells: 'spells',
     castleSieges: 'sieges',
 };
-
-export const OWN_METERS = ['troops', 'spells', 'sieges', 'heroSlots'];
 
 /** The colour of a glyph's tile. Buildings, and units that the tables lack, are slate. */
 export const KIND_TONE = {

@@ -1,11 +1,14 @@
 // Armies as the screens read them: from the link, with this device's tables and language.
 import { useMemo } from 'react';
 
+import { attempt } from '../../core/RuleError.js';
+import { emptyArmy } from '../../core/armies/armyShape.js';
 import { listContents } from '../../core/armies/contents.js';
 import { topHall } from '../../core/library/levels.js';
 import { readArmyLink } from '../../core/links/armyLink.js';
-import { usePreferences } from '../store/preferences';
+import { ownedLevels } from '../../core/villages/ownedLevels.js';
 import { useTables } from './useTables';
+import { useActiveVillage, useBrowsedHall } from './useVillages';
 import { useWords } from './useWords';
 
 const CLAN_CASTLE_ID = 1000014;
@@ -30,9 +33,16 @@ export function useArmyWords() {
     );
 }
 
-export function useLinkContents(gameLink) {
+/** The army of a stored link. One that cannot be read, which a synced record may hold, is empty. */
+export const armyAt = (gameLink) => attempt(() => readArmyLink(gameLink)).value ?? emptyArmy();
+
+/** The `army` of a stored link, and its `contents`. */
+export function useLinkedArmy(gameLink) {
     const tables = useTables();
-    return useMemo(() => listContents(readArmyLink(gameLink), tables), [gameLink, tables]);
+    return useMemo(() => {
+        const army = armyAt(gameLink);
+        return { army, contents: listContents(army, tables) };
+    }, [gameLink, tables]);
 }
 
 /** A hall's capacities. One above this device's tables, which may lag, gets those of their top. */
@@ -41,5 +51,24 @@ export function useCapacity(hall) {
     return tables.hallCapacities[hall] ?? tables.hallCapacities[topHall('main', tables)];
 }
 
-/** The hall last chosen in Layouts or Armies. */
-export const useMyHall = () => useCapacity(usePreferences(({ levels }) => levels.main)).hall;
+/** `[hall, browse]`: the hall that Layouts and Armies show. */
+export function useArmyHall() {
+    const [level, browse] = useBrowsedHall();
+    return [useCapacity(level).hall, browse];
+}
+
+/** The active village as `{hall, levels}`, or null until an export or a profile gives its levels. */
+export function useKnownVillage() {
+    const village = useActiveVillage();
+    const { hall } = useCapacity(village?.hall);
+    return useMemo(() => {
+        const levels = ownedLevels(village);
+        return levels && { hall, levels };
+    }, [village, hall]);
+}
+
+/** The active village's levels if this is its hall, since an army for another is for someone else. */
+export function useLevelsAt(hall) {
+    const village = useKnownVillage();
+    return village?.hall === hall ? village.levels : null;
+}

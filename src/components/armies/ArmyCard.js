@@ -8,8 +8,9 @@ import CopyCount from '../library/CopyCount';
 import HeartButton from '../library/HeartButton';
 import ArmyCardFrame from './ArmyCardFrame';
 import ArmyMarks from './ArmyMarks';
+import VillageMark from './VillageMark';
 
-export const ARMY_CARD_WIDTH = 270;
+export const ARMY_CARD_WIDTH = 290;
 
 /** `showsLevel` is for lists that mix levels. */
 export default memo(function ArmyCard({ army, showsLevel }) {
@@ -17,11 +18,16 @@ export default memo(function ArmyCard({ army, showsLevel }) {
     return (
         <ArmyCardFrame
             army={army}
-            marks={<ArmyMarks army={army} showsLevel={showsLevel} />}
+            verdict={<VillageMark gameLink={army.gameLink} />}
+            marks={
+                <>
+                    <ArmyMarks army={army} showsLevel={showsLevel} />
+                    <CopyCount item={army} />
+                </>
+            }
             onOpen={() => navigation.navigate(SCREEN.armyDetail, { id: army.id })}
             actions={
                 <>
-                    <CopyCount item={army} style={styles.count} />
                     <HeartButton itemType="army" item={army} />
                     <CopyButton compact itemType="army" item={army} style={styles.copy} />
                 </>
@@ -30,4 +36,4 @@ export default memo(function ArmyCard({ army, showsLevel }) {
     );
 });
 
-const styles = StyleSheet.create({ count: { flex: 1 }, copy: { minWidth: '45%' } });
+const styles = StyleSheet.create({ copy: { minWidth: '35%' } });

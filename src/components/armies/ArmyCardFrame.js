@@ -1,9 +1,8 @@
-// The card of a library army or the player's own: name, `marks`, units, meters, then `actions`.
-// On a low screen it only names the main units, so that Copy is in view.
+// The card of a library army or the player's own: its name and a `verdict`, its units and a `notice`,
+// and then its `marks` and `actions`.
 import { View } from 'react-native';
 
-import { OWN_METERS } from '../../constants/armies';
-import { useCapacity, useLinkContents } from '../../hooks/useArmy';
+import { useLinkedArmy } from '../../hooks/useArmy';
 import { useIsLow } from '../../hooks/useIsLow';
 import { themedStyles } from '../../hooks/useTheme';
 import { CARD_LIFT, CORNER, GAP } from '../../theme';
@@ -11,35 +10,27 @@ import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
-import MeterRow from './MeterRow';
-import UnitLines from './UnitLines';
+import ArmySummary from './ArmySummary';
 
-export default function ArmyCardFrame({ army, marks, actions, onOpen }) {
+export default function ArmyCardFrame({ army, verdict, notice, marks, actions, onOpen }) {
     const styles = useStyles();
-    const contents = useLinkContents(army.gameLink);
-    const capacity = useCapacity(army.level);
-    const isBrief = useIsLow();
+    const { contents } = useLinkedArmy(army.gameLink);
 
     return (
         <View style={styles.card} testID="army-card">
             <Tappable role="link" style={styles.opener} onPress={onOpen}>
-                <View style={styles.heading}>
-                    <Row>
-                        <AppText size="heading" style={styles.name}>
-                            {army.name}
-                        </AppText>
-                        <Glyph name="chevron-forward" size={18} />
-                    </Row>
-                    {marks}
-                </View>
-                <View style={styles.units}>
-                    <UnitLines contents={contents} isBrief={isBrief} />
-                </View>
-                {!isBrief && (
-                    <MeterRow names={OWN_METERS} contents={contents} capacity={capacity} />
-                )}
+                <Row gap={GAP.tiny}>
+                    <AppText bold numberOfLines={2} style={styles.name}>
+                        {army.name}
+                    </AppText>
+                    {verdict}
+                    <Glyph name="chevron-forward" size={18} />
+                </Row>
+                <ArmySummary contents={contents} isBrief={useIsLow()} />
+                {notice}
             </Tappable>
-            <Row gap={GAP.tiny} style={styles.actions}>
+            <Row wrap gap={GAP.tiny} style={styles.foot}>
+                <View style={styles.marks}>{marks}</View>
                 {actions}
             </Row>
         </View>
@@ -50,9 +41,9 @@ const INSET = GAP.small + GAP.tiny;
 
 const useStyles = themedStyles((theme) => ({
     card: { flexGrow: 1, borderRadius: CORNER.medium, backgroundColor: theme.card, ...CARD_LIFT },
-    opener: { flexGrow: 1, gap: INSET, paddingHorizontal: GAP.medium, paddingTop: INSET },
-    heading: { gap: GAP.tiny },
-    name: { flex: 1 },
-    units: { flexGrow: 1, gap: 6 },
-    actions: { paddingHorizontal: GAP.medium, paddingVertical: INSET },
+    opener: { flexGrow: 1, gap: 6, paddingHorizontal: INSET, paddingTop: GAP.small },
+    // A flex child is otherwise as wide as its longest word, and a name may be one long word.
+    name: { flex: 1, minWidth: 0 },
+    foot: { justifyContent: 'flex-end', paddingHorizontal: INSET, paddingVertical: GAP.small },
+    marks: { flexGrow: 1, flexShrink: 1, flexBasis: 90, alignItems: 'flex-start', gap: 2 },
 }));

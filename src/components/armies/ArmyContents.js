@@ -1,14 +1,11 @@
 // Everything in an army, each part on its own panel and measured against a hall.
-import { StyleSheet, View } from 'react-native';
-
 import { PARTS, stacksIn } from '../../../core/armies/armyText.js';
-import { PART_LOOK } from '../../constants/armies';
+import { largestFirst } from '../../../core/armies/contents.js';
 import { useArmyWords, useCapacity } from '../../hooks/useArmy';
-import { GAP } from '../../theme';
 import Panel from '../ui/Panel';
 import HeroRow from './HeroRow';
 import MeterRow from './MeterRow';
-import StackRow from './StackRow';
+import UnitList from './UnitList';
 
 export default function ArmyContents({ contents, hall }) {
     const { titles } = useArmyWords();
@@ -33,19 +30,9 @@ export default function ArmyContents({ contents, hall }) {
             stacks.length > 0 && (
                 <Panel key={part} title={titles[part]} aside={hasOneMeter && meters(groups)}>
                     {!hasOneMeter && meters(groups)}
-                    <View style={styles.stacks}>
-                        {stacks.map((stack) => (
-                            <StackRow
-                                key={stack.unit.gameId}
-                                stack={stack}
-                                tone={PART_LOOK[part].tone}
-                            />
-                        ))}
-                    </View>
+                    <UnitList entries={hasOneMeter ? largestFirst(stacks) : stacks} />
                 </Panel>
             )
         );
     });
 }
-
-const styles = StyleSheet.create({ stacks: { gap: GAP.small } });

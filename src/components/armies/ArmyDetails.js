@@ -1,30 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { contentsAsText } from '../../../core/armies/armyText.js';
-import { copyText } from '../../actions/copying';
 import { SCREEN } from '../../constants/screens';
-import { useArmyWords, useLinkContents } from '../../hooks/useArmy';
+import { useLinkedArmy } from '../../hooks/useArmy';
 import { useWords } from '../../hooks/useWords';
 import CopyCount from '../library/CopyCount';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
+import FactRow from '../ui/FactRow';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import ArmyContents from './ArmyContents';
 import ArmyMarks from './ArmyMarks';
+import CopyTextButton from './CopyTextButton';
 import StrategyNotes from './StrategyNotes';
+import VillagePanel from './VillagePanel';
 
 export default function ArmyDetails({ army }) {
-    const { t, terms } = useWords();
-    const words = useArmyWords();
+    const { t } = useWords();
     const navigation = useNavigation();
-    const { name, level, gameLink } = army;
-    const contents = useLinkContents(gameLink);
-
-    function copyAsText() {
-        const heading = `${name} (${terms.level('main', level)})`;
-        copyText([heading, contentsAsText(contents, words), gameLink].join('\n'));
-    }
+    const { name, level, gameLink, sentBy } = army;
+    const { contents } = useLinkedArmy(gameLink);
+    const build = (more) =>
+        navigation.navigate(SCREEN.armyBuilder, { link: gameLink, name, ...more });
 
     return (
         <>
@@ -36,26 +33,20 @@ export default function ArmyDetails({ army }) {
                     <ArmyMarks showsLevel army={army} />
                     <CopyCount item={army} />
                 </Row>
+                {Boolean(sentBy) && <FactRow label={t('submit.sentBy')} value={sentBy} />}
                 <Row even={140}>
-                    <ActionButton
-                        compact
-                        kind="secondary"
-                        icon="document-text"
-                        title={t('armies.copyText')}
-                        onPress={copyAsText}
-                    />
+                    <CopyTextButton army={army} />
                     <ActionButton
                         compact
                         kind="secondary"
                         icon="hammer"
                         title={t('armies.openBuilder')}
-                        onPress={() =>
-                            navigation.navigate(SCREEN.armyBuilder, { link: gameLink, name })
-                        }
+                        onPress={build}
                     />
                 </Row>
             </Panel>
-            <StrategyNotes notes={army.notes} />
+            <VillagePanel gameLink={gameLink} onFit={(hall) => build({ level: hall, fit: true })} />
+            <StrategyNotes army={army} />
             <ArmyContents contents={contents} hall={level} />
         </>
     );

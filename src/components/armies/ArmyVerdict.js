@@ -1,31 +1,70 @@
-// Whether a hall can train an army: every problem, and whatever could not be checked.
-import { checkArmy } from '../../../core/armies/checkArmy.js';
-import { GROUP_NAMES, listContents } from '../../../core/armies/contents.js';
+// Whether a hall can train an army, or with its `levels` a village: every problem, what it lacks or
+// has at a low level, and whatever could not be checked. Green is only for what is certain.
+import { checkAgainstVillage } from '../../../core/armies/againstVillage.js';
+import { checkArmy, doubtsAboutSize } from '../../../core/armies/checkArmy.js';
+import { findUnit } from '../../../core/armies/units.js';
 import { useArmyWords } from '../../hooks/useArmy';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
+import Labelled from '../ui/Labelled';
 import Notice from '../ui/Notice';
 import FindingList from './FindingList';
+import UnitList from './UnitList';
 
-export default function ArmyVerdict({ army, hall }) {
-    const { t } = useWords();
+export default function ArmyVerdict({ army, hall, levels }) {
+    const { t, terms } = useWords();
     const { nameOf } = useArmyWords();
     const tables = useTables();
-    const { problems, unknowns } = checkArmy(army, hall, tables);
+    const { problems, missing, low, canRun } = checkAgainstVillage(army, { hall, levels }, tables);
+    const doubts = [
+        ...checkArmy(army, hall, tables).unknowns,
+        ...doubtsAboutSize(army, hall, tables),
+    ];
+    const isMissing = ({ code, details }) =>
+        code === 'armyUnitLocked' && missing.some(({ gameId }) => gameId === details.termId);
 
-    const contents = listContents(army, tables);
-    const unsized = GROUP_NAMES.flatMap((group) => contents[group])
-        .filter(({ unit }) => !unit.isUnknown && !unit.space)
-        .map(({ unit }) => t('armyCheck.uncertainSpace', { name: nameOf(unit) }));
-    const doubts = [...unknowns.map(describeError), ...new Set(unsized)];
-    const allClear = doubts.length > 0 ? 'armyCheck.fitsAsFarAsKnown' : 'armyCheck.fits';
+    function wayTo(unit) {
+        if (unit.hall > hall) return terms.level('main', unit.hall);
+        if (unit.kind !== 'super') return null;
+        const name = nameOf(findUnit('troop', unit.base, tables));
+        return t('myVillage.needsLevel', { name, level: unit.baseLevel });
+    }
+    const listOf = (label, entries) =>
+        entries.length > 0 && (
+            <Labelled label={label}>
+                <UnitList entries={entries} />
+            </Labelled>
+        );
 
     return (
         <>
-            {problems.length === 0 && <Notice tone="green" text={t(allClear, { hall })} />}
-            <FindingList tone="red" icon="alert-circle" lines={problems.map(describeError)} />
-            <FindingList tone="amber" icon="warning" lines={doubts} />
+            {canRun && doubts.length === 0 && (
+                <Notice
+                    tone="green"
+                    text={t(levels ? 'myVillage.runs' : 'armyCheck.fits', { hall })}
+                />
+            )}
+            <FindingList
+                tone="red"
+                icon="alert-circle"
+                lines={problems.filter((problem) => !isMissing(problem)).map(describeError)}
+            />
+            <FindingList tone="amber" icon="warning" lines={doubts.map(describeError)} />
+            {canRun && doubts.length > 0 && (
+                <Notice tone="slate" text={t('armyCheck.fitsAsFarAsKnown', { hall })} />
+            )}
+            {listOf(
+                t('myVillage.missing'),
+                missing.map((unit) => ({ unit, detail: wayTo(unit), isMuted: true })),
+            )}
+            {listOf(
+                t('myVillage.low', { hall }),
+                low.map(({ unit, level, top }) => ({
+                    unit,
+                    detail: t('myVillage.levelOf', { level, top }),
+                })),
+            )}
         </>
     );
 }

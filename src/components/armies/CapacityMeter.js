@@ -2,42 +2,25 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GROUPS } from '../../../core/armies/contents.js';
-import { PART_LOOK, PART_MEASURED } from '../../constants/armies';
-import { useArmyWords } from '../../hooks/useArmy';
-import { useWords } from '../../hooks/useWords';
+import { useMeterLook } from '../../hooks/useArmyMeter';
 import { GAP } from '../../theme';
 import AppText from '../ui/AppText';
 import Glyph from '../ui/Glyph';
 import Meter from '../ui/Meter';
 import Row from '../ui/Row';
 
-export default memo(function CapacityMeter({ name, used, isUncertain, room, style }) {
-    const { t } = useWords();
-    const part = PART_MEASURED[name];
-    const title = useArmyWords().titles[part];
-    const isDonated = GROUPS[name]?.isDonated;
-    const isOver = used > room;
-    const tone = isOver ? 'red' : PART_LOOK[isDonated ? 'castle' : part].tone;
-    const label = t(isUncertain ? 'armies.meterUncertain' : 'armies.meter', {
-        name: isDonated ? t('armies.inCastle', { name: title }) : title,
-        used,
-        room,
-    });
-
+export default memo(function CapacityMeter({ style, ...meter }) {
+    const { label, figures, icon, tone, share } = useMeterLook()(meter);
     return (
         <View accessible role="img" aria-label={label} style={[styles.meter, style]}>
             <Row gap={GAP.tiny}>
-                <Glyph
-                    name={isOver ? 'alert-circle' : PART_LOOK[part].icon}
-                    size={14}
-                    tone={tone}
-                />
+                <Glyph name={icon} size={14} tone={tone} />
                 <AppText size="caption" bold tone={tone}>
-                    {`${used}${isUncertain ? '+' : ''}/${room}`}
+                    {figures}
                 </AppText>
+                {share > 1 && <Glyph name="alert-circle" size={14} tone={tone} />}
             </Row>
-            <Meter share={used / room} tone={tone} height={4} />
+            <Meter share={share} tone={tone} height={4} />
         </View>
     );
 });

@@ -6,7 +6,7 @@ import CapacityMeter from './CapacityMeter';
 
 /** The meters in `names`, less those that neither the hall nor the army has any use for. */
 export default function MeterRow({ names, contents, capacity }) {
-    const meters = measureContents(contents);
+    const meters = measureContents(contents, capacity.hall);
     return (
         <Row wrap>
             {names

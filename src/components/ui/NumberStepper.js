@@ -40,7 +40,8 @@ export default function NumberStepper({
     function type(text) {
         const digits = text.replace(/\D/g, '');
         setTyped(Number(digits) > max ? String(max) : digits);
-        if (digits !== '') onChange(clamp(Number(digits)));
+        // A cleared field is the least value, not the old one.
+        onChange(clamp(Number(digits)));
     }
     const stepper = (icon, labelKey, next) => (
         <IconAction

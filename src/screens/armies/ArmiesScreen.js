@@ -1,66 +1,103 @@
 // It shares its hall with Layouts, so both open where the player left either.
-import { DIFFICULTIES } from '../../../core/armies/vocabulary.js';
+import { useState } from 'react';
+
 import ArmyCard, { ARMY_CARD_WIDTH } from '../../components/armies/ArmyCard';
+import ArmyFilters from '../../components/armies/ArmyFilters';
 import ArmyToolStrip from '../../components/armies/ArmyToolStrip';
 import LevelChips from '../../components/library/LevelChips';
 import ShelfFrame from '../../components/library/ShelfFrame';
-import ChipRow from '../../components/ui/ChipRow';
+import AppText from '../../components/ui/AppText';
 import { SCREEN } from '../../constants/screens';
-import { useMyHall } from '../../hooks/useArmy';
-import { useArmySearch } from '../../hooks/useArmySearch';
+import { useArmyHall, useKnownVillage } from '../../hooks/useArmy';
+import { useArmyMatcher, useRunnableArmies } from '../../hooks/useArmySearch';
 import { useShelfCounts, useShelfList } from '../../hooks/useLibrary';
 import { useListFilter } from '../../hooks/useListFilter';
 import { useWords } from '../../hooks/useWords';
-import { chooseLevel, usePreferences } from '../../store/preferences';
+import { usePreferences } from '../../store/preferences';
+
+const UNFILTERED = { difficulty: null, purpose: null, isRunnable: false };
 
 const renderCard = (army) => <ArmyCard army={army} />;
 
 export default function ArmiesScreen({ navigation }) {
     const { t, terms } = useWords();
-    const level = useMyHall();
+    const [level, browse] = useArmyHall();
+    const village = useKnownVillage();
     const sort = usePreferences((preferences) => preferences.sort);
-    const { choice: difficulty, search, chips, field, showAll } = useListFilter();
+    const { search, field, showAll } = useListFilter();
+    const [chosen, setChosen] = useState(UNFILTERED);
+    const { difficulty, purpose } = chosen;
+    const runner = chosen.isRunnable ? village : null;
 
-    const list = useArmySearch(useShelfList('army', { level, difficulty, sort }), search);
+    const listed = useShelfList(
+        'army',
+        { level, difficulty, purpose, sort, q: search || undefined },
+        { matches: useArmyMatcher(search) },
+    );
+    const list = useRunnableArmies(listed, runner);
     const { countOf, refetchCounts } = useShelfCounts('army');
+    const countWith = (other) => countOf({ level, difficulty, purpose, ...other });
+    const hall = terms.level('main', level);
 
-    const difficulties = [null, ...DIFFICULTIES].map((value) => ({
-        value,
-        title: value ? t(`armies.difficulties.${value}`) : t('common.all'),
-        count: countOf({ level, difficulty: value }),
-        showsCount: true,
-    }));
-    const build = {
-        title: t('myArmies.build'),
-        onPress: () => navigation.navigate(SCREEN.armyBuilder),
-    };
-    const empty = {
-        icon: search ? 'search' : 'flag',
-        title: t(search ? 'common.noMatches' : 'armies.empty'),
-        line: t(search ? 'armies.noMatchesLine' : 'armies.emptyLine'),
-        action: search || difficulty ? showAll : build,
-    };
+    function describeEmpty() {
+        const clear = {
+            ...showAll,
+            onPress() {
+                showAll.onPress();
+                setChosen(UNFILTERED);
+            },
+        };
+        if (runner && listed.items.length > 0) {
+            return {
+                icon: 'home',
+                title: t('myVillage.none'),
+                line: t('myVillage.noneLine'),
+                action: clear,
+            };
+        }
+        if (search) {
+            const line = `${t('armies.searchedHall', { hall })} ${t('armies.noMatchesLine')}`;
+            return { icon: 'search', title: t('common.noMatches'), line, action: clear };
+        }
+        const build = {
+            title: t('myArmies.build'),
+            onPress: () => navigation.navigate(SCREEN.armyBuilder),
+        };
+        const action = difficulty || purpose ? clear : build;
+        return { icon: 'flag', title: t('armies.empty'), line: t('armies.emptyLine'), action };
+    }
 
     const filters = (
         <>
             <LevelChips
                 value={level}
-                countOf={(other) => countOf({ level: other, difficulty })}
-                onChange={(chosen) => chooseLevel('main', chosen)}
+                countOf={(other) => countWith({ level: other })}
+                onChange={browse}
             />
-            <ChipRow label={t('armies.difficulty')} options={difficulties} {...chips} />
+            <ArmyFilters
+                filters={chosen}
+                knowsVillage={Boolean(village)}
+                countOf={countWith}
+                onChange={(part) => setChosen({ ...chosen, ...part })}
+            />
         </>
+    );
+    const scope = search !== '' && list.items.length > 0 && (
+        <AppText size="caption" tone="soft" center>
+            {t('armies.searchedHall', { hall })}
+        </AppText>
     );
 
     return (
         <ShelfFrame
             itemType="army"
-            title={terms.level('main', level)}
+            title={hall}
             strip={<ArmyToolStrip />}
             list={list}
             filters={filters}
             search={{ label: t('armies.search'), ...field }}
-            empty={empty}
+            empty={describeEmpty()}
+            note={scope}
             minCardWidth={ARMY_CARD_WIDTH}
             renderCard={renderCard}
             onRefresh={refetchCounts}

@@ -1,4 +1,5 @@
-// Opens empty, on one of My armies (`id`), or on any `link` with an optional `name`.
+// Opens empty, on one of My armies (`id`), or on any `link` with an optional `name` and `level`.
+// With `fit`, it opens on the link's army already fitted.
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +7,7 @@ import { attempt } from '../../../core/RuleError.js';
 import { emptyArmy } from '../../../core/armies/armyShape.js';
 import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
 import { writeArmyLink } from '../../../core/links/armyLink.js';
+import { OWN_ARMIES } from '../../../core/records/ownArmyKind.js';
 import { shareAddress } from '../../actions/copying';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import SaveArmySheet from '../../components/armies/builder/SaveArmySheet';
@@ -14,29 +16,37 @@ import ActionButton from '../../components/ui/ActionButton';
 import IconAction from '../../components/ui/IconAction';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
-import { useMyHall } from '../../hooks/useArmy';
+import { useArmyHall, useKnownVillage, useLevelsAt } from '../../hooks/useArmy';
+import { fitOf } from '../../hooks/useArmyEditing';
 import { useLeaveGuard } from '../../hooks/useConfirm';
+import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
-import { useMyArmies } from '../../store/myArmies';
+import { storedRecords } from '../../store/records';
 
-function startingPoint({ id, link = '', name = '' } = {}, level) {
-    const kept = useMyArmies.getState().armies.find((army) => army.id === id);
-    const { gameLink, ...start } = kept ?? { name, level, gameLink: link };
-    const { army = emptyArmy(), error } = readPastedArmy(gameLink);
-    return { ...start, army, error };
+function startingPoint({ id, link = '', name = '', level, fit } = {}, { hall, village, tables }) {
+    const record = storedRecords(OWN_ARMIES).find((kept) => kept.id === id);
+    const asked = tables.hallCapacities[level]?.hall ?? hall;
+    const start = { record, name: record?.name ?? name, level: record?.level ?? asked };
+    const { army = emptyArmy(), error } = readPastedArmy(record?.gameLink ?? link);
+    if (!fit || error || record) return { ...start, army, error };
+
+    const firstFit = fitOf(army, asked, tables, village?.hall === asked ? village.levels : null);
+    return { ...start, army: firstFit.army, firstFit };
 }
 
 const linkOf = (army) => attempt(() => writeArmyLink(army)).value;
 
 export default function ArmyBuilderScreen({ navigation, route }) {
     const { t, terms } = useWords();
-    const myHall = useMyHall();
-    const [saved, setSaved] = useState(() => startingPoint(route.params, myHall));
+    const [hall] = useArmyHall();
+    const player = { hall, village: useKnownVillage(), tables: useTables() };
+    const [saved, setSaved] = useState(() => startingPoint(route.params, player));
     const [{ army, level }, setDraft] = useState(saved);
     const [isNaming, setNaming] = useState(false);
+    const levels = useLevelsAt(level);
 
     const gameLink = linkOf(army);
-    const isMoved = Boolean(saved.id) && level !== saved.level;
+    const isMoved = Boolean(saved.record) && level !== saved.level;
     useLeaveGuard(Boolean(gameLink) && (gameLink !== linkOf(saved.army) || isMoved));
 
     const hallTitle = terms.level('main', level);
@@ -74,8 +84,11 @@ export default function ArmyBuilderScreen({ navigation, route }) {
     return (
         <>
             <ArmyWorkbench
+                name={saved.name}
                 army={army}
                 level={level}
+                levels={levels}
+                firstFit={saved.firstFit}
                 startsAt={gameLink || saved.error ? undefined : 'troops'}
                 footer={actions}
                 onChange={(change) => setDraft((draft) => ({ ...draft, ...change }))}
@@ -84,8 +97,9 @@ export default function ArmyBuilderScreen({ navigation, route }) {
             </ArmyWorkbench>
             {isNaming && (
                 <SaveArmySheet
-                    army={{ id: saved.id, name: saved.name, level, gameLink }}
-                    onSaved={(kept) => setSaved({ ...kept, army })}
+                    army={{ name: saved.name, level, gameLink }}
+                    opened={saved.record}
+                    onSaved={(record) => setSaved({ record, name: record.name, level, army })}
                     onClose={() => setNaming(false)}
                 />
             )}

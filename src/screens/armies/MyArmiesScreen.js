@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect } from 'react';
 
+import { OWN_ARMIES } from '../../../core/records/ownArmyKind.js';
 import { ARMY_CARD_WIDTH } from '../../components/armies/ArmyCard';
 import MyArmyCard from '../../components/armies/MyArmyCard';
 import CardList from '../../components/ui/CardList';
@@ -7,14 +8,14 @@ import HeaderAction from '../../components/ui/HeaderAction';
 import Placeholder from '../../components/ui/Placeholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import { SCREEN } from '../../constants/screens';
+import { useFreshRecords } from '../../hooks/useRecords';
 import { useWords } from '../../hooks/useWords';
-import { useMyArmies } from '../../store/myArmies';
 
 const renderCard = (army) => <MyArmyCard army={army} />;
 
 export default function MyArmiesScreen({ navigation }) {
     const { t } = useWords();
-    const armies = useMyArmies((stored) => stored.armies);
+    const armies = useFreshRecords(OWN_ARMIES);
     const build = useCallback(() => navigation.navigate(SCREEN.armyBuilder), [navigation]);
 
     useLayoutEffect(() => {

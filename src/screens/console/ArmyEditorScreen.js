@@ -5,6 +5,7 @@ import { RuleError } from '../../../core/RuleError.js';
 import { emptyArmy } from '../../../core/armies/armyShape.js';
 import { lowestHall } from '../../../core/armies/checkArmy.js';
 import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
+import { VIDEO_ADDRESS_LIMIT, readVideoAddress } from '../../../core/armies/videoAddress.js';
 import {
     DEFAULT_PURPOSE,
     DIFFICULTIES,
@@ -17,13 +18,14 @@ import { readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import EditorActions from '../../components/console/EditorActions';
 import ChoiceTiles from '../../components/ui/ChoiceTiles';
+import Notice from '../../components/ui/Notice';
 import Panel from '../../components/ui/Panel';
 import PasteField from '../../components/ui/PasteField';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import TextField from '../../components/ui/TextField';
 import { CATEGORY_LOOK } from '../../constants/library';
-import { useMyHall } from '../../hooks/useArmy';
+import { useArmyHall } from '../../hooks/useArmy';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
@@ -34,25 +36,30 @@ const formOf = (item, hall) => ({
     difficulty: item?.difficulty ?? DIFFICULTIES[0],
     purpose: item?.purpose ?? DEFAULT_PURPOSE,
     notes: item?.notes ?? '',
+    videoUrl: item?.videoUrl ?? '',
     army: item ? readArmyLink(item.gameLink) : emptyArmy(),
 });
 
 function toFields({ army, ...fields }) {
     if (!fields.name.trim()) throw new RuleError('armyNameMissing', { field: 'name' });
-    return { ...fields, gameLink: writeArmyLink(army) };
+    return {
+        ...fields,
+        videoUrl: readVideoAddress(fields.videoUrl),
+        gameLink: writeArmyLink(army),
+    };
 }
 
 export default function ArmyEditorScreen() {
     const { t } = useWords();
     const tables = useTables();
-    const myHall = useMyHall();
+    const [myHall] = useArmyHall();
     const editor = useItemEditor('army', { toForm: (item) => formOf(item, myHall), toFields });
     const { form, change } = editor;
     const [pasted, setPasted] = useState({ text: '' });
 
     function paste(text) {
-        const { army, error } = readPastedArmy(text);
-        setPasted({ text, error });
+        const { army, mayBeCut, error } = readPastedArmy(text);
+        setPasted({ text, mayBeCut, error });
         if (!army) return;
         // A link carries no hall, so a new army starts at the lowest that can train it.
         const lowest = !editor.item && lowestHall(army, tables);
@@ -75,6 +82,7 @@ export default function ArmyEditorScreen() {
     }
     return (
         <ArmyWorkbench
+            name={form.name}
             army={form.army}
             level={form.level}
             footer={<EditorActions editor={editor} disabled={Boolean(pasted.error)} />}
@@ -88,6 +96,7 @@ export default function ArmyEditorScreen() {
                     value={pasted.text}
                     onChangeText={paste}
                 />
+                {pasted.mayBeCut && <Notice tone="amber" text={t('armyCheck.mayBeCut')} />}
                 <TextField
                     label={t('armyBuilder.name')}
                     error={editor.errorOf('name')}
@@ -121,6 +130,16 @@ export default function ArmyEditorScreen() {
                     maxLength={NOTES_LIMIT}
                     value={form.notes}
                     onChangeText={(notes) => change({ notes })}
+                />
+                <TextField
+                    exact
+                    inputMode="url"
+                    label={t('armyEditor.video')}
+                    hint={t('armyEditor.videoHint')}
+                    error={editor.errorOf('videoUrl')}
+                    maxLength={VIDEO_ADDRESS_LIMIT}
+                    value={form.videoUrl}
+                    onChangeText={(videoUrl) => change({ videoUrl })}
                 />
             </Panel>
         </ArmyWorkbench>

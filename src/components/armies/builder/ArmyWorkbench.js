@@ -1,28 +1,34 @@
-// The builder that players and curators share: live meters above, one part of the army at a time.
+// The builder that players and curators share: the meters and the army above, its tiles below.
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PARTS } from '../../../../core/armies/armyText.js';
 import { checkArmy } from '../../../../core/armies/checkArmy.js';
-import { listContents } from '../../../../core/armies/contents.js';
-import { isInUse } from '../../../../core/armies/editArmy.js';
-import { OWN_METERS } from '../../../constants/armies';
+import { GROUPS, listContents } from '../../../../core/armies/contents.js';
 import { useCapacity } from '../../../hooks/useArmy';
+import { useCounting, useFitting } from '../../../hooks/useArmyEditing';
 import { useTables } from '../../../hooks/useTables';
 import { themedStyles } from '../../../hooks/useTheme';
-import { GAP, READING_COLUMN } from '../../../theme';
-import Notice from '../../ui/Notice';
+import { READING_COLUMN } from '../../../theme';
 import ScreenFrame from '../../ui/ScreenFrame';
-import MeterRow from '../MeterRow';
 import ArmyOverview from './ArmyOverview';
+import ArmyTray from './ArmyTray';
+import CastleGroups from './CastleGroups';
 import HeroesEditor from './HeroesEditor';
-import PageChips, { OVERVIEW } from './PageChips';
-import PartEditor from './PartEditor';
+import PageTabs, { OVERVIEW } from './PageTabs';
+import ProblemBar from './ProblemBar';
+import UnitPalette from './UnitPalette';
 
-/** `onChange` takes `{army}` or `{level}`. `children` head the overview; `footer` holds the actions. */
+/**
+ * `onChange` takes `{army}` or `{level}`. `levels` are those of the village that it is built for, and
+ * `firstFit` is the Fit that made it, if any. `children` head the overview; `footer` holds the actions.
+ */
 export default function ArmyWorkbench({
+    name,
     army,
     level,
+    levels,
+    firstFit,
     startsAt = OVERVIEW,
     footer,
     onChange,
@@ -34,85 +40,91 @@ export default function ArmyWorkbench({
     const { hall } = capacity;
     const scroller = useRef(null);
     const [page, setPage] = useState(startsAt);
+    const [castleGroup, setCastleGroup] = useState(PARTS.castle[0]);
+    // Heroes that were switched off, by id, as they left.
+    const [bench, setBench] = useState({});
 
     const contents = listContents(army, tables);
     const [problem] = checkArmy(army, hall, tables).problems;
     const setArmy = (next) => onChange({ army: next });
+    const fitting = useFitting({ army, hall, levels, firstFit, onChange: setArmy });
+
+    const group = page === 'castle' ? castleGroup : page;
+    const stacks = group in GROUPS ? contents[group] : null;
+    const counting = useCounting({ army, group, stacks, room: capacity[group], onChange: setArmy });
 
     const turnTo = useCallback((next) => {
         setPage(next);
         scroller.current?.scrollTo({ y: 0, animated: false });
     }, []);
+    function fitAndShow() {
+        fitting.fit();
+        turnTo(OVERVIEW);
+    }
 
     const header = (
         <View style={styles.bar}>
-            <View style={styles.controls}>
-                <PageChips
-                    page={page}
-                    spells={isInUse('spells', contents, capacity)}
-                    sieges={isInUse('sieges', contents, capacity)}
-                    onChange={turnTo}
-                />
-                <MeterRow
-                    names={page === 'castle' ? PARTS.castle : OWN_METERS}
-                    contents={contents}
-                    capacity={capacity}
-                />
+            <View style={READING_COLUMN}>
+                <PageTabs page={page} contents={contents} capacity={capacity} onChange={turnTo} />
+                {stacks && <ArmyTray key={group} stacks={stacks} {...counting} />}
             </View>
         </View>
     );
     const problemAndFooter = (
         <>
-            {problem && page !== OVERVIEW && <Notice error={problem} />}
+            {problem && page !== OVERVIEW && <ProblemBar problem={problem} onFit={fitAndShow} />}
             {footer}
         </>
     );
 
-    function renderPage() {
-        if (page === 'heroes') {
-            return (
-                <HeroesEditor army={army} heroes={contents.heroes} hall={hall} onChange={setArmy} />
-            );
-        }
-        if (page !== OVERVIEW) {
-            return (
-                <PartEditor
-                    key={page}
-                    part={page}
-                    army={army}
-                    contents={contents}
-                    capacity={capacity}
-                    onChange={setArmy}
-                />
-            );
-        }
-        return (
-            <>
-                {children}
+    return (
+        <ScreenFrame scrollRef={scroller} header={header} footer={problemAndFooter}>
+            {page === OVERVIEW && children}
+            {page === OVERVIEW && (
                 <ArmyOverview
+                    name={name}
                     army={army}
                     contents={contents}
                     hall={hall}
-                    onChange={onChange}
+                    levels={levels}
+                    fitting={fitting}
+                    onHall={(chosen) => onChange({ level: chosen })}
                     onStart={() => turnTo('troops')}
                 />
-            </>
-        );
-    }
-
-    return (
-        <ScreenFrame scrollRef={scroller} header={header} footer={problemAndFooter}>
-            {renderPage()}
+            )}
+            {page === 'heroes' && (
+                <HeroesEditor
+                    army={army}
+                    heroes={contents.heroes}
+                    hall={hall}
+                    levels={levels}
+                    bench={bench}
+                    onBench={(hero) => setBench({ ...bench, [hero.id]: hero })}
+                    onChange={setArmy}
+                />
+            )}
+            {page === 'castle' && (
+                <CastleGroups
+                    group={group}
+                    contents={contents}
+                    capacity={capacity}
+                    onChange={setCastleGroup}
+                />
+            )}
+            {stacks && (
+                <UnitPalette
+                    key={group}
+                    group={group}
+                    stacks={stacks}
+                    capacity={capacity}
+                    levels={levels}
+                    onStep={counting.onStep}
+                />
+            )}
         </ScreenFrame>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
     bar: { borderBottomWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
-    controls: {
-        ...READING_COLUMN,
-        gap: GAP.small,
-        paddingHorizontal: GAP.medium,
-        paddingVertical: GAP.small,
-    },
 }));

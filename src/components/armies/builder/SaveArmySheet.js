@@ -2,25 +2,32 @@ import { useState } from 'react';
 
 import { attempt } from '../../../../core/RuleError.js';
 import { TITLE_LIMIT } from '../../../../core/library/vocabulary.js';
+import { OWN_ARMIES } from '../../../../core/records/ownArmyKind.js';
+import { saveRecord } from '../../../actions/records';
 import { useWords } from '../../../hooks/useWords';
-import { keepMyArmy } from '../../../store/myArmies';
-import { showToast } from '../../../store/toasts';
+import { useProfile } from '../../../store/session';
+import { showToast, useToast } from '../../../store/toasts';
 import ActionButton from '../../ui/ActionButton';
 import BottomSheet from '../../ui/BottomSheet';
 import TextField from '../../ui/TextField';
 
-/** `army` is `{id, name, level, gameLink}`, with an `id` once it has been kept. */
-export default function SaveArmySheet({ army, onSaved, onClose }) {
+/** `army` is `{name, level, gameLink}`, and `opened` the record that it is an edit of, if any. */
+export default function SaveArmySheet({ army, opened, onSaved, onClose }) {
     const { t } = useWords();
+    const isGuest = !useProfile();
     const [name, setName] = useState(army.name);
     const [error, setError] = useState(null);
 
-    function save(id) {
-        const outcome = attempt(() => keepMyArmy({ ...army, id, name }));
+    function save(record) {
+        const toastBefore = useToast.getState().toast;
+        const outcome = attempt(() =>
+            saveRecord(OWN_ARMIES, { ...army, id: record?.id, name }, record),
+        );
         if (outcome.error) return setError(outcome.error);
         onSaved(outcome.value);
         onClose();
-        showToast(t('myArmies.saved'), 'green');
+        // The save may have had more to say, such as that both sides of a conflict were kept.
+        if (useToast.getState().toast === toastBefore) showToast(t('myArmies.saved'), 'green');
     }
 
     return (
@@ -28,7 +35,7 @@ export default function SaveArmySheet({ army, onSaved, onClose }) {
             <TextField
                 autoFocus
                 label={t('armyBuilder.name')}
-                hint={t('myArmies.onDevice')}
+                hint={isGuest && t('myArmies.onDevice')}
                 error={error}
                 maxLength={TITLE_LIMIT}
                 value={name}
@@ -36,10 +43,13 @@ export default function SaveArmySheet({ army, onSaved, onClose }) {
                     setName(text);
                     setError(null);
                 }}
-                onSubmitEditing={() => save(army.id)}
+                onSubmitEditing={() => save(opened)}
             />
-            <ActionButton title={t('myArmies.keep')} onPress={() => save(army.id)} />
-            {army.id && (
+            <ActionButton
+                title={t(opened ? 'myArmies.replace' : 'myArmies.keep', { name: opened?.name })}
+                onPress={() => save(opened)}
+            />
+            {opened && (
                 <ActionButton kind="plain" title={t('myArmies.saveAsNew')} onPress={() => save()} />
             )}
         </BottomSheet>
