@@ -28,9 +28,27 @@ export const maxedLists = (hall, alter) => {
     return lists;
 };
 
+/** A new hall with copies set back by some levels, a few of them running. `setBack` lists those levels. */
+export function rushedVillage(hall, dice) {
+    const setBack = [];
+    let throws = 0;
+    const roll = () => dice[throws++ % dice.length];
+    function rush(row, { levels, kind }) {
+        if (kind === 'wall') return row;
+        return Array.from({ length: row.cnt }, () => {
+            const lvl = Math.max(levels[0][0], row.lvl - (roll() % 5));
+            for (let level = lvl + 1; level <= row.lvl; level += 1)
+                setBack.push({ id: row.data, level });
+            const isRunning = lvl < row.lvl && throws % 29 === 0;
+            return { ...row, cnt: 1, lvl, ...(isRunning && { timer: 1 + roll() * 5000 }) };
+        });
+    }
+    return { lists: newHallLists(hall, rush), setBack };
+}
+
 export const exportOf = (lists, time = EXPORTED_AT) =>
     JSON.stringify({ tag: '#2PP', timestamp: Math.floor(time / 1000), ...lists });
 
-/** Every job on a plan's lanes. */
-export const jobsOf = (plan) =>
-    QUEUES.flatMap((queue) => plan[queue].lanes).flatMap(({ jobs }) => jobs);
+/** Every job on a schedule's lanes. */
+export const jobsOf = (schedule) =>
+    QUEUES.flatMap((queue) => schedule[queue].lanes).flatMap(({ jobs }) => jobs);

@@ -20,20 +20,20 @@ function standingCopies(rows, items, hall) {
 }
 
 /** How many copies of each item earlier merges, and the hall itself, have used up. */
-function countConsumed(byId, base, hall) {
+function countConsumed(byId, realm, hall) {
     const consumed = new Map();
     const add = (id, count) => consumed.set(id, (consumed.get(id) ?? 0) + count);
     for (const { item, copies } of byId.values())
         for (const { id, count } of item.mergeOf ?? []) add(id, count * copies.length);
 
     // A hall takes its input when its upgrade starts.
-    for (const { item, timer } of byId.get(HALL_ID[base])?.copies ?? [])
+    for (const { item, timer } of byId.get(HALL_ID[realm])?.copies ?? [])
         if (hall + (timer ? 1 : 0) >= item.consumes?.atLevel) add(item.consumes.id, 1);
     return consumed;
 }
 
-function addUnbuilt(byId, base, hall) {
-    const consumed = countConsumed(byId, base, hall);
+function addUnbuilt(byId, realm, hall) {
+    const consumed = countConsumed(byId, realm, hall);
     for (const { item, copies } of byId.values()) {
         if (NEVER_BUILT.includes(item.id)) continue;
         const wanted = copiesGranted(item, hall) - (consumed.get(item.id) ?? 0);
@@ -68,9 +68,9 @@ function assignMerges(byId) {
 }
 
 /** Each item's copies come together, the most advanced first. */
-export function copiesToMax(rows, { base, hall }, tables) {
-    const byId = standingCopies(rows, itemsOf(base, tables), hall);
-    addUnbuilt(byId, base, hall);
+export function copiesToMax(rows, { realm, hall }, tables) {
+    const byId = standingCopies(rows, itemsOf(realm, tables), hall);
+    addUnbuilt(byId, realm, hall);
     assignMerges(byId);
     return [...byId.values()].flatMap(({ copies }) => copies);
 }

@@ -1,55 +1,97 @@
 // The calculator's inputs, as a draft or a saved plan keeps them.
 import { bundledTables } from '../tables/index.js';
+import { DEFAULT_CHOICES, optionsFor } from './choices.js';
 import { topHallOf } from './items.js';
-import { DEFAULT_OPTIONS, GOLD_PASS_PERCENTS } from './options.js';
-import { planList, planNewHall, planReadVillage } from './plans.js';
+import { exportTask, listTask, newHallTask, planTask } from './plans.js';
+import { hallOf } from './readExport.js';
 
-export const WAYS = ['list', 'export', 'hall'];
+export const WAYS = ['export', 'list', 'hall'];
+
+// The first release shares plans with this one, and refuses an option that it does not know. So
+// these choices are kept beside `options`.
+const LATER_CHOICES = [
+    'eventDates',
+    'researchPotions',
+    'petPotions',
+    'heroesAtOnce',
+    'keepsHeroesUp',
+    'pinnedItems',
+    'isLive',
+];
+
+export const choicesOf = ({ options, moreOptions }) => ({
+    ...DEFAULT_CHOICES,
+    ...options,
+    ...moreOptions,
+});
+
+export function withChoices(inputs, part) {
+    const [options, moreOptions] = [{ ...inputs.options }, { ...inputs.moreOptions }];
+    for (const [name, value] of Object.entries(part)) {
+        if (name in DEFAULT_CHOICES)
+            (LATER_CHOICES.includes(name) ? moreOptions : options)[name] = value;
+    }
+    return { ...inputs, options, moreOptions };
+}
+
+const FRESH_WAY = {
+    options: withChoices({}, DEFAULT_CHOICES).options,
+    moreOptions: {},
+    /** How far a saved list or new hall had come when it was last changed; see carryOn.js. */
+    progress: null,
+};
 
 export const DEFAULT_INPUTS = {
-    way: 'list',
+    way: 'export',
     lists: { home: [], builder: [] },
+    /** An export, as readExport gives it. */
     village: null,
     halls: { home: 12, builder: 6 },
     crews: { home: 5, builder: 2 },
-    options: DEFAULT_OPTIONS,
+    ...FRESH_WAY,
+    /** The choices of the ways that are not open. */
+    otherWays: {},
 };
+
+/** The part of the inputs that changes with the way, since each keeps its own choices. */
+export function switchWay(inputs, way) {
+    if (way === inputs.way) return {};
+    const { options, moreOptions, progress } = inputs;
+    const { [way]: opened = FRESH_WAY, ...otherWays } = {
+        ...inputs.otherWays,
+        [inputs.way]: { options, moreOptions, progress },
+    };
+    return { ...opened, way, otherWays };
+}
 
 /** The hall picked, unless a curator has since retired it. */
 export const chosenHall = ({ halls, options: { base } }, tables) =>
     Math.min(halls[base], topHallOf(base, tables));
 
-/** The plan for the inputs, or null while they hold nothing. `changes` overrides their options. */
-export function planInputs(inputs, tables = bundledTables, changes = {}) {
-    const { way, lists, village, crews, options } = inputs;
+/** What a plan is of, so that saving something else never replaces it. */
+export function subjectOf({ way, village, halls, options: { base } }) {
     if (way === 'export')
-        return village && planReadVillage(village, { ...options, ...changes }, tables);
+        return [way, base, village && (village.tag ?? hallOf(village, 'home'))].join();
+    return [way, base, way === 'hall' ? halls[base] : ''].join();
+}
+
+/** The `{work, options}` of the inputs, or null while they hold nothing. */
+export function taskOf(inputs, tables, changes) {
+    const { way, lists, village, crews, progress } = inputs;
+    const options = optionsFor(choicesOf(inputs));
+    if (way === 'export') return village && exportTask(village, { ...options, ...changes }, tables);
 
     const withCrew = { ...options, builders: crews[options.base], ...changes };
-    if (way === 'hall') return planNewHall(chosenHall(inputs, tables), withCrew, tables);
+    if (way === 'hall') return newHallTask(chosenHall(inputs, tables), withCrew, tables, progress);
     const entries = lists[options.base];
-    return entries.length > 0 ? planList(entries, withCrew, tables) : null;
+    return entries.length > 0 ? listTask(entries, withCrew, tables, progress) : null;
+}
+
+/** The schedule for the inputs, or null. `changes` overrides their options. */
+export function planInputs(inputs, tables = bundledTables, changes = {}) {
+    const task = taskOf(inputs, tables, changes);
+    return task && planTask(task, tables);
 }
 
 /** What a saved plan remembers of its answer: the time from its start to its finish. */
-export const resultOf = (plan) => ({ seconds: plan.finishSeconds - plan.startSeconds });
-
-/**
- * The seconds by which one more builder would bring the builders' finish forward, and the best Gold
- * Pass the whole plan's. `goldPass` is null if the plan has that already.
- */
-export function possibleSavings(inputs, plan, tables = bundledTables) {
-    const percent = GOLD_PASS_PERCENTS.at(-1);
-    const { builderDiscount, researchDiscount } = inputs.options;
-    const sooner = (changes, finishOf) =>
-        Math.max(0, finishOf(plan) - finishOf(planInputs(inputs, tables, changes)));
-
-    const builders = plan.builders.workers + 1;
-    const pass = { builderDiscount: percent, researchDiscount: percent };
-    const hasPass = builderDiscount === percent && researchDiscount === percent;
-    return {
-        percent,
-        builder: sooner({ builders }, (some) => some.builders.finishSeconds),
-        goldPass: hasPass ? null : sooner(pass, (some) => some.finishSeconds),
-    };
-}
+export const resultOf = (schedule) => ({ seconds: schedule.finishSeconds - schedule.startSeconds });

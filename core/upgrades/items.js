@@ -8,8 +8,8 @@ const QUEUE_OF_WORKER = {
 };
 const GROUP_OF_KIND = { guardian: 'hero', squad: 'troop' };
 
-export const itemsOf = (base, tables) =>
-    Object.values(tables.upgradeDurations).filter((item) => item.village === base);
+export const itemsOf = (realm, tables) =>
+    Object.values(tables.upgradeDurations).filter((item) => item.village === realm);
 
 export const queueOf = (item) => QUEUE_OF_WORKER[item.worker] ?? 'builders';
 
@@ -18,7 +18,7 @@ export const groupOf = ({ kind }) =>
 
 export const topLevel = (item) => item.levels.at(-1)[0];
 
-export const topHallOf = (base, tables) => topLevel(tables.upgradeDurations[HALL_ID[base]]);
+export const topHallOf = (realm, tables) => topLevel(tables.upgradeDurations[HALL_ID[realm]]);
 
 /** The highest level that a hall allows, or 0. */
 export const levelAtHall = (item, hall) => item.levels.findLast((row) => row[3] <= hall)?.[0] ?? 0;

@@ -51,8 +51,9 @@ export const workIn = (queue, jobs, secondsOf) =>
 /**
  * How urgent each job is: the least time from its start to the end of all that waits on it.
  * Research behind a gate adds up, since it has one queue. With nothing waiting, it is the job's time.
+ * `least` raises some jobs' ranks, and with them those of their needs.
  */
-export function rankJobs(jobs, gates, crews) {
+export function rankJobs(jobs, gates, crews, least) {
     const ranks = new Float64Array(jobs.length);
     for (let index = jobs.length - 1; index >= 0; index -= 1) {
         const job = jobs[index];
@@ -64,7 +65,7 @@ export function rankJobs(jobs, gates, crews) {
                 after = Math.max(after, waiting / size);
             }
         }
-        ranks[index] = job.seconds + after;
+        ranks[index] = Math.max(job.seconds + after, least?.[index] ?? 0);
     }
     return ranks;
 }

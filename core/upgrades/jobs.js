@@ -3,7 +3,10 @@ import { RuleError } from '../RuleError.js';
 import { groupOf, levelRows, queueOf } from './items.js';
 import { JOB_LIMIT } from './vocabulary.js';
 
-/** `task` is 'level', 'build', 'merge', 'gearUp', 'supercharge', 'crafting', 'typed' or 'other'. */
+/**
+ * `task` is 'level', 'build', 'merge', 'gearUp', 'supercharge', 'crafting', 'typed', 'other', or
+ * 'unlisted' for a recorded job that is no item's.
+ */
 export function makeJob(item, { task, level = null, seconds, cost = 0, gateLevel = 0 }) {
     return {
         id: item.id ?? null,
@@ -14,18 +17,31 @@ export function makeJob(item, { task, level = null, seconds, cost = 0, gateLevel
         level,
         fullSeconds: seconds,
         seconds,
+        eventSeconds: seconds,
         cost,
         gateLevel,
         isRunning: false,
         isExtra: false,
+        // Guardians count with the heroes in totals, but take no part in an attack.
+        isHero: item.kind === 'hero' && queueOf(item) === 'builders',
+        isGeared: false,
+        timer: null,
         needs: [],
-        // `{id, level, seconds}` for a job that waits for a building in the other base.
+        // `{id, level, seconds}` for a job that waits for a building in the other realm.
         wait: null,
         // The rest are filled in as the job is chained and ordered.
         chain: null,
         followers: [],
         index: -1,
+        tier: 0,
     };
+}
+
+/** The job of a timer, which is paid for already. */
+export function runningJob(item, timer, level, task = timer.task ?? 'other') {
+    const { seconds, queue, isExtra = false } = timer;
+    const job = makeJob(item, { task, level, seconds });
+    return Object.assign(job, { queue, isRunning: true, isExtra, timer });
 }
 
 /** A need that is never met, for a job that the tables make impossible. */
@@ -47,7 +63,7 @@ export function levelJobs(item, from, to, copyNumber) {
     });
 }
 
-/** Collects chains, and refuses a plan that is too large before building all of it. */
+/** Collects chains, and refuses work that is too large before building all of it. */
 export function makeChains() {
     const chains = [];
     let jobCount = 0;

@@ -1,4 +1,4 @@
-// Why a queue cannot finish sooner: the largest of three lower bounds on its time.
+// Why a queue cannot finish sooner: the largest of four lower bounds on its time.
 import { workIn } from './jobGraph.js';
 
 /** For each job, its earliest end with workers to spare, and the need that decides it. */
@@ -26,10 +26,24 @@ function pathLimit(last, paths) {
 
 /**
  * Gives a function from a queue to its limit, `{kind, seconds, id?, level?}`: 'work' is all of it
- * shared evenly, 'chain' is one item alone, and 'gate' is a building with all that waits for it.
+ * shared evenly, 'chain' is one item alone, 'gate' is a building with all that waits for it, and
+ * 'heroes' is their work shared among as many as may be down at once, after any gate.
  */
-export function limitFinder(jobs, gates, crews, secondsOf) {
+export function limitFinder({ jobs, gates, crews, pace }, secondsOf) {
     const paths = criticalPaths(jobs, secondsOf);
+
+    function heroSeconds() {
+        if (pace.heroesAtOnce === Infinity) return 0;
+        const inTurns = (some) =>
+            workIn('builders', some, (job) => (job.isHero ? secondsOf(job) : 0)) /
+            pace.heroesAtOnce;
+        let seconds = inTurns(jobs);
+        for (const [gate, behind] of gates) {
+            const waiting = inTurns(behind);
+            if (waiting > 0) seconds = Math.max(seconds, paths[gate.index].end + waiting);
+        }
+        return seconds;
+    }
 
     return (queue) => {
         const shared = (some) => workIn(queue, some, secondsOf) / crews[queue];
@@ -43,6 +57,7 @@ export function limitFinder(jobs, gates, crews, secondsOf) {
             const seconds = paths[gate.index].end + waiting;
             if (waiting > 0 && seconds > limit.seconds) limit = gateLimit(gate, seconds);
         }
-        return limit;
+        const seconds = queue === 'builders' ? heroSeconds() : 0;
+        return seconds > limit.seconds ? { kind: 'heroes', seconds } : limit;
     };
 }

@@ -1,5 +1,5 @@
 import { RuleError } from '../RuleError.js';
-import { BASES, GROUPS, HELPER_ID } from './vocabulary.js';
+import { REALMS, GROUPS, HELPER_ID } from './vocabulary.js';
 
 export const GOLD_PASS_PERCENTS = [0, 10, 15, 20];
 export const EVENT_PERCENT_LIMIT = 90;
@@ -7,7 +7,9 @@ export const PLAN_POTION_LIMIT = 50;
 
 // Above the game's six, to leave room for a hired builder and for asking "what if".
 const CREW_LIMIT = 12;
-const LAST_TIME = Date.UTC(2200, 0);
+const WINDOW_LIMIT = 1000;
+export const PIN_LIMIT = 100;
+export const LAST_TIME = Date.UTC(2200, 0);
 
 export const DEFAULT_OPTIONS = {
     base: 'home',
@@ -16,7 +18,11 @@ export const DEFAULT_OPTIONS = {
     builderDiscount: 0,
     researchDiscount: 0,
     eventDiscount: 0,
+    /** `{from, to}` in milliseconds: the event discounts only jobs that start then. Null is always. */
+    eventDates: null,
     potions: 0,
+    researchPotions: 0,
+    petPotions: 0,
     /** The helpers' levels; 0 leaves one idle. */
     apprentice: 0,
     assistant: 0,
@@ -29,22 +35,40 @@ export const DEFAULT_OPTIONS = {
     leftOutItems: [],
     /** In milliseconds. Nothing new starts before it; null is the time of the export. */
     startAt: null,
+    /** In milliseconds. Costs, groups and averages count only what is left by then. */
+    asOf: null,
+    /** The most heroes that are down together; null is any number. */
+    heroesAtOnce: null,
+    /** Windows `{from, to}` in milliseconds, in which no newly started hero upgrade runs. */
+    heroesUp: [],
+    /** Ids to do first, in this order, with what they need. */
+    pinnedItems: [],
+    /** For a schedule that is made afresh each minute: its player is awake, and its order steady. */
+    isLive: false,
 };
 
 const within = (min, max) => (value) => Number.isInteger(value) && value >= min && value <= max;
 const oneOf = (values) => (value) => values.includes(value);
-const listOf = (isValid) => (values) => Array.isArray(values) && values.every(isValid);
+const listOf =
+    (isValid, limit = Infinity) =>
+    (values) =>
+        Array.isArray(values) && values.length <= limit && values.every(isValid);
 const isHour = within(0, 23);
 const isOffset = within(-14 * 60, 14 * 60);
 const isTime = within(0, LAST_TIME);
+const isWindow = (window) => isTime(window?.from) && isTime(window.to) && window.from <= window.to;
+const isPotionCount = within(0, PLAN_POTION_LIMIT);
 
 const CHECKS = {
-    base: oneOf(BASES),
+    base: oneOf(REALMS),
     builders: within(1, CREW_LIMIT),
     builderDiscount: oneOf(GOLD_PASS_PERCENTS),
     researchDiscount: oneOf(GOLD_PASS_PERCENTS),
     eventDiscount: within(0, EVENT_PERCENT_LIMIT),
-    potions: within(0, PLAN_POTION_LIMIT),
+    eventDates: isWindow,
+    potions: isPotionCount,
+    researchPotions: isPotionCount,
+    petPotions: isPotionCount,
     apprentice: within(0, Infinity),
     assistant: within(0, Infinity),
     sleep: ({ from, to }) => isHour(from) && isHour(to),
@@ -53,6 +77,11 @@ const CHECKS = {
     leftOutGroups: listOf(oneOf(GROUPS)),
     leftOutItems: listOf(Number.isInteger),
     startAt: isTime,
+    asOf: isTime,
+    heroesAtOnce: within(1, CREW_LIMIT),
+    heroesUp: listOf(isWindow, WINDOW_LIMIT),
+    pinnedItems: listOf(Number.isInteger, PIN_LIMIT),
+    isLive: oneOf([true, false]),
 };
 
 /** Fills in the defaults, and refuses an option that is misspelt or out of range. */
@@ -64,16 +93,31 @@ export function readOptions(given) {
             throw new RuleError('upgradeOptionInvalid', { field });
         options[field] = value;
     }
-    // Potions and helpers do not work in the Builder Base.
-    if (options.base === 'builder') return { ...options, potions: 0, apprentice: 0, assistant: 0 };
+    // Helpers do not work in the Builder Base.
+    if (options.base === 'builder') return { ...options, apprentice: 0, assistant: 0 };
     return options;
 }
 
-/** A job's time with the discounts, which multiply. One that is running keeps its timer. */
-export function discountedSeconds({ seconds, queue, isRunning }, options) {
-    if (isRunning) return seconds;
+/** Discounts multiply. */
+function discounted({ fullSeconds, queue }, options, isInEvent) {
     const pass = queue === 'builders' ? options.builderDiscount : options.researchDiscount;
-    return Math.ceil((seconds * (100 - pass) * (100 - options.eventDiscount)) / 10_000);
+    const event = isInEvent ? options.eventDiscount : 0;
+    return Math.ceil((fullSeconds * (100 - pass) * (100 - event)) / 10_000);
+}
+
+/** Gives each job its `seconds`, and its `eventSeconds` for a start within the event's dates. */
+export function applyDiscounts(jobs, options) {
+    for (const job of jobs) {
+        if (job.isRunning) continue;
+        job.seconds = discounted(job, options, !options.eventDates);
+        job.eventSeconds = discounted(job, options, true);
+    }
+}
+
+/** The time that the game gives a job which is started at `time`, in milliseconds. */
+export function secondsIfStarted(job, options, time) {
+    const { from, to } = options.eventDates ?? { from: 0, to: Infinity };
+    return discounted(job, options, time >= from && time < to);
 }
 
 export const helperLevelRows = (helper, tables) => tables.helperLevels[HELPER_ID[helper]].levels;

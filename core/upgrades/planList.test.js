@@ -3,13 +3,16 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { attempt } from '../RuleError.js';
-import { checkPlan } from '../plans/planRules.js';
+import { PLANS } from '../plans/planKind.js';
+import { readRecord } from '../records/readRecord.js';
+import { bundledTables } from '../tables/index.js';
 import { forAll } from '../testing/property.js';
 import { startOptions } from './clock.js';
-import { DEFAULT_INPUTS, planInputs, possibleSavings } from './inputs.js';
+import { DEFAULT_INPUTS } from './inputs.js';
 import { ENTRY_LIMIT, addEntries, readTypedEntries } from './listWork.js';
 import { planList } from './plans.js';
 import { laneBars, nextOnLane } from './timeline.js';
+import { QUEUES } from './vocabulary.js';
 
 const HOUR = 3600;
 const typed = (...hours) => hours.map((count) => ({ seconds: count * HOUR }));
@@ -17,6 +20,7 @@ const picked = (id, from, to, copies = 1) => ({ id, from, to, copies });
 const hoursFor = (entries, options) =>
     planList(entries, { builders: 1, ...options }).finishSeconds / HOUR;
 
+const CANNON = 1000008;
 const KING = 28000000;
 const HERO_HALL = 1000071;
 
@@ -66,7 +70,7 @@ test('fuzz: any typed text is refused by name, or gives times that can be planne
 test('a full list still fits in a saved plan, and takes no more', () => {
     const home = Array(ENTRY_LIMIT).fill(picked(107000001, 100, 115, 350));
     const inputs = { ...DEFAULT_INPUTS, lists: { home, builder: [] } };
-    assert.doesNotThrow(() => checkPlan({ inputs, result: { seconds: 1 } }, 0));
+    assert.doesNotThrow(() => readRecord(PLANS, { tool: 'upgrade', inputs }));
     assert.throws(() => addEntries(home, typed(1)), { code: 'upgradeListFull' });
 });
 
@@ -144,6 +148,10 @@ test('a misspelt or impossible option is refused by name', () => {
         ['builders', 0],
         ['goldpass', 20],
         ['clockChanges', [null]],
+        ['heroesAtOnce', 0],
+        ['heroesUp', [{ from: 2, to: 1 }]],
+        ['heroesUp', [null]],
+        ['pinnedItems', ['king']],
         ['sleep', { from: 25, to: 7 }],
     ]) {
         const refusal = { code: 'upgradeOptionInvalid', details: { field } };
@@ -151,13 +159,28 @@ test('a misspelt or impossible option is refused by name', () => {
     }
 });
 
-test('it says what one more builder and Gold Pass would save', () => {
-    const inputs = { ...DEFAULT_INPUTS, lists: { home: typed(10, 8, 6) }, crews: { home: 2 } };
-    assert.deepEqual(possibleSavings(inputs, planInputs(inputs)), {
-        percent: 20,
-        builder: 4 * HOUR,
-        goldPass: 2.8 * HOUR,
+test('levels that run backwards, or that a hero has on the list already, are refused', () => {
+    const add = (entry, ...listed) => addEntries(listed, [entry], bundledTables);
+    assert.throws(() => add(picked(KING, 12, 9)), { message: 'Target must be higher.' });
+    assert.throws(() => add(picked(KING, 4, 9), picked(KING, 1, 5)), {
+        code: 'upgradeListedAlready',
     });
+    assert.equal(add(picked(KING, 5, 9), picked(KING, 1, 5)).length, 2);
+    assert.equal(add(picked(CANNON, 1, 5), picked(CANNON, 1, 5)).length, 2, 'another copy');
+});
+
+test('research and pet potions save 23 hours each, in their own queue', () => {
+    const entries = [picked(4000008, 9, 10), picked(73000000, 9, 10), ...typed(30)];
+    const finishes = (options) => {
+        const schedule = planList(entries, { builders: 1, ...options });
+        return QUEUES.map((queue) => schedule[queue].finishSeconds / HOUR);
+    };
+    const [builders, laboratory, pets] = finishes();
+    assert.deepEqual(finishes({ researchPotions: 2, petPotions: 1 }), [
+        builders,
+        laboratory - 46,
+        pets - 23,
+    ]);
 });
 
 test('the next job moves on as time passes', () => {

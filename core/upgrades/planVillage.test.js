@@ -6,7 +6,7 @@ import { bundledTables, overlayTables } from '../tables/index.js';
 import { EXPORTED_AT, exportOf, jobsOf, maxedLists, newHallLists } from '../testing/villages.js';
 import { topHallOf } from './items.js';
 import { planNewHall, planVillage } from './plans.js';
-import { BASES } from './vocabulary.js';
+import { REALMS } from './vocabulary.js';
 
 const DAY = 86_400;
 const [HALL, LABORATORY, CANNON, ARCHER_TOWER] = [1000001, 1000007, 1000008, 1000009];
@@ -24,20 +24,23 @@ const replacing = (makeLists, hall, rows, more) =>
         ...more,
     });
 const maxedBut = (rows, more) => replacing(maxedLists, 12, rows, more);
-const jobsFor = (plan, id) => jobsOf(plan).filter((job) => job.id === id);
+const jobsFor = (schedule, id) => jobsOf(schedule).filter((job) => job.id === id);
 
 test('a maxed hall has nothing left, and the hall itself is not planned', () => {
-    const plan = planVillage(maxedBut({}));
-    assert.deepEqual([plan.hall, plan.finishSeconds, plan.cost.byResource], [12, 0, {}]);
-    assert.ok(plan.groups.every(({ progress }) => progress === 1));
+    const schedule = planVillage(maxedBut({}));
+    assert.deepEqual(
+        [schedule.hall, schedule.finishSeconds, schedule.cost.byResource],
+        [12, 0, {}],
+    );
+    assert.ok(schedule.groups.every(({ progress }) => progress === 1));
 });
 
-test('every new hall of both bases can be planned in full', () => {
-    for (const base of BASES) {
+test('every new hall of both realms can be planned in full', () => {
+    for (const base of REALMS) {
         for (const hall of wholeNumbers(1, topHallOf(base, bundledTables))) {
-            const plan = planNewHall(hall, { base, builders: 2 });
-            assert.deepEqual(plan.blockedIds, []);
-            assert.ok(plan.builders.finishSeconds >= plan.builders.workSeconds / 2);
+            const schedule = planNewHall(hall, { base, builders: 2 });
+            assert.deepEqual(schedule.blockedIds, []);
+            assert.ok(schedule.builders.finishSeconds >= schedule.builders.workSeconds / 2);
         }
     }
     assert.throws(() => planNewHall(99, { builders: 5 }), { code: 'upgradeHallUnknown' });
@@ -45,29 +48,39 @@ test('every new hall of both bases can be planned in full', () => {
 
 test('builders are counted from the huts, and a missing hut is never a job', () => {
     assert.equal(planVillage(maxedBut({})).builders.workers, 6);
-    const plan = planVillage(replacing(newHallLists, 14, { [HUT]: [{ cnt: 3 }], [BOB]: [] }));
-    assert.equal(plan.builders.workers, 3);
-    assert.equal(jobsFor(plan, HUT).filter(({ level }) => level === 2).length, 3);
+    const schedule = planVillage(replacing(newHallLists, 14, { [HUT]: [{ cnt: 3 }], [BOB]: [] }));
+    assert.equal(schedule.builders.workers, 3);
+    assert.equal(jobsFor(schedule, HUT).filter(({ level }) => level === 2).length, 3);
 });
 
 test('the Builder Base has its own builders and laboratory', () => {
     const text = exportOf({ ...maxedLists(12), ...newHallLists(7, undefined, 'builder') });
-    const plan = planVillage(text, { base: 'builder' });
-    assert.deepEqual([plan.hall, plan.builders.workers, plan.pets.workSeconds], [7, 3, 0]);
-    assert.deepEqual(Object.keys(plan.cost.byResource).sort(), ['builderElixir', 'builderGold']);
-    assert.equal(jobsFor(plan, 1000042)[0].fullSeconds, 6 * DAY, 'the sixth camp has its own time');
+    const schedule = planVillage(text, { base: 'builder' });
+    assert.deepEqual(
+        [schedule.hall, schedule.builders.workers, schedule.pets.workSeconds],
+        [7, 3, 0],
+    );
+    assert.deepEqual(Object.keys(schedule.cost.byResource).sort(), [
+        'builderElixir',
+        'builderGold',
+    ]);
+    assert.equal(
+        jobsFor(schedule, 1000042)[0].fullSeconds,
+        6 * DAY,
+        'the sixth camp has its own time',
+    );
     assert.throws(() => planVillage(maxedBut({}), { base: 'builder' }), {
         code: 'exportNoBuilderBase',
     });
 });
 
 test('a timer is paid for and undiscounted, and the next level waits for it', () => {
-    const plan = planVillage(maxedBut({ [KING]: [{ lvl: 63, timer: 500 }] }), {
+    const schedule = planVillage(maxedBut({ [KING]: [{ lvl: 63, timer: 500 }] }), {
         eventDiscount: 50,
     });
     const [, seconds, cost] = rowOf(KING).levels.find(([level]) => level === 65);
-    assert.equal(plan.builders.finishSeconds, 500 + seconds / 2);
-    assert.deepEqual(plan.cost.byResource, { darkElixir: cost });
+    assert.equal(schedule.builders.finishSeconds, 500 + seconds / 2);
+    assert.deepEqual(schedule.cost.byResource, { darkElixir: cost });
 });
 
 test('time since the export runs timers down, and starts nothing', () => {
@@ -98,12 +111,12 @@ test('work outside the plan still holds a builder, and unknown ids are listed', 
         { cnt: 1, timer: 300, supercharge: 0 },
         { cnt: 1, timer: 400, gear_up: 0 },
     ];
-    const plan = planVillage(maxedBut({ [CANNON]: cannons }, { traps }));
+    const schedule = planVillage(maxedBut({ [CANNON]: cannons }, { traps }));
     assert.deepEqual(
-        jobsOf(plan).map(({ task, end }) => `${task} ${end}`),
+        jobsOf(schedule).map(({ task, end }) => `${task} ${end}`),
         ['other 100', 'crafting 200', 'supercharge 300', 'gearUp 400'],
     );
-    assert.deepEqual(plan.unknownIds, [12999999]);
+    assert.deepEqual(schedule.unknownIds, [12999999]);
 });
 
 test('a merge waits for its inputs, and gears up only those that lack it', () => {
@@ -111,15 +124,15 @@ test('a merge waits for its inputs, and gears up only those that lack it', () =>
         { lvl: 20, cnt: 1, gear_up: 1 },
         { lvl: 21, cnt: 2 },
     ];
-    const plan = planVillage(replacing(newHallLists, 17, { [CANNON]: cannons }));
-    const gearUps = jobsOf(plan).filter(({ task }) => task === 'gearUp');
+    const schedule = planVillage(replacing(newHallLists, 17, { [CANNON]: cannons }));
+    const gearUps = jobsOf(schedule).filter(({ task }) => task === 'gearUp');
     assert.deepEqual(
         gearUps.map(({ id }) => id),
         [ARCHER_TOWER],
     );
-    const merge = jobsFor(plan, MULTI_GEAR).find(({ task }) => task === 'merge');
-    assert.ok(merge.start >= Math.max(gearUps[0].end, jobsFor(plan, CANNON)[0].end));
-    assert.deepEqual(jobsFor(plan, EAGLE), []);
+    const merge = jobsFor(schedule, MULTI_GEAR).find(({ task }) => task === 'merge');
+    assert.ok(merge.start >= Math.max(gearUps[0].end, jobsFor(schedule, CANNON)[0].end));
+    assert.deepEqual(jobsFor(schedule, EAGLE), []);
 });
 
 test('a gear-up waits until the Builder Base can have the building that it needs', () => {
@@ -129,9 +142,11 @@ test('a gear-up waits until the Builder Base can have the building that it needs
             { data: BUILDER_HALL, lvl: hall },
             ...doubleCannons.map((row) => ({ data: DOUBLE_CANNON, ...row })),
         ];
-        const plan = planVillage(replacing(newHallLists, 17, {}, { buildings2 }), { builders: 12 });
-        const seconds = plan.gearUpWaits.find(({ id }) => id === CANNON)?.wait.seconds ?? 0;
-        assert.ok(jobsFor(plan, CANNON).find(({ task }) => task === 'gearUp').start >= seconds);
+        const schedule = planVillage(replacing(newHallLists, 17, {}, { buildings2 }), {
+            builders: 12,
+        });
+        const seconds = schedule.gearUpWaits.find(({ id }) => id === CANNON)?.wait.seconds ?? 0;
+        assert.ok(jobsFor(schedule, CANNON).find(({ task }) => task === 'gearUp').start >= seconds);
         return seconds;
     }
     assert.equal(waitWith(4, { lvl: 1 }, { lvl: 4 }), 0);
@@ -144,17 +159,17 @@ test('with nothing else to do, builders stand idle until the Builder Base allows
     const leftOutItems = Object.values(bundledTables.upgradeDurations)
         .map(({ id }) => id)
         .filter((id) => id !== MULTI_GEAR);
-    const plan = planVillage(exportOf(newHallLists(17)), { leftOutItems });
-    const { wait } = plan.gearUpWaits.find(({ id }) => id === ARCHER_TOWER);
-    assert.equal(jobsFor(plan, ARCHER_TOWER).at(-1).start, wait.seconds);
-    assert.equal(plan.builders.limit.seconds, plan.builders.finishSeconds);
+    const schedule = planVillage(exportOf(newHallLists(17)), { leftOutItems });
+    const { wait } = schedule.gearUpWaits.find(({ id }) => id === ARCHER_TOWER);
+    assert.equal(jobsFor(schedule, ARCHER_TOWER).at(-1).start, wait.seconds);
+    assert.equal(schedule.builders.limit.seconds, schedule.builders.finishSeconds);
 });
 
 test('a merge under way has used its inputs up', () => {
     const rows = { [CANNON]: [{ cnt: 1 }], [RICOCHET]: [{}, { lvl: 0, cnt: 1, timer: 60 }] };
-    const plan = planVillage(replacing(newHallLists, 17, rows));
-    assert.ok(jobsFor(plan, CANNON).every(({ task }) => task === 'gearUp'));
-    assert.equal(jobsFor(plan, RICOCHET).filter(({ task }) => task === 'merge').length, 1);
+    const schedule = planVillage(replacing(newHallLists, 17, rows));
+    assert.ok(jobsFor(schedule, CANNON).every(({ task }) => task === 'gearUp'));
+    assert.equal(jobsFor(schedule, RICOCHET).filter(({ task }) => task === 'merge').length, 1);
 });
 
 test('a hall that is absorbing the Eagle Artillery does not build another', () => {
@@ -174,13 +189,13 @@ test('what is left out is raised only as far as the rest needs it', () => {
         'siege',
         'wall',
     ];
-    const plan = planNewHall(10, {
+    const schedule = planNewHall(10, {
         builders: 5,
         leftOutGroups,
         leftOutItems: [28000001, 28000006],
     });
-    assert.deepEqual(new Set(jobsOf(plan).map(({ id }) => id)), new Set([HERO_HALL, KING]));
-    assert.equal(plan.cost.walls, null);
+    assert.deepEqual(new Set(jobsOf(schedule).map(({ id }) => id)), new Set([HERO_HALL, KING]));
+    assert.equal(schedule.cost.walls, null);
 });
 
 test('the Lab Assistant starts when the export says that it is rested', () => {
@@ -215,8 +230,49 @@ test('rows that make a gate or a merge impossible are named, and the rest is pla
         ],
     ];
     for (const [id, row] of impossible) {
-        const plan = planVillage(exportOf(newHallLists(17)), {}, edited(row));
-        assert.ok(plan.builders.finishSeconds > 100 * DAY);
-        assert.ok(plan.blockedIds.includes(id), row.name);
+        const schedule = planVillage(exportOf(newHallLists(17)), {}, edited(row));
+        assert.ok(schedule.builders.finishSeconds > 100 * DAY);
+        assert.ok(schedule.blockedIds.includes(id), row.name);
     }
+});
+
+test('speed-ups that are running in an export shorten its timers', () => {
+    const endWith = (row, more) =>
+        planVillage(maxedBut({ [KING]: [{ lvl: 64, ...row }] }, more)).builders.finishSeconds;
+    assert.equal(endWith({ timer: 100_000 }, { boosts: { builder_boost: 3000 } }), 73_000);
+    assert.equal(endWith({ timer: 20_000 }, { boosts: { builder_boost: 3000 } }), 2000);
+    assert.equal(endWith({ timer: 20_000 }, { boosts: { builder_consumable: 3000 } }), 17_000);
+    assert.equal(endWith({ timer: 20_000 }, { boosts: { lab_boost: 3000 } }), 20_000);
+    const helpers = [{ data: 93000000, lvl: 4, helper_cooldown: 82_200 }];
+    assert.equal(endWith({ timer: 50_000, helper_timer: 3000 }, { helpers }), 38_000);
+});
+
+test('a pin takes its gate to the front with it', () => {
+    const firstOf = (pinnedItems) =>
+        planNewHall(12, { builders: 1, pinnedItems }).builders.lanes[0].jobs.map(({ id }) => id);
+    assert.deepEqual(firstOf([KING, CANNON]).slice(0, 2), [HERO_HALL, KING]);
+    assert.equal(firstOf([CANNON, KING])[0], CANNON);
+});
+
+test('progress by group is the same under any discount, and totals count down', () => {
+    const text = exportOf(newHallLists(12));
+    const progressOf = (schedule) => schedule.groups.map(({ progress }) => progress);
+    const atFirst = planVillage(text);
+    const discounted = planVillage(text, { builderDiscount: 20, researchDiscount: 20, potions: 9 });
+    assert.deepEqual(progressOf(discounted), progressOf(atFirst));
+
+    const later = planVillage(text, { asOf: EXPORTED_AT + 10_000 * DAY });
+    assert.equal(later.finishSeconds, atFirst.finishSeconds);
+    assert.equal(later.builders.averageSeconds, atFirst.builders.averageSeconds - 10 * DAY);
+    assert.ok(later.cost.byResource.elixir < atFirst.cost.byResource.elixir);
+    const last = planVillage(text, { asOf: EXPORTED_AT + 1000 * atFirst.finishSeconds });
+    assert.ok(last.groups.every(({ group, progress }) => group === 'wall' || progress === 1));
+});
+
+test("a schedule says when the hall's own timer has ended", () => {
+    const lists = maxedLists(12);
+    lists.buildings.find(({ data }) => data === HALL).timer = DAY;
+    const isOutdatedAfter = (days) =>
+        planVillage(exportOf(lists), { startAt: EXPORTED_AT + days * 1000 * DAY }).isHallOutdated;
+    assert.deepEqual([0.5, 2].map(isOutdatedAfter), [false, true]);
 });

@@ -79,6 +79,7 @@ function timerOf(row, queue, task) {
         ...(extra && { isExtra: true }),
         ...(helped && { helperSeconds: whole(helped, TIMER_LIMIT) }),
         ...(keepsHelper && { keepsHelper: true }),
+        ...('weapon' in row && { mayBeWeapon: true }),
     };
 }
 

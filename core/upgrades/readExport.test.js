@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { attempt } from '../RuleError.js';
-import { checkPlan } from '../plans/planRules.js';
+import { PLANS } from '../plans/planKind.js';
+import { readRecord } from '../records/readRecord.js';
 import { forAll } from '../testing/property.js';
 import { exportOf, newHallLists } from '../testing/villages.js';
 import { DEFAULT_INPUTS } from './inputs.js';
@@ -63,7 +64,7 @@ test('a top hall whose every building has its own row still fits in a saved plan
     const split = (row, { kind }) => Array(kind === 'wall' ? 20 : row.cnt).fill({ ...row, cnt: 1 });
     const both = { ...newHallLists(19, split), ...newHallLists(10, split, 'builder') };
     const inputs = { ...DEFAULT_INPUTS, village: readExport(exportOf(both)) };
-    assert.doesNotThrow(() => checkPlan({ inputs, result: { seconds: 1 } }, 0));
+    assert.doesNotThrow(() => readRecord(PLANS, { tool: 'upgrade', inputs }));
 });
 
 test('a damaged export gives a plan or a named problem, never a crash', () => {

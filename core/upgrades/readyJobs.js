@@ -1,7 +1,10 @@
-/** A heap of the jobs that can start, highest rank first. Ties go to the earlier job. */
-export function makeReadyJobs(ranks) {
+/** The order in which ready jobs start: by tier, then by highest rank, then the earlier job. */
+export const orderBy = (ranks) => (a, b) =>
+    (b.tier - a.tier || ranks[a.index] - ranks[b.index] || b.index - a.index) > 0;
+
+/** A heap of the jobs that can start. */
+export function makeReadyJobs(isBefore) {
     const heap = [];
-    const isBefore = (a, b) => (ranks[a.index] - ranks[b.index] || b.index - a.index) > 0;
 
     function add(job) {
         let place = heap.length;
@@ -28,5 +31,5 @@ export function makeReadyJobs(ranks) {
         return first;
     }
 
-    return { add, take, isEmpty: () => heap.length === 0 };
+    return { add, take, first: () => heap[0] };
 }

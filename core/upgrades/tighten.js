@@ -1,6 +1,6 @@
 // A nearly maxed village has few, long jobs, and longest-first can leave its builders uneven.
 // Shaking the ranks a little and scheduling again usually finds a closer fit.
-import { lastEnd } from './schedule.js';
+import { lastEnd } from './scheduler.js';
 
 const CLOSE_ENOUGH = 1.005;
 const MOST_JOBS = 300;
@@ -22,20 +22,23 @@ function finishes({ lanes, ends }) {
     return { builders: lastEnd(builders, ends), all: lastEnd(lanes, ends) };
 }
 
-/** The best schedule found, whose builders come closest to `bound`, and which never ends later. */
-export function tighten(first, ranks, bound, scheduleWith) {
-    if (ranks.length > MOST_JOBS) return first;
+/**
+ * From a first `{ranks, run}`, the best one found: its builders come closest to their lower bound,
+ * and it never ends later.
+ */
+export function tighten(first, findBound, runWith) {
+    if (first.ranks.length > MOST_JOBS) return first;
+    const bound = findBound();
     const noise = steadyNoise();
-    let best = { schedule: first, ranks, ...finishes(first) };
+    let best = { ...first, ...finishes(first.run) };
 
-    const tries = Math.min(MOST_TRIES, EFFORT / ranks.length);
+    const tries = Math.min(MOST_TRIES, EFFORT / first.ranks.length);
     for (let tried = 0; tried < tries && best.builders > bound * CLOSE_ENOUGH; tried += 1) {
         const strength = noise();
-        const shaken = best.ranks.map((rank) => rank * (1 + strength * (noise() - 0.5)));
-        const schedule = scheduleWith(shaken);
-        const { builders, all } = finishes(schedule);
-        if (builders < best.builders && all <= best.all)
-            best = { schedule, ranks: shaken, builders, all };
+        const ranks = best.ranks.map((rank) => rank * (1 + strength * (noise() - 0.5)));
+        const run = runWith(ranks);
+        const { builders, all } = finishes(run);
+        if (builders < best.builders && all <= best.all) best = { ranks, run, builders, all };
     }
-    return best.schedule;
+    return best;
 }

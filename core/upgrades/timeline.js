@@ -1,25 +1,27 @@
-// Views of a plan at a moment. Times are seconds from the plan's origin.
+// Views of a schedule at a moment. Times are seconds from the schedule's origin.
 import { HOUR_SECONDS } from '../time.js';
 import { QUEUES } from './vocabulary.js';
 
 // A job that was due this recently is still shown as the one to start.
 const GRACE = HOUR_SECONDS;
 
-/** Where `nowMs` falls in a plan. A plan that starts in the future is seen from its start. */
-export const momentIn = (plan, nowMs) =>
-    Math.max(plan.startSeconds, Math.floor((nowMs - plan.originAt) / 1000));
+/** Where `nowMs` falls in a schedule. A schedule that starts in the future is seen from its start. */
+export const momentIn = (schedule, nowMs) =>
+    Math.max(schedule.startSeconds, Math.floor((nowMs - schedule.originAt) / 1000));
 
-export const timeIn = (plan, seconds) => plan.originAt + seconds * 1000;
+export const timeIn = (schedule, seconds) => schedule.originAt + seconds * 1000;
 
-/** The queues that had work when the plan started. */
-export const activeQueues = (plan) =>
-    QUEUES.filter((queue) => plan[queue].finishSeconds > plan.startSeconds);
+/** The queues that had work when the schedule started. */
+export const activeQueues = (schedule) =>
+    QUEUES.filter((queue) => schedule[queue].finishSeconds > schedule.startSeconds);
 
 export const jobsLeft = (lane, moment) => lane.jobs.filter(({ end }) => end > moment);
 
 /** The lanes that still have work. */
-export const activeLanes = (plan, moment) =>
-    QUEUES.flatMap((queue) => plan[queue].lanes).filter(({ jobs }) => jobs.at(-1)?.end > moment);
+export const activeLanes = (schedule, moment) =>
+    QUEUES.flatMap((queue) => schedule[queue].lanes).filter(
+        ({ jobs }) => jobs.at(-1)?.end > moment,
+    );
 
 /** A lane's `next` job to start, and the `current` one that holds its worker until then. */
 export function nextOnLane(lane, moment) {

@@ -1,4 +1,4 @@
-// What a plan costs, and how its time and progress divide among the groups.
+// What a schedule costs, and how its time and progress divide among the groups.
 import { GROUPS } from './vocabulary.js';
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -17,18 +17,31 @@ export function totalCost(jobs, walls) {
 }
 
 /**
- * Each group's `{group, jobCount, seconds, progress}`. Progress is by time, and for walls by cost;
- * it is null without `spent`, what has gone into each copy so far.
+ * Each group's `{group, jobCount, seconds, progress}`. Progress is by the tables' time, so that no
+ * discount moves it, and for walls by cost. It is null without `spent`, what has gone into each
+ * copy so far. `secondsLeft` and `secondsInAll` give a job's time as scheduled.
  */
-export function totalsByGroup({ jobs, walls, spent }, secondsOf) {
-    function totalsOf(group) {
-        const times = jobs.filter((job) => job.group === group).map(secondsOf);
-        const seconds = sum(times);
-        const left = group === 'wall' ? sum(walls.map(({ cost }) => cost)) : seconds;
-        const done = sum((spent ?? []).map((copy) => (copy.group === group ? copy.amount : 0)));
-        if (left + done === 0) return [];
-        const progress = spent ? done / (done + left) : null;
-        return [{ group, jobCount: times.filter((time) => time > 0).length, seconds, progress }];
+export function totalsByGroup({ jobs, walls, spent }, secondsLeft, secondsInAll) {
+    const totals = new Map(
+        GROUPS.map((group) => [group, { group, jobCount: 0, seconds: 0, left: 0, whole: 0 }]),
+    );
+    for (const job of jobs) {
+        const total = totals.get(job.group);
+        const seconds = secondsLeft(job);
+        total.whole += job.fullSeconds;
+        if (seconds === 0) continue;
+        total.jobCount += 1;
+        total.seconds += seconds;
+        total.left += job.fullSeconds * (seconds / secondsInAll(job));
     }
-    return GROUPS.flatMap(totalsOf);
+    const wallCost = sum(walls.map(({ cost }) => cost));
+    Object.assign(totals.get('wall'), { left: wallCost, whole: wallCost });
+    for (const { group, amount } of spent ?? []) totals.get(group).whole += amount;
+
+    return [...totals.values()]
+        .filter(({ left, whole }) => (spent ? whole : left) > 0)
+        .map(({ left, whole, ...total }) => ({
+            ...total,
+            progress: spent ? (whole - left) / whole : null,
+        }));
 }

@@ -1,4 +1,4 @@
-// The work left to max one base at its hall, from the rows of an export.
+// The work left to max one realm at its hall, from the rows of an export.
 import { copiesToMax } from './copies.js';
 import { groupOf, levelRows, mostCopies } from './items.js';
 import {
@@ -7,24 +7,19 @@ import {
     linkGates,
     makeChains,
     makeJob,
+    runningJob,
     taskOfLevel,
     wallCost,
 } from './jobs.js';
 
-/** It is paid for already. */
-function runningJob(item, { seconds, queue, task = 'other', isExtra = false }, level) {
-    const job = makeJob(item, { task, level, seconds });
-    return Object.assign(job, { queue, isRunning: true, isExtra });
-}
-
-function jobsOfCopy({ item, level, target, timer, number, needsGearUp }) {
+function jobsOfCopy({ item, level, target, timer, number, isGeared, needsGearUp }) {
     // A hall's timer may be for its weapon, so no level is claimed for it.
     const isLevelling = timer && !timer.task && item.kind !== 'hall';
     const reached = isLevelling ? level + 1 : level;
     const jobs = levelJobs(item, reached, target, number);
+    if (isGeared) for (const job of jobs) job.isGeared = true;
 
-    if (isLevelling)
-        jobs.unshift(runningJob(item, { ...timer, task: taskOfLevel(item, reached) }, reached));
+    if (isLevelling) jobs.unshift(runningJob(item, timer, reached, taskOfLevel(item, reached)));
     else if (timer) jobs.unshift(runningJob(item, timer));
 
     if (needsGearUp) {
@@ -63,13 +58,14 @@ function effortSpent({ item, level }) {
     return { id: item.id, group: groupOf(item), amount };
 }
 
-function countBuilders(copies, base) {
+export function countBuilders(rows, realm, tables) {
     const huts = new Map();
-    for (const { item, isUnbuilt } of copies) {
-        if (item.addsWorker && !isUnbuilt)
-            huts.set(item.id, Math.min(mostCopies(item), (huts.get(item.id) ?? 0) + 1));
+    for (const { id, count } of rows) {
+        const item = tables.upgradeDurations[id];
+        if (item?.addsWorker && item.village === realm)
+            huts.set(id, Math.min(mostCopies(item), (huts.get(id) ?? 0) + count));
     }
-    const masterBuilders = base === 'builder' ? 1 : 0;
+    const masterBuilders = realm === 'builder' ? 1 : 0;
     return Math.max(
         1,
         [...huts.values()].reduce((sum, count) => sum + count, masterBuilders),
@@ -77,10 +73,10 @@ function countBuilders(copies, base) {
 }
 
 /** Gives `{jobs, walls, spent, builders, hall, unknownIds}`. */
-export function villageWork(rows, { base, hall }, tables) {
+export function villageWork(rows, { realm, hall }, tables) {
     const itemOf = (id) =>
-        tables.upgradeDurations[id]?.village === base ? tables.upgradeDurations[id] : undefined;
-    const copies = copiesToMax(rows, { base, hall }, tables);
+        tables.upgradeDurations[id]?.village === realm ? tables.upgradeDurations[id] : undefined;
+    const copies = copiesToMax(rows, { realm, hall }, tables);
     const isWall = ({ item }) => item.kind === 'wall';
 
     const { chains, add } = makeChains();
@@ -105,7 +101,9 @@ export function villageWork(rows, { base, hall }, tables) {
             .filter(isWall)
             .map(({ item, level, target }) => wallCost(item, level, target)),
         spent: copies.map(effortSpent),
-        builders: countBuilders(copies, base),
-        unknownIds: [...new Set(rows.map(({ id }) => id).filter((id) => !itemOf(id)))],
+        builders: countBuilders(rows, realm, tables),
+        unknownIds: [
+            ...new Set(rows.map(({ id }) => id).filter((id) => id !== null && !itemOf(id))),
+        ],
     };
 }

@@ -1,5 +1,5 @@
 /** The main village and the Builder Base, as the tables name them. */
-export const BASES = ['home', 'builder'];
+export const REALMS = ['home', 'builder'];
 
 export const HALL_ID = { home: 1000001, builder: 1000034 };
 export const BUILDERS_HUT_ID = 1000015;
@@ -27,5 +27,6 @@ export const GROUPS = [
     'other',
 ];
 
-export const BUILDER_LIMIT = 6;
+/** The most builders that the game gives. */
+export const MOST_BUILDERS = { home: 6, builder: 3 };
 export const JOB_LIMIT = 20_000;

@@ -1,21 +1,22 @@
 import {
-    EVENT_PERCENT_LIMIT,
     GOLD_PASS_PERCENTS,
     PLAN_POTION_LIMIT,
     helperLevelRows,
 } from '../../../core/upgrades/options.js';
+import { BOOST_OF_POTIONS } from '../../../core/upgrades/speeds.js';
 import { HELPER_ID } from '../../../core/upgrades/vocabulary.js';
 import { useTables } from '../../hooks/useTables';
 import ChoiceTiles from '../ui/ChoiceTiles';
 import NumberStepper from '../ui/NumberStepper';
-import { usePlanWords } from './usePlanWords';
+import EventOptions from './EventOptions';
+import { useScheduleWords } from './useScheduleWords';
 
 /** `helpers` are those in the player's export, if there is one. */
-export default function BoostOptions({ options, helpers, onChange }) {
-    const { t, terms, names } = usePlanWords();
+export default function BoostOptions({ choices, helpers, now, onChange }) {
+    const { t, terms, names } = useScheduleWords();
     const tables = useTables();
     const bound = (name) => ({
-        value: options[name],
+        value: choices[name],
         onChange: (value) => onChange({ [name]: value }),
     });
 
@@ -28,6 +29,16 @@ export default function BoostOptions({ options, helpers, onChange }) {
             label={`${terms.word('goldPass')}: ${terms.word(term)}`}
             columns={4}
             options={percents}
+            {...bound(name)}
+        />
+    );
+
+    const renderPotions = (name, place) => (
+        <NumberStepper
+            key={name}
+            label={t(`upgrades.potions.${name}`)}
+            hint={place === 0 && t('upgrades.options.potionsHint')}
+            max={PLAN_POTION_LIMIT}
             {...bound(name)}
         />
     );
@@ -53,21 +64,10 @@ export default function BoostOptions({ options, helpers, onChange }) {
         <>
             {renderPass('builderDiscount', 'builderBoost')}
             {renderPass('researchDiscount', 'researchBoost')}
-            <NumberStepper
-                label={t('upgrades.options.event')}
-                hint={t('upgrades.options.eventHint')}
-                step={5}
-                max={EVENT_PERCENT_LIMIT}
-                {...bound('eventDiscount')}
-            />
-            {options.base === 'home' && (
+            <EventOptions choices={choices} now={now} onChange={onChange} />
+            {choices.base === 'home' && (
                 <>
-                    <NumberStepper
-                        label={t('upgrades.options.potions')}
-                        hint={t('upgrades.options.potionsHint')}
-                        max={PLAN_POTION_LIMIT}
-                        {...bound('potions')}
-                    />
+                    {Object.keys(BOOST_OF_POTIONS).map(renderPotions)}
                     {Object.entries(HELPER_ID).map(renderHelper)}
                 </>
             )}

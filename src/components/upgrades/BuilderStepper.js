@@ -1,17 +1,20 @@
-import { BUILDER_LIMIT } from '../../../core/upgrades/vocabulary.js';
+import { MOST_BUILDERS } from '../../../core/upgrades/vocabulary.js';
 import { useWords } from '../../hooks/useWords';
 import NumberStepper from '../ui/NumberStepper';
 
-/** Each base keeps its own number of builders. */
-export default function BuilderStepper({ inputs: { crews, options }, change }) {
+/** Each realm keeps its own number of builders. */
+export default function BuilderStepper({ planner: { inputs, change } }) {
     const { terms } = useWords();
+    const realm = inputs.options.base;
     return (
         <NumberStepper
             label={terms.word('builders')}
             min={1}
-            max={BUILDER_LIMIT}
-            value={crews[options.base]}
-            onChange={(count) => change({ crews: { ...crews, [options.base]: count } })}
+            max={MOST_BUILDERS[realm]}
+            value={inputs.crews[realm]}
+            onChange={(count) =>
+                change((some) => ({ ...some, crews: { ...some.crews, [realm]: count } }))
+            }
         />
     );
 }

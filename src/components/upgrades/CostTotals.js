@@ -1,7 +1,7 @@
 import AppText from '../ui/AppText';
 import FactRow from '../ui/FactRow';
 import Panel from '../ui/Panel';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
 function describeWalls({ cost, resource, altCost, altResource }, { t, terms, format, names }) {
     const price = names.cost(cost, resource);
@@ -14,7 +14,7 @@ function describeWalls({ cost, resource, altCost, altResource }, { t, terms, for
 }
 
 export default function CostTotals({ cost: { byResource, walls } }) {
-    const words = usePlanWords();
+    const words = useScheduleWords();
     const { t, terms, format } = words;
     const totals = Object.entries(byResource).sort(([, a], [, b]) => b - a);
     if (totals.length === 0) return null;

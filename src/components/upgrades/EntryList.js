@@ -1,19 +1,21 @@
-// The player's own upgrades, newest first. A long list opens in a sheet, so the plan stays near.
+// The player's own upgrades, newest first. A long list opens in a sheet, so the answer stays near.
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { isEntryDone } from '../../../core/upgrades/listWork.js';
 import { useConfirm } from '../../hooks/useConfirm';
 import ActionButton from '../ui/ActionButton';
 import BottomSheet from '../ui/BottomSheet';
 import IconAction from '../ui/IconAction';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
-import { usePlanWords } from './usePlanWords';
+import JobGlyph from './JobGlyph';
+import { useScheduleWords } from './useScheduleWords';
 
 const SHOWN = 5;
 
-export default function EntryList({ entries, onChange }) {
-    const { t, format, names } = usePlanWords();
+export default function EntryList({ entries, onRemove }) {
+    const { t, format, names } = useScheduleWords();
     const ask = useConfirm();
     const [isOpen, setOpen] = useState(false);
     if (entries.length === 0) return null;
@@ -27,21 +29,26 @@ export default function EntryList({ entries, onChange }) {
     }
 
     function renderEntry(place) {
-        const { id, from, to } = entries[place];
-        const title = titleOf(entries[place]);
+        const entry = entries[place];
+        const { id, from, to, begun } = entry;
+        const title = titleOf(entry);
+        const details = [
+            id && t('upgrades.list.levels', { from, to }),
+            begun && t(isEntryDone(entry) ? 'upgrades.finished' : 'upgrades.board.started'),
+        ];
         const remove = (
             <IconAction
                 icon="close"
                 label={t('common.removeNamed', { name: title })}
-                onPress={() => onChange(entries.filter((_, other) => other !== place))}
+                onPress={() => onRemove([place])}
             />
         );
         return (
             <ListRow
                 key={place}
-                icon={id ? 'hammer-outline' : 'time-outline'}
+                leading={<JobGlyph job={entry} />}
                 title={title}
-                detail={id && t('upgrades.list.levels', { from, to })}
+                detail={details.filter(Boolean).join(' · ')}
                 trailing={remove}
             />
         );
@@ -49,7 +56,7 @@ export default function EntryList({ entries, onChange }) {
 
     async function clear() {
         if (await ask({ title: t('upgrades.list.clearTitle'), yes: t('common.clear') }))
-            onChange([]);
+            onRemove(places);
     }
 
     return (

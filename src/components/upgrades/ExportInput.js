@@ -1,51 +1,52 @@
-// The way in from the game's own export. A good one is read as it is pasted; a bad one stays in view.
-import { useState } from 'react';
-
-import { attempt } from '../../../core/RuleError.js';
+// The way in from the game's own export. It goes to its village, or into the plan that is open.
+import { withFreshExport } from '../../../core/upgrades/carryOn.js';
+import { lastingChoices } from '../../../core/upgrades/choices.js';
 import { readExport } from '../../../core/upgrades/readExport.js';
+import { fileExport } from '../../actions/fileExport';
+import { changeVillageChoices } from '../../actions/planning';
+import { useTables } from '../../hooks/useTables';
 import { showToast } from '../../store/toasts';
 import ListRow from '../ui/ListRow';
-import PasteField from '../ui/PasteField';
-import { usePlanWords } from './usePlanWords';
-import { startingAt } from './useUpgradePlan';
+import ExportField from './ExportField';
+import { startingAt } from './startingAt';
+import { useExportPaste } from './useExportPaste';
+import { useScheduleWords } from './useScheduleWords';
 
-const MENU_TERMS = ['settings', 'moreSettings', 'dataExport', 'copy'];
+export default function ExportInput({ planner }) {
+    const { calculator, village, inputs, choices, schedule } = planner;
+    const { t, format, names } = useScheduleWords();
+    const tables = useTables();
+    const exported = inputs.village;
 
-export default function ExportInput({ inputs, plan, change }) {
-    const { t, terms, format, names } = usePlanWords();
-    const [refused, setRefused] = useState({ text: '' });
-
-    function take(text) {
-        if (text === '') return setRefused({ text });
-        const { value: village, error } = attempt(() => readExport(text));
-        if (error) return setRefused({ text, error });
-
-        setRefused({ text: '' });
-        const start = startingAt(Date.now());
-        change(({ options }) => ({ village, options: { ...options, ...start } }));
-        showToast(t('upgrades.export.read'), 'green');
+    function keepInVillage(text, how) {
+        const filed = fileExport(text, how);
+        // The first release kept an export and its options in the draft. They move to the village.
+        if (exported && !village && !filed.planning.choices)
+            changeVillageChoices(filed.id, lastingChoices(choices), tables);
     }
 
-    const menu = Object.fromEntries(MENU_TERMS.map((term) => [term, terms.word(term)]));
+    const paste = useExportPaste((text, how) => {
+        if (calculator.isOpenedPlan)
+            calculator.change(
+                withFreshExport(inputs, readExport(text), startingAt(Date.now()), how),
+            );
+        else keepInVillage(text, how);
+        showToast(t('upgrades.export.read'), 'green');
+    });
+
     return (
         <>
-            {plan && (
+            {schedule && (
                 <ListRow
                     icon="home"
                     tone="violet"
-                    title={`${names.hall(plan.base, plan.hall)} · ${t('upgrades.export.builders', { count: plan.builders.workers })}`}
-                    detail={t('upgrades.export.taken', { date: format.dateTime(plan.originAt) })}
+                    title={`${names.hall(schedule.base, schedule.hall)} · ${t('upgrades.export.builders', { count: schedule.builders.workers })}`}
+                    detail={t('upgrades.export.taken', {
+                        date: format.dateTime(exported.exportedAt ?? exported.takenAt),
+                    })}
                 />
             )}
-            <PasteField
-                multiline={false}
-                label={t(inputs.village ? 'upgrades.export.fresh' : 'upgrades.export.field')}
-                placeholder={t('upgrades.export.placeholder')}
-                hint={t('upgrades.export.where', menu)}
-                value={refused.text}
-                error={refused.error}
-                onChangeText={take}
-            />
+            <ExportField paste={paste} isFresh={Boolean(exported)} />
         </>
     );
 }

@@ -7,10 +7,10 @@ import Meter from '../ui/Meter';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import { GROUP_LOOKS } from './groupLooks';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
 export default function GroupTotals({ groups }) {
-    const { t, format, names } = usePlanWords();
+    const { t, format, names } = useScheduleWords();
     const total = groups.reduce((sum, { seconds }) => sum + seconds, 0);
 
     function workOf({ jobCount: count, seconds, progress }) {

@@ -5,10 +5,11 @@ import { useTables } from '../../hooks/useTables';
 import AppText from '../ui/AppText';
 import NumberStepper from '../ui/NumberStepper';
 import BuilderStepper from './BuilderStepper';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
-export default function HallInput({ inputs, change }) {
-    const { t, terms, names } = usePlanWords();
+export default function HallInput({ planner }) {
+    const { inputs, change } = planner;
+    const { t, terms, names } = useScheduleWords();
     const tables = useTables();
     const { base } = inputs.options;
     const hall = chosenHall(inputs, tables);
@@ -19,9 +20,11 @@ export default function HallInput({ inputs, change }) {
                 min={1}
                 max={topHallOf(base, tables)}
                 value={hall}
-                onChange={(level) => change({ halls: { ...inputs.halls, [base]: level } })}
+                onChange={(level) =>
+                    change((some) => ({ ...some, halls: { ...some.halls, [base]: level } }))
+                }
             />
-            <BuilderStepper inputs={inputs} change={change} />
+            <BuilderStepper planner={planner} />
             <AppText size="caption" tone="soft">
                 {t('upgrades.hall.line', { hall: names.hall(base, hall) })}
             </AppText>

@@ -5,17 +5,16 @@ import { jobsLeft, timeIn } from '../../../core/upgrades/timeline.js';
 import { GAP } from '../../theme';
 import BottomSheet from '../ui/BottomSheet';
 import ListRow from '../ui/ListRow';
-import { GROUP_LOOKS } from './groupLooks';
-import { usePlanWords } from './usePlanWords';
+import JobGlyph from './JobGlyph';
+import { useScheduleWords } from './useScheduleWords';
 
-export default function LaneSheet({ plan, lane, moment, onClose }) {
-    const { t, format, names } = usePlanWords();
-    const dateOf = (seconds) => format.dateTime(timeIn(plan, seconds));
+export default function LaneSheet({ schedule, lane, moment, onClose }) {
+    const { t, format, names } = useScheduleWords();
+    const dateOf = (seconds) => format.dateTime(timeIn(schedule, seconds));
 
     const renderJob = ({ item: job }) => (
         <ListRow
-            icon={job.isRunning ? 'hourglass' : 'ellipse'}
-            tone={GROUP_LOOKS[job.group].tone}
+            leading={<JobGlyph job={job} />}
             title={names.job(job)}
             detail={
                 job.isRunning
@@ -26,7 +25,7 @@ export default function LaneSheet({ plan, lane, moment, onClose }) {
     );
 
     return (
-        <BottomSheet title={names.lane(lane, plan.base)} onClose={onClose}>
+        <BottomSheet title={names.lane(lane, schedule.base)} onClose={onClose}>
             <FlatList
                 tabIndex={0}
                 data={jobsLeft(lane, moment)}

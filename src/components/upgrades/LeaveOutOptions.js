@@ -8,16 +8,16 @@ import ChoiceTiles from '../ui/ChoiceTiles';
 import IconAction from '../ui/IconAction';
 import ListRow from '../ui/ListRow';
 import ItemPicker from './ItemPicker';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
-export default function LeaveOutOptions({ options, plan, onChange }) {
-    const { t, names } = usePlanWords();
+export default function LeaveOutOptions({ choices, schedule, onChange }) {
+    const { t, names } = useScheduleWords();
     const [isPicking, setPicking] = useState(false);
-    const { base, leftOutGroups, leftOutItems } = options;
+    const { base, leftOutGroups, leftOutItems } = choices;
     const items = itemsOf(base, useTables());
     const groups = GROUPS.filter((group) => items.some((item) => groupOf(item) === group));
     const planned = items.filter(
-        ({ id }) => plan?.itemIds.includes(id) && !leftOutItems.includes(id),
+        ({ id }) => schedule?.itemIds.includes(id) && !leftOutItems.includes(id),
     );
 
     function renderLeftOut(id) {

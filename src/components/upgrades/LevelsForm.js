@@ -7,19 +7,33 @@ import { themedStyles } from '../../hooks/useTheme';
 import { CORNER, GAP } from '../../theme';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
+import Notice from '../ui/Notice';
 import NumberStepper from '../ui/NumberStepper';
 import Row from '../ui/Row';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
+/** `onAdd(entry)` gives an error if the entry was not taken. */
 export default function LevelsForm({ item, onAdd, onClose }) {
-    const { t, names } = usePlanWords();
+    const { t, names } = useScheduleWords();
     const styles = useStyles();
     const name = names.item(item.id);
     const top = topLevel(item);
     const [from, setFrom] = useState(Math.min(item.levels[0][0], top - 1));
-    const [wanted, setWanted] = useState(0);
+    const [wanted, setWanted] = useState(null);
     const [copies, setCopies] = useState(1);
-    const to = Math.max(wanted, from + 1);
+    const [error, setError] = useState();
+    // The target follows the start only until the player has set it.
+    const to = wanted ?? from + 1;
+
+    const changing = (set) => (value) => {
+        set(value);
+        setError(undefined);
+    };
+    function add() {
+        const refusal = onAdd({ id: item.id, from, to, copies });
+        if (refusal) setError(refusal);
+        else onClose();
+    }
 
     return (
         <View style={styles.form}>
@@ -29,14 +43,14 @@ export default function LevelsForm({ item, onAdd, onClose }) {
                 hint={t('upgrades.list.fromHint')}
                 max={top - 1}
                 value={from}
-                onChange={setFrom}
+                onChange={changing(setFrom)}
             />
             <NumberStepper
                 label={t('upgrades.list.to')}
-                min={from + 1}
+                min={1}
                 max={top}
                 value={to}
-                onChange={setWanted}
+                onChange={changing(setWanted)}
             />
             {mostCopies(item) > 1 && (
                 <NumberStepper
@@ -47,16 +61,14 @@ export default function LevelsForm({ item, onAdd, onClose }) {
                     onChange={setCopies}
                 />
             )}
+            {error && <Notice error={error} />}
             <Row even={100}>
                 <ActionButton compact kind="plain" title={t('common.cancel')} onPress={onClose} />
                 <ActionButton
                     compact
                     title={t('common.add')}
                     label={t('upgrades.list.addNamed', { name })}
-                    onPress={() => {
-                        onClose();
-                        onAdd({ id: item.id, from, to, copies });
-                    }}
+                    onPress={add}
                 />
             </Row>
         </View>

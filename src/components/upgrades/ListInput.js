@@ -13,26 +13,31 @@ import ItemPicker from './ItemPicker';
 import LevelsForm from './LevelsForm';
 import TimeField from './TimeField';
 
-export default function ListInput({ inputs, change }) {
+export default function ListInput({ planner }) {
+    const { inputs, change } = planner;
     const { t } = useWords();
     const tables = useTables();
-    const [error, setError] = useState();
     const [isPicking, setPicking] = useState(false);
     const [picked, setPicked] = useState(null);
     const { base } = inputs.options;
     const entries = inputs.lists[base];
-    const setEntries = (list) => change({ lists: { ...inputs.lists, [base]: list } });
+    const changeEntries = (edit) =>
+        change((some) => ({ ...some, lists: { ...some.lists, [base]: edit(some.lists[base]) } }));
 
-    function add(readEntries) {
-        const outcome = attempt(() => setEntries(addEntries(entries, readEntries())));
-        setError(outcome.error);
-        return !outcome.error;
+    /** Gives the error that stopped it, if any. */
+    const add = (readEntries) =>
+        attempt(() => changeEntries((listed) => addEntries(listed, readEntries(), tables))).error;
+
+    function remove(places) {
+        changeEntries((listed) => listed.filter((_, place) => !places.includes(place)));
+        // What is typed next is a new list, and no part of the plan that this one was saved as.
+        if (places.length === entries.length) planner.forgetPlan();
     }
 
     return (
         <>
-            <BuilderStepper inputs={inputs} change={change} />
-            <TimeField error={error} onAdd={add} onType={() => setError(undefined)} />
+            <BuilderStepper planner={planner} />
+            <TimeField onAdd={add} />
             {picked ? (
                 <LevelsForm
                     item={picked}
@@ -48,7 +53,7 @@ export default function ListInput({ inputs, change }) {
                     onPress={() => setPicking(true)}
                 />
             )}
-            <EntryList entries={entries} onChange={setEntries} />
+            <EntryList entries={entries} onRemove={remove} />
             {isPicking && (
                 <ItemPicker
                     title={t('upgrades.list.item')}

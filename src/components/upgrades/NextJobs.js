@@ -1,30 +1,20 @@
 // What each worker starts next, and when.
 import { StyleSheet, View } from 'react-native';
 
-import { nextOnLane } from '../../../core/upgrades/timeline.js';
+import { activeLanes, nextOnLane } from '../../../core/upgrades/timeline.js';
 import { GAP } from '../../theme';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
-import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
+import JobFacts from './JobFacts';
 import LaneMark from './LaneMark';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
-// For a job's time and its cost.
-const FACT_ICONS = ['time-outline', 'cash-outline'];
-
-const renderFact = (fact, index) => (
-    <Row key={fact} gap={GAP.tiny} style={styles.fact}>
-        <Glyph name={FACT_ICONS[index]} size={14} />
-        <AppText size="small" tone="soft" style={styles.fact}>
-            {fact}
-        </AppText>
-    </Row>
-);
-
-export default function NextJobs({ base, lanes, moment }) {
-    const { t, format, names } = usePlanWords();
+export default function NextJobs({ schedule, moment }) {
+    const { t, format, names } = useScheduleWords();
+    const lanes = activeLanes(schedule, moment);
+    if (lanes.length === 0) return null;
 
     function renderWhen({ start }) {
         if (start <= moment) return <Badge tone="green" text={t('upgrades.next.now')} />;
@@ -38,13 +28,10 @@ export default function NextJobs({ base, lanes, moment }) {
             : [t('upgrades.next.last', { time: format.duration(current.end - moment) })];
         return (
             <Row key={`${lane.queue}${lane.number}`} gap={GAP.small + GAP.tiny} style={styles.top}>
-                <LaneMark lane={lane} label={names.lane(lane, base)} />
+                <LaneMark lane={lane} label={names.lane(lane, schedule.base)} />
                 <View style={styles.words}>
                     <AppText bold={Boolean(next)}>{names.job(next ?? current)}</AppText>
-                    <View style={styles.facts}>
-                        {next && renderWhen(next)}
-                        {facts.map(renderFact)}
-                    </View>
+                    <JobFacts facts={facts}>{next && renderWhen(next)}</JobFacts>
                     {current && next && (
                         <AppText size="caption" tone="soft">
                             {t('upgrades.next.after', { job: names.job(current) })}
@@ -61,12 +48,4 @@ export default function NextJobs({ base, lanes, moment }) {
 const styles = StyleSheet.create({
     top: { alignItems: 'flex-start' },
     words: { flex: 1, gap: 2 },
-    facts: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: GAP.small,
-        rowGap: 2,
-    },
-    fact: { flexShrink: 1 },
 });

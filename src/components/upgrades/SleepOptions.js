@@ -1,13 +1,16 @@
 import { wholeNumbers } from '../../../core/library/levels.js';
-import { useWords } from '../../hooks/useWords';
+import { USUAL_NIGHT, weighSleep } from '../../../core/upgrades/whatIfs.js';
 import Row from '../ui/Row';
 import SelectField from '../ui/SelectField';
 import ToggleRow from '../ui/ToggleRow';
+import { useScheduleWords } from './useScheduleWords';
+import { useWeights } from './useWeights';
 
-const USUAL_NIGHT = { from: 23, to: 7 };
-
-export default function SleepOptions({ sleep, onChange }) {
-    const { t, format } = useWords();
+export default function SleepOptions({ planner: { choices, choose, schedule, inputsNow } }) {
+    const { t, format, names } = useScheduleWords();
+    const { sleep } = choices;
+    const costs = useWeights(weighSleep, schedule && inputsNow);
+    const hint = t('upgrades.options.sleepHint');
 
     const renderHour = (end, otherEnd, label) => (
         <SelectField
@@ -16,7 +19,7 @@ export default function SleepOptions({ sleep, onChange }) {
                 .filter((hour) => hour !== sleep[otherEnd])
                 .map((hour) => ({ value: hour, title: format.time(new Date(2000, 0, 1, hour)) }))}
             value={sleep[end]}
-            onChange={(hour) => onChange({ sleep: { ...sleep, [end]: hour } })}
+            onChange={(hour) => choose({ sleep: { ...sleep, [end]: hour } })}
         />
     );
 
@@ -24,9 +27,9 @@ export default function SleepOptions({ sleep, onChange }) {
         <>
             <ToggleRow
                 label={t('upgrades.options.sleep')}
-                hint={t('upgrades.options.sleepHint')}
+                hint={schedule ? `${hint}\n${names.weight(costs?.sleep)}` : hint}
                 value={Boolean(sleep)}
-                onChange={(isOn) => onChange({ sleep: isOn ? USUAL_NIGHT : null })}
+                onChange={(isOn) => choose({ sleep: isOn ? USUAL_NIGHT : null })}
             />
             {sleep && (
                 <Row even={120}>

@@ -6,17 +6,20 @@ import { useWords } from '../../hooks/useWords';
 import IconAction from '../ui/IconAction';
 import TextField from '../ui/TextField';
 
-/** `onAdd(readEntries)` tells whether the entries were taken. */
-export default function TimeField({ error, onAdd, onType }) {
+/** `onAdd(readEntries)` gives an error if the entries were not taken. */
+export default function TimeField({ onAdd }) {
     const { t } = useWords();
     const [text, setText] = useState('');
+    const [error, setError] = useState();
 
     function add() {
-        if (onAdd(() => readTypedEntries(text))) setText('');
+        const refusal = onAdd(() => readTypedEntries(text));
+        setError(refusal);
+        if (!refusal) setText('');
     }
     function type(typed) {
         setText(typed);
-        onType();
+        setError(undefined);
     }
 
     return (

@@ -15,7 +15,7 @@ import { GROUP_LOOKS } from './groupLooks';
 import { LANE_MARK_SIZE } from './LaneMark';
 import LaneSheet from './LaneSheet';
 import TimelineLane from './TimelineLane';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
 const STRETCHES = { week: 7 * DAY_SECONDS, month: 30 * DAY_SECONDS, all: Infinity };
 
@@ -28,13 +28,13 @@ function readableStretch(lanes) {
     return lanes.some(isCrowded) ? 'week' : 'month';
 }
 
-export default function Timeline({ plan, lanes, moment }) {
-    const { t, format, names } = usePlanWords();
+export default function Timeline({ schedule, lanes, moment }) {
+    const { t, format, names } = useScheduleWords();
     const [view, setView] = useState({ stretch: null, page: 0 });
     const [trackWidth, setTrackWidth] = useState(0);
     const [openLane, setOpenLane] = useState(null);
 
-    const left = plan.finishSeconds - moment;
+    const left = schedule.finishSeconds - moment;
     const offered = Object.keys(STRETCHES).filter((key) => key === 'all' || STRETCHES[key] < left);
     const wanted = view.stretch ?? readableStretch(lanes);
     const stretch = offered.includes(wanted) ? wanted : 'all';
@@ -46,7 +46,7 @@ export default function Timeline({ plan, lanes, moment }) {
     const formatEnd = length < 2 * DAY_SECONDS ? format.dateTime : format.date;
     const renderEnd = (seconds, style) => (
         <AppText size="caption" tone="soft" style={[styles.end, style]}>
-            {formatEnd(timeIn(plan, seconds))}
+            {formatEnd(timeIn(schedule, seconds))}
         </AppText>
     );
     const renderTurn = (icon, label, to) => (
@@ -64,7 +64,7 @@ export default function Timeline({ plan, lanes, moment }) {
             {renderTurn('chevron-forward', t('upgrades.timeline.later'), page + 1)}
         </Row>
     );
-    const groups = plan.groups.filter(({ seconds }) => seconds > 0).map(({ group }) => group);
+    const groups = schedule.groups.filter(({ seconds }) => seconds > 0).map(({ group }) => group);
 
     return (
         <Panel title={t('upgrades.timeline.title')} aside={pager}>
@@ -92,7 +92,7 @@ export default function Timeline({ plan, lanes, moment }) {
                 {lanes.map((lane) => (
                     <TimelineLane
                         key={`${lane.queue}${lane.number}`}
-                        base={plan.base}
+                        realm={schedule.base}
                         lane={lane}
                         moment={moment}
                         from={from}
@@ -107,7 +107,7 @@ export default function Timeline({ plan, lanes, moment }) {
                     {groups.map((group) => (
                         <Badge
                             key={group}
-                            solid
+                            solid={!GROUP_LOOKS[group].isPale}
                             tone={GROUP_LOOKS[group].tone}
                             text={names.group(group)}
                         />
@@ -119,7 +119,7 @@ export default function Timeline({ plan, lanes, moment }) {
             </AppText>
             {openLane && (
                 <LaneSheet
-                    plan={plan}
+                    schedule={schedule}
                     lane={openLane}
                     moment={moment}
                     onClose={() => setOpenLane(null)}

@@ -2,65 +2,31 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { jobsLeft, laneBars } from '../../../core/upgrades/timeline.js';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 import { CORNER, GAP, TOUCH_SIZE } from '../../theme';
-import AppText from '../ui/AppText';
-import { GROUP_LOOKS } from './groupLooks';
 import LaneMark from './LaneMark';
-import { usePlanWords } from './usePlanWords';
+import TimelineBar from './TimelineBar';
+import { useScheduleWords } from './useScheduleWords';
 
 const THINNEST_SHARE = 1 / 50;
-const NARROWEST_LABEL = 36;
 
-export default function TimelineLane({ base, lane, moment, from, to, trackWidth, onPress }) {
-    const { t, format, names } = usePlanWords();
-    const { tones } = useTheme();
+export default function TimelineLane({ realm, lane, moment, from, to, trackWidth, onPress }) {
+    const { t, names } = useScheduleWords();
     const styles = useStyles();
-
-    const renderLabel = (text, bold) => (
-        <AppText
-            size="caption"
-            tone="onFill"
-            bold={bold}
-            numberOfLines={1}
-            allowFontScaling={false}
-        >
-            {text}
-        </AppText>
-    );
-
-    function renderBar({ job, left, width }) {
-        const place = {
-            left: `${100 * left}%`,
-            width: `${100 * width}%`,
-            backgroundColor: tones[GROUP_LOOKS[job.group].tone].fill,
-        };
-        return (
-            <View key={job.start} style={[styles.bar, place]}>
-                {width * trackWidth >= NARROWEST_LABEL && (
-                    <View style={styles.label}>
-                        {renderLabel(
-                            job.id ? names.item(job.id) : format.duration(job.fullSeconds),
-                            true,
-                        )}
-                        {Boolean(job.level) && renderLabel(job.level)}
-                    </View>
-                )}
-            </View>
-        );
-    }
 
     const count = jobsLeft(lane, moment).length;
     return (
         <View style={styles.lane}>
             <LaneMark lane={lane} />
             <View aria-hidden style={styles.track}>
-                {laneBars(lane, from, to, THINNEST_SHARE).map(renderBar)}
+                {laneBars(lane, from, to, THINNEST_SHARE).map((bar) => (
+                    <TimelineBar key={bar.job.start} bar={bar} trackWidth={trackWidth} />
+                ))}
             </View>
-            {/* It lies over the bars, so that their clipped names are no part of its name. */}
+            {/* It lies over the bars, so that their names are no part of its name. */}
             <Pressable
                 role="button"
-                aria-label={t('upgrades.timeline.open', { lane: names.lane(lane, base), count })}
+                aria-label={t('upgrades.timeline.open', { lane: names.lane(lane, realm), count })}
                 style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
                 onPress={onPress}
             />
@@ -77,14 +43,5 @@ const useStyles = themedStyles((theme) => ({
         backgroundColor: theme.sunken,
         overflow: 'hidden',
     },
-    bar: {
-        position: 'absolute',
-        top: 0,
-        bottom: 0,
-        justifyContent: 'center',
-        borderRightWidth: 1,
-        borderColor: theme.card,
-    },
     pressed: { borderRadius: CORNER.tiny, backgroundColor: theme.onFillShade },
-    label: { paddingLeft: GAP.tiny },
 }));

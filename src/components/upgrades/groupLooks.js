@@ -1,4 +1,4 @@
-/** Each group's official term, and its colour on the timeline and in the totals. */
+/** Each group's official term, and its colour. There are more groups than tones, so some are pale. */
 export const GROUP_LOOKS = {
     defense: { term: 'defenses', tone: 'red' },
     trap: { term: 'traps', tone: 'pink' },
@@ -7,8 +7,8 @@ export const GROUP_LOOKS = {
     hero: { term: 'heroes', tone: 'violet' },
     troop: { term: 'troops', tone: 'blue' },
     spell: { term: 'spells', tone: 'teal' },
-    siege: { term: 'siegeMachines', tone: 'slate' },
-    pet: { term: 'pets', tone: 'green' },
-    wall: { term: 'walls', tone: 'slate' },
+    siege: { term: 'siegeMachines', tone: 'amber', isPale: true },
+    pet: { term: 'pets', tone: 'pink', isPale: true },
+    wall: { term: 'walls', tone: 'slate', isPale: true },
     other: { tone: 'slate' },
 };

@@ -1,7 +1,7 @@
 import { attempt } from '../../../core/RuleError.js';
 import { DURATION_TEXT_LIMIT, readDuration } from '../../../core/durations.js';
 import { POTION_LIMIT, applyPotions } from '../../../core/potions/builderPotions.js';
-import { MINUTE_MS, isoAfter } from '../../../core/time.js';
+import { HOUR_SECONDS, MINUTE_MS, isoAfter } from '../../../core/time.js';
 import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import AnswerCard from '../../components/ui/AnswerCard';
 import Notice from '../../components/ui/Notice';
@@ -42,12 +42,15 @@ export default function PotionsScreen() {
     // "2 ho" is on its way to "2 hours", so an error waits for a pause in the typing.
     const hasPaused = useSettledValue(remaining, TYPING_PAUSE_MS) === remaining;
 
+    // A potion lasts an hour, so those still needed count down with the wait.
+    const describeInGame = (left) =>
+        left > 0 &&
+        t('potions.inGame', { time: format.duration(left), count: Math.ceil(left / HOUR_SECONDS) });
     const describe = ({ seconds, inGame }) => [
         seconds === 0 && startsNow
             ? t('potions.finishesNow')
             : t('potions.finishesAt', { time: format.dateTime(isoAfter(start, seconds * 1000)) }),
-        inGame &&
-            t('potions.inGame', { time: format.duration(inGame.seconds), count: inGame.potions }),
+        inGame && describeInGame(inGame.seconds - secondsPassed),
     ];
 
     return (

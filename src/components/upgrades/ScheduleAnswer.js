@@ -7,9 +7,10 @@ import { GAP } from '../../theme';
 import AnswerCard from '../ui/AnswerCard';
 import AppText from '../ui/AppText';
 import Row from '../ui/Row';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
 function describeHold({ kind, id, level, seconds }, averageSeconds, { t, format, names }) {
+    if (kind === 'heroes') return t('upgrades.limits.heroes', { time: format.duration(seconds) });
     const name = id && names.item(id);
     if (kind === 'chain')
         return t(`upgrades.limits.${id ? 'chain' : 'typed'}`, {
@@ -21,41 +22,45 @@ function describeHold({ kind, id, level, seconds }, averageSeconds, { t, format,
 }
 
 /** A queue's amount of work, and what makes it take longer than that. */
-function reasonsFor(plan, queue, words) {
-    const { limit, averageSeconds } = plan[queue];
+function reasonsFor(schedule, queue, words) {
+    const { limit, averageSeconds } = schedule[queue];
+    if (averageSeconds === 0) return [];
     const work = words.t(queue === 'builders' ? 'upgrades.average' : 'upgrades.limits.research', {
         time: words.format.duration(averageSeconds),
     });
     return limit.kind === 'work' ? [work] : [work, describeHold(limit, averageSeconds, words)];
 }
 
-export default function PlanAnswer({ plan, moment }) {
-    const words = usePlanWords();
+export default function ScheduleAnswer({ schedule, moment }) {
+    const words = useScheduleWords();
     const { t, format, names } = words;
     const styles = useStyles();
-    const queues = activeQueues(plan);
-    const label = plan.hall
-        ? t('upgrades.toMax', { hall: names.hall(plan.base, plan.hall) })
+    const queues = activeQueues(schedule);
+    const label = schedule.hall
+        ? t('upgrades.toMax', { hall: names.hall(schedule.base, schedule.hall) })
         : t('upgrades.yourList');
     if (queues.length === 0) return <AnswerCard label={label} answer={t('upgrades.nothingLeft')} />;
 
-    const answer = names.finish(plan.finishSeconds - moment);
-    const date = format.dateTime(timeIn(plan, plan.finishSeconds));
+    const answer = names.finish(schedule.finishSeconds - moment);
+    const date = format.dateTime(timeIn(schedule, schedule.finishSeconds));
     if (queues.length === 1) {
-        const lines = [...reasonsFor(plan, queues[0], words), date];
+        const lines = [...reasonsFor(schedule, queues[0], words), date];
         return <AnswerCard label={label} answer={answer} lines={lines} />;
     }
 
     function renderQueue(queue) {
-        const { finishSeconds } = plan[queue];
+        const { finishSeconds } = schedule[queue];
         const own = finishSeconds - moment;
-        const [work, ...holds] = reasonsFor(plan, queue, words);
-        const lines = [`${format.date(timeIn(plan, finishSeconds))} · ${work}`, ...holds];
+        const [work, ...holds] = reasonsFor(schedule, queue, words);
+        const lines = [
+            [format.date(timeIn(schedule, finishSeconds)), work].filter(Boolean).join(' · '),
+            ...holds,
+        ];
         return (
             <View key={queue} style={styles.queue}>
                 <Row spread>
                     <AppText bold tone="onFill" style={styles.name}>
-                        {names.queue(queue, plan.base)}
+                        {names.queue(queue, schedule.base)}
                     </AppText>
                     <AppText bold tone="onFill">
                         {own > 0 ? format.duration(own) : t('upgrades.finished')}

@@ -1,14 +1,15 @@
-// What the plan left aside because the tables do not cover it, and what it needs from elsewhere.
+// What the schedule left aside because the tables do not cover it, and what it needs from elsewhere.
 import { topHallOf } from '../../../core/upgrades/items.js';
 import { useTables } from '../../hooks/useTables';
 import Notice from '../ui/Notice';
-import { usePlanWords } from './usePlanWords';
+import { useScheduleWords } from './useScheduleWords';
 
-export default function PlanWarnings({ plan }) {
-    const { base, hall, unknownIds, blockedIds, gearUpWaits } = plan;
-    const { t, format, names } = usePlanWords();
+export default function ScheduleWarnings({ schedule }) {
+    const { base, hall, unknownIds, blockedIds, gearUpWaits } = schedule;
+    const { t, format, names } = useScheduleWords();
     const top = topHallOf(base, useTables());
     const warnings = [
+        schedule.isHallOutdated && t('upgrades.hallOutdated'),
         hall > top && t('upgrades.newerHall', { hall: names.hall(base, top) }),
         unknownIds.length > 0 && t('upgrades.unknown', { ids: unknownIds.join(', ') }),
         blockedIds.length > 0 &&
