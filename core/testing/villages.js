@@ -28,6 +28,10 @@ export const maxedLists = (hall, alter) => {
     return lists;
 };
 
+/** A Town Hall 10 with only the Barbarian King left; each of his last levels takes 60 hours. */
+export const kingAt = (part) =>
+    maxedLists(10, (row) => (row.data === 28000000 ? { ...row, ...part } : row));
+
 /** A new hall with copies set back by some levels, a few of them running. `setBack` lists those levels. */
 export function rushedVillage(hall, dice) {
     const setBack = [];

@@ -10,6 +10,7 @@ import {
     EXPORTED_AT,
     exportOf,
     jobsOf,
+    kingAt,
     maxedLists,
     newHallLists,
     rushedVillage,
@@ -34,12 +35,7 @@ const [HALL, KING] = [1000001, 28000000];
 const BUILDER = { realm: 'home', queue: 'builders' };
 
 const villageOf = (lists, time) => ({ exported: readExport(exportOf(lists, time)), planning: {} });
-/** A Town Hall 10 with only the Barbarian King left; each of his last levels takes 60 hours. */
-const kingAt = (part, more, time) =>
-    villageOf(
-        { ...maxedLists(10, (row) => (row.data === KING ? { ...row, ...part } : row)), ...more },
-        time,
-    );
+const kingVillage = (part, more, time) => villageOf({ ...kingAt(part), ...more }, time);
 
 const after = (hours) => EXPORTED_AT + hours * HOUR_MS;
 const boardAt = (village, startAt) => villageBoard(village, { startAt }, tables);
@@ -61,7 +57,7 @@ function start(village, worker, job, now, key = `${now} ${worker.key}`) {
 }
 
 test('a builder is idle until a start is recorded, and the finish moves meanwhile', () => {
-    const village = kingAt({ lvl: 38 });
+    const village = kingVillage({ lvl: 38 });
     assert.deepEqual([hoursLeft(village, after(1)), hoursLeft(village, after(200))], [120, 120]);
 
     const worker = firstAt(village, after(1));
@@ -75,7 +71,7 @@ test('a builder is idle until a start is recorded, and the finish moves meanwhil
 
 test('Gold Pass applies from when it is set', () => {
     const started = start(
-        kingAt({ lvl: 38 }),
+        kingVillage({ lvl: 38 }),
         BUILDER,
         { id: KING, task: 'level', level: 39 },
         after(1),
@@ -88,14 +84,14 @@ test('Gold Pass applies from when it is set', () => {
 
 test('a start that two devices recorded counts once, and an impossible one is refused', () => {
     const job = { id: KING, task: 'level', level: 39 };
-    const once = start(kingAt({ lvl: 38 }), BUILDER, job, after(1), 'a');
+    const once = start(kingVillage({ lvl: 38 }), BUILDER, job, after(1), 'a');
     const twice = record(once, 'b', once.planning.journal.a, after(1));
     assert.deepEqual(boardAt(twice, after(2)), boardAt(once, after(2)));
     assert.throws(() => start(once, BUILDER, job, after(2)), { code: 'jobNotReady' });
 });
 
 test('a job can be ended early, and one that no table lists holds its worker', () => {
-    const village = kingAt({ lvl: 38, timer: 50 * HOUR });
+    const village = kingVillage({ lvl: 38, timer: 50 * HOUR });
     const { timerKey } = firstAt(village, after(1)).current;
     const booked = record(village, 'book', { type: 'finish', realm: 'home', timerKey }, after(1));
     assert.equal(hoursLeft(booked, after(2)), 60);
@@ -106,19 +102,19 @@ test('a job can be ended early, and one that no table lists holds its worker', (
 });
 
 test('potions are drunk once: they can be stepped back, and a fresh export forgets them', () => {
-    const drunk = choose(kingAt({ lvl: 39, timer: 50 * HOUR }), { potions: 2 }, after(1));
+    const drunk = choose(kingVillage({ lvl: 39, timer: 50 * HOUR }), { potions: 2 }, after(1));
     assert.equal(hoursLeft(drunk, after(1)), 49 - 18);
     assert.equal(hoursLeft(drunk, after(5)), 45 - 18);
     assert.equal(potionsRunning(exportNow(drunk, after(2), tables)).potions, 1);
     assert.deepEqual(choose(drunk, { potions: 0 }, after(1) + 5000).planning.journal, {});
 
-    const { exported } = kingAt({ lvl: 39, timer: 27 * HOUR }, {}, after(5));
+    const { exported } = kingVillage({ lvl: 39, timer: 27 * HOUR }, {}, after(5));
     assert.equal(hoursLeft({ ...drunk, exported }, after(5)), 27);
 });
 
 test('a helper that is kept on a job comes back to it every 23 hours', () => {
     const helpers = [{ data: 93000000, lvl: 4, helper_cooldown: 10 * HOUR }];
-    const village = kingAt({ lvl: 39, timer: 50 * HOUR, helper_recurrent: true }, { helpers });
+    const village = kingVillage({ lvl: 39, timer: 50 * HOUR, helper_recurrent: true }, { helpers });
     for (const hours of [0, 10.5, 20, 33.25, 40])
         assert.equal(firstAt(village, after(hours)).current.endsAt, after(42), `at ${hours}`);
 });
@@ -163,7 +159,7 @@ test('a full journal asks for a fresh export, and still fits in a village', () =
     assert.doesNotThrow(() => readRecord(VILLAGES, { ...village, hall: 19 }));
     assert.throws(() => record(village, 'more', entry, after(2)), { code: 'journalFull' });
 
-    const { exported } = kingAt({}, {}, after(2));
+    const { exported } = kingVillage({}, {}, after(2));
     const { journal } = record({ ...village, exported }, 'more', entry, after(3)).planning;
     assert.deepEqual(Object.keys(journal), ['more']);
 });

@@ -8,6 +8,7 @@ export default function upgradeChecks(openApp) {
         const page = await openApp(t, await startSite(t));
         await openTab(page, 'Tools');
         await page.getByText('When will my village be maxed?').click();
+        await tap(page, 'My list', 'tab');
 
         await fill(page, 'Builders', '2');
         for (const time of ['10 h', '8 h', '6 h']) {

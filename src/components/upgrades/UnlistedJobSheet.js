@@ -33,7 +33,7 @@ export default function UnlistedJobSheet({ onStart, onClose }) {
                 onChangeText={setText}
                 onSubmitEditing={start}
             />
-            <ActionButton title={t('upgrades.board.started')} onPress={start} />
+            <ActionButton title={t('common.save')} onPress={start} />
         </BottomSheet>
     );
 }

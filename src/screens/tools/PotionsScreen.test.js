@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { usePlans } from '../../store/plans';
+import { PLANS } from '../../../core/plans/planKind.js';
+import { MINUTE_MS } from '../../../core/time.js';
+import { saveRecord } from '../../actions/records';
 import { openApp } from '../../testing/openApp';
 import { type } from '../../testing/player';
 
@@ -28,14 +30,24 @@ test('a saved plan counts from its own start, until told to count from now', asy
         potions: 2,
         startedAt: new Date(2026, 2, 5, 10).toISOString(),
     };
-    usePlans.setState({
-        plans: [{ id: 'p', tool: 'potion', name: 'Eagle', inputs, result: { seconds: 108_000 } }],
+    const { id } = saveRecord(PLANS, {
+        tool: 'potion',
+        name: 'Eagle',
+        inputs,
+        result: { seconds: 108_000 },
     });
-    openApp('tools/potions?planId=p');
+    openApp(`tools/potions?planId=${id}`);
 
     await screen.findByText('Finish time: 6 Mar 2026, 16:00');
     expect(screen.getByText('0 h remaining')).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Count from now' }));
     expect(screen.queryByText(/Mar 2026/)).toBeNull();
     expect(screen.getByText('1 d 6 h remaining')).toBeOnTheScreen();
+});
+
+test('the wait in the game counts down', async () => {
+    const startedAt = new Date(Date.now() - 90.5 * MINUTE_MS).toISOString();
+    const inputs = { remaining: '20h', potions: 3, startedAt };
+    openApp(`tools/potions?planId=${saveRecord(PLANS, { tool: 'potion', inputs }).id}`);
+    await screen.findByText(/^In the game: \d+ min, with 1 potion$/);
 });

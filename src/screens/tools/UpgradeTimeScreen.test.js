@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { exportOf, newHallLists } from '../../../core/testing/villages.js';
+import { OWN_ARMIES } from '../../../core/records/ownArmyKind.js';
+import { exportOf, kingAt, newHallLists } from '../../../core/testing/villages.js';
+import { fileExport } from '../../actions/fileExport';
+import { saveRecord } from '../../actions/records';
 import { openApp } from '../../testing/openApp';
 import { press, type } from '../../testing/player';
 
 test('typed times are planned offline, and one that cannot be read stays in its field', async () => {
     openApp('tools/upgrades');
+    await press('My list', 'tab');
     await type('Builders', '2');
     await type('Upgrade time', '10h; 8h; 6h');
     await press('Add');
@@ -24,7 +28,9 @@ test('typed times are planned offline, and one that cannot be read stays in its 
 test('Paste reads the export, and a lane lists its jobs', async () => {
     getStringAsync.mockResolvedValueOnce(exportOf(newHallLists(15), Date.now()));
     openApp('tools/upgrades');
-    await press('Game export', 'tab');
+    expect((await screen.findByLabelText('Village export')).props.maxLength).toBeGreaterThan(
+        50_000,
+    );
     await press('Paste');
     await screen.findByText('To max Town Hall 15');
 
@@ -32,7 +38,7 @@ test('Paste reads the export, and a lane lists its jobs', async () => {
     expect(await screen.findByRole('heading', { name: 'Pet House' })).toBeOnTheScreen();
 });
 
-test('a new hall needs no export, in either base', async () => {
+test('a new hall needs no export, in either realm', async () => {
     openApp('tools/upgrades');
     await press('New hall', 'tab');
     await type('Town Hall', '9');
@@ -40,5 +46,61 @@ test('a new hall needs no export, in either base', async () => {
 
     await press('Builder Base', 'radio');
     await screen.findByText('To max Builder Hall 6');
-    expect(screen.getByText('Builder Gold')).toBeOnTheScreen();
+    await type('Builders', '6');
+    expect(screen.getByDisplayValue('3')).toBeOnTheScreen();
+});
+
+test('levels that run backwards are refused, and stay as they were typed', async () => {
+    openApp('tools/upgrades');
+    await press('My list', 'tab');
+    await press('Pick a building or unit');
+    await type('Search', 'barbarian king');
+    await press(/^Barbarian King/);
+    await type('From level', '12');
+    await type('To level', '9');
+    await press('Add Barbarian King');
+    await screen.findByText('Target must be higher.');
+    expect(screen.getByDisplayValue('9')).toBeOnTheScreen();
+});
+
+test('the board records a start, another job and an early end, and undoes them', async () => {
+    fileExport(exportOf(kingAt({ lvl: 38 }), Date.now() - 1000));
+    openApp('tools/upgrades');
+    await screen.findByText('1 worker is free');
+    await press('Started: Barbarian King to level 39');
+    await screen.findByText('Next: Barbarian King to level 40');
+    await press('Undo');
+    await screen.findByText('1 worker is free');
+
+    await press('Started: Barbarian King to level 39');
+    await press(/Next: Barbarian King to level 40/);
+    await press('It has finished');
+    await screen.findByRole('button', { name: 'Started: Barbarian King to level 40' });
+
+    await press('Something else: Laboratory');
+    await press(/^Another job/);
+    await type('Time remaining', '3d');
+    await press('Save');
+    await press(/Laboratory.*Another job/);
+    await press('Undo the start');
+    await screen.findByRole('button', { name: 'Something else: Laboratory' });
+});
+
+test("one tap pins an army, and a village's options leave My list alone", async () => {
+    const gameLink = 'https://link.clashofclans.com/en?action=CopyArmy&army=u8x8s3x2';
+    saveRecord(OWN_ARMIES, { name: 'Dragons', level: 15, gameLink });
+    fileExport(exportOf(newHallLists(15), Date.now()));
+    openApp('tools/upgrades');
+    await press(/^#2PP · Town Hall 15/);
+    await press(/^Do these first/);
+    await press('Pin Dragons');
+    await press('Done');
+    await screen.findByText(/^Dragon\s+(Free|Costs)/);
+
+    await press(/^Options/);
+    await press('Increase Builder potions');
+    await press('Done');
+    await screen.findByText('Builder potions');
+    await press('My list', 'tab');
+    await screen.findByText('Boosts, sleep and more');
 });
