@@ -62,7 +62,6 @@ async function tourPlans(site, { open, stop }) {
     const player = await site.signUp();
     const page = await open(site, { path: '/app/plans', as: player });
     await see(page, 'No saved plans');
-    await stop(page, 'no-plans');
     await tap(page, 'Choose a calculator');
     await see(page, 'Ore costs and hero milestones');
     await stop(page, 'menu');

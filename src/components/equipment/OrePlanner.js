@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { pieceToPlan, unplannedPieces } from '../../../core/equipment/fromVillage.js';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
+import { offerUndo } from '../../store/toasts';
 import ActionButton from '../ui/ActionButton';
 import PickerSheet from '../ui/PickerSheet';
 import Placeholder from '../ui/Placeholder';
@@ -28,14 +29,25 @@ export default function OrePlanner({ pieces, ore, owned, change }) {
         setOpenId(id);
     }
     const unplanned = unplannedPieces(pieces, owned, tables);
-    const replace = useCallback(
-        ({ id }, ...replacements) =>
-            change((inputs) => ({
-                pieces: inputs.pieces.flatMap((piece) => (piece.id === id ? replacements : piece)),
-            })),
+    const changePieces = useCallback(
+        (changed) => change((inputs) => ({ pieces: changed(inputs.pieces) })),
         [change],
     );
-    const listUnplanned = () =>
+    const replace = useCallback(
+        (piece) => changePieces((all) => all.map((one) => (one.id === piece.id ? piece : one))),
+        [changePieces],
+    );
+    const remove = useCallback(
+        (piece, name) => {
+            const others = (all) => all.filter(({ id }) => id !== piece.id);
+            changePieces(others);
+            offerUndo(t('equipment.removed', { name }), () =>
+                changePieces((all) => [piece, ...others(all)]),
+            );
+        },
+        [changePieces, t],
+    );
+    const listChoices = () =>
         Object.values(tables.equipment)
             .filter(({ id }) => !pieces.some((piece) => piece.id === id))
             .sort((a, b) => a.hero - b.hero)
@@ -59,7 +71,8 @@ export default function OrePlanner({ pieces, ore, owned, change }) {
                     piece={piece}
                     isOpen={pieces.length <= OPEN_UP_TO || piece.id === openId}
                     onOpen={setOpenId}
-                    onReplace={replace}
+                    onChange={replace}
+                    onRemove={remove}
                 />
             ))}
             {pieces.length > 0 && <ActionButton kind="secondary" {...addAction} />}
@@ -73,7 +86,7 @@ export default function OrePlanner({ pieces, ore, owned, change }) {
             {isPicking && (
                 <PickerSheet
                     title={t('equipment.add')}
-                    options={listUnplanned()}
+                    options={listChoices()}
                     onPick={add}
                     onClose={() => setPicking(false)}
                 />

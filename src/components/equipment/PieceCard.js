@@ -19,8 +19,7 @@ import { describePiece } from './describePiece';
 
 const ORE_TONES = { shiny: 'blue', glowy: 'violet', starry: 'amber' };
 
-/** `onReplace(piece, ...replacements)` gets the changed piece, or none to remove it. */
-function PieceCard({ piece, isOpen, onOpen, onReplace }) {
+function PieceCard({ piece, isOpen, onOpen, onChange, onRemove }) {
     const words = useWords();
     const { t, terms, format } = words;
     const tables = useTables();
@@ -38,7 +37,7 @@ function PieceCard({ piece, isOpen, onOpen, onReplace }) {
                 min={1}
                 max={topEquipmentLevel(piece.id, tables)}
                 value={piece[field]}
-                onChange={(level) => onReplace(piece, { ...piece, [field]: level })}
+                onChange={(level) => onChange({ ...piece, [field]: level })}
             />
         </Row>
     );
@@ -48,11 +47,11 @@ function PieceCard({ piece, isOpen, onOpen, onReplace }) {
         <IconAction
             icon="trash-outline"
             label={t('common.removeNamed', { name })}
-            onPress={() => onReplace(piece)}
+            onPress={() => onRemove(piece, name)}
         />
     );
     if (!isOpen && cost.value) {
-        const ore = `${format.number(cost.value.shiny)} ${terms.resource('shinyOre')}`;
+        const ore = `${format.number(cost.value.shiny)}\u00a0${terms.resource('shinyOre')}`;
         return (
             <Panel style={styles.closed}>
                 <ListRow

@@ -36,6 +36,8 @@ test("a curator's piece is priced, and one whose row is gone can be removed", as
     expect(screen.getByText('27,260')).toBeOnTheScreen();
     await press('Remove Unknown piece');
     expect(screen.queryByRole('alert')).toBeNull();
+    await press('Undo');
+    expect(screen.getByText('Unknown piece')).toBeOnTheScreen();
 });
 
 test("a hero's level gives its next milestone", async () => {

@@ -4,9 +4,11 @@ import { VILLAGES } from '../../../core/villages/villageKind.js';
 import { chooseVillage } from '../../actions/villages';
 import OtherVersionNotice from '../../components/records/OtherVersionNotice';
 import RecordMark from '../../components/records/RecordMark';
+import Badge from '../../components/ui/Badge';
 import IconAction from '../../components/ui/IconAction';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
+import Row from '../../components/ui/Row';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import VillageForm from '../../components/villages/VillageForm';
 import VillageRow from '../../components/villages/VillageRow';
@@ -50,6 +52,11 @@ export default function VillagesScreen({ navigation }) {
                         }
                         onPress={() => chooseVillage(village.id)}
                     />
+                    {village === active && villages.length > 1 && (
+                        <Row>
+                            <Badge tone="violet" icon="checkmark" text={t('villages.active')} />
+                        </Row>
+                    )}
                     <RecordMark record={village} />
                     <OtherVersionNotice bare kind={VILLAGES} record={village} />
                 </Panel>
