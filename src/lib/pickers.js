@@ -5,9 +5,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { RuleError } from '../../core/RuleError.js';
 import { fileOfAsset } from './fileOfAsset';
 
-const chosenFile = (picking, failureCode) =>
+const chosenFile = (picking, failureCode, toChoice = fileOfAsset) =>
     picking.then(
-        ({ canceled, assets }) => (canceled ? null : fileOfAsset(assets[0])),
+        ({ canceled, assets }) => (canceled ? null : toChoice(assets[0])),
         () => Promise.reject(new RuleError(failureCode)),
     );
 
@@ -15,5 +15,12 @@ const chosenFile = (picking, failureCode) =>
 const PICTURES = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
 
 export const pickPicture = () => chosenFile(launchImageLibraryAsync(PICTURES), 'pictureUnreadable');
+
+/** Resolves to `{file, uri}`, for a picture that is shown before it is sent. */
+export const pickPictureToShow = () =>
+    chosenFile(launchImageLibraryAsync(PICTURES), 'pictureUnreadable', (asset) => ({
+        file: fileOfAsset(asset),
+        uri: asset.uri,
+    }));
 
 export const pickDocument = () => chosenFile(getDocumentAsync(), 'fileUnreadable');

@@ -1,3 +1,4 @@
-export default function MyBases() {
-    return null;
-}
+import { loadedOnDemand } from '../app/loadedOnDemand';
+import Spinner from '../ui/Spinner';
+
+export default loadedOnDemand(() => import('./OwnBaseList'), <Spinner />);

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { writeSetPath } from '../../core/bases/sets.js';
+import { madeUpLayoutLink } from '../../core/testing/links.js';
+import { startTestServer } from '../testing/testServer.js';
+import { describeSetPage } from './page.js';
+
+test("a set's page has its bases in order, as they are now, and none that is hidden", async (t) => {
+    const { db, addLayout, curator } = await startTestServer(t);
+    const describe = (set) =>
+        describeSetPage(
+            db,
+            Object.fromEntries(new URL(writeSetPath(set), 'http://x').searchParams),
+        );
+    const shown = await addLayout({ title: 'Shown' });
+    const hidden = [await addLayout({ state: 'draft' }), await addLayout({ state: 'retired' })].map(
+        ({ id }) => ({ layoutId: id }),
+    );
+    const [own, newer] = [madeUpLayoutLink(1, { hall: 9, slot: 'BB2' }), madeUpLayoutLink(2)];
+    await curator.patch(`/layouts/${shown.id}`, { gameLink: newer });
+
+    const entries = [{ gameLink: own }, ...hidden, { layoutId: shown.id }];
+    assert.deepEqual(await describe({ name: 'Week 3', entries }), {
+        title: 'Week 3',
+        description: 'Builder Hall 9 · Shown',
+        imagePath: null,
+        links: [
+            { title: 'Builder Hall 9', gameLink: own },
+            { title: 'Shown', gameLink: newer },
+        ],
+    });
+    assert.equal(await describe({ entries: hidden }), null);
+});
