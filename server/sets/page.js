@@ -1,19 +1,16 @@
 // What a set's address shows to a chat's preview, and to a reader before any script has loaded.
 import { placeOfBase } from '../../core/bases/placeOfBase.js';
 import { readSet } from '../../core/bases/sets.js';
-import { DISTRICTS } from '../../core/library/vocabulary.js';
 import { layoutShelf } from '../layouts/shelf.js';
+import { LANGUAGES, readTexts } from '../library/appTexts.js';
 import { findPublished } from '../library/queries.js';
 
-const HALL_NAMES = { main: 'Town Hall', second: 'Builder Hall' };
+const TITLES_OF_UNNAMED = new Map(
+    LANGUAGES.map((language) => [language, readTexts(language, 'bases').screens.SharedSet]),
+);
 
-function nameByPlace(base) {
-    const { village, level } = placeOfBase(base);
-    return village === 'capital' ? DISTRICTS[level] : `${HALL_NAMES[village]} ${level}`;
-}
-
-/** Gives `{title, description, imagePath, links}`, or null if nothing in the set can be copied. */
-export async function describeSetPage(db, query) {
+/** Gives `{title, imagePath, links}`, or null if nothing in the set can be copied. */
+export async function describeSetPage(db, query, words) {
     const { name, entries } = readSet(query);
     const ids = entries.flatMap(({ layoutId }) => layoutId ?? []);
     const layouts = await findPublished(db, layoutShelf, ids);
@@ -22,14 +19,13 @@ export async function describeSetPage(db, query) {
     );
     if (bases.length === 0) return null;
 
-    const links = bases.map((base) => ({
-        title: base.title || nameByPlace(base),
-        gameLink: base.gameLink,
-    }));
+    function toLink(base) {
+        const { village, level } = placeOfBase(base);
+        return { title: base.title || words.level(village, level), gameLink: base.gameLink };
+    }
     return {
-        title: name || 'A set of bases',
-        description: links.map(({ title }) => title).join(' · '),
+        title: name || TITLES_OF_UNNAMED.get(words.language),
         imagePath: bases.find(({ imageUrl }) => imageUrl)?.imageUrl ?? null,
-        links,
+        links: bases.map(toLink),
     };
 }
