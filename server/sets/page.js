@@ -21,7 +21,8 @@ export async function describeSetPage(db, query, words) {
 
     function toLink(base) {
         const { village, level } = placeOfBase(base);
-        return { title: base.title || words.level(village, level), gameLink: base.gameLink };
+        const { title, gameLink, thumbUrl = null } = base;
+        return { title: title || words.level(village, level), gameLink, thumbUrl };
     }
     return {
         title: name || TITLES_OF_UNNAMED.get(words.language),

@@ -23,8 +23,8 @@ test("a set's page has its bases in order, as they are now, and none that is hid
         title: 'A set of bases',
         imagePath: null,
         links: [
-            { title: 'Builder Hall 9', gameLink: own },
-            { title: 'Shown', gameLink: newer },
+            { title: 'Builder Hall 9', gameLink: own, thumbUrl: null },
+            { title: 'Shown', gameLink: newer, thumbUrl: null },
         ],
     });
     assert.equal(await describe({ entries: hidden }), null);

@@ -7,7 +7,7 @@ import LayoutSendForm from '../../components/submissions/LayoutSendForm';
 import ScreenshotSendForm from '../../components/submissions/ScreenshotSendForm';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
-import { useShelfItem } from '../../hooks/useLibrary';
+import { useShelfItem } from '../../hooks/useItems';
 import { useRecord } from '../../hooks/useRecords';
 
 function ScreenshotFor({ layoutId }) {
