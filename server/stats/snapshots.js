@@ -13,6 +13,12 @@ export const about =
     (eb) =>
         eb.and({ tag, kind });
 
+// Nothing is rightly dated this far ahead. It was dated while the machine's clock was wrong.
+const tooFarAhead = (now) => isoAfter(now, 2 * DAY_MS);
+
+const isDue = (now) => (eb) =>
+    eb('dueAt', '<=', now.toISOString()).or('dueAt', '>', tooFarAhead(now));
+
 const hasFollower = (eb) =>
     eb.exists(
         eb
@@ -41,6 +47,7 @@ export async function listSnapshots(db, { tag, kind, days, members }, now) {
         .where('tag', '=', tag)
         .$if(Boolean(kind), (query) => query.where('kind', '=', kind))
         .where('takenAt', '>=', historyStart(days, now))
+        .where('takenAt', '<=', tooFarAhead(now))
         .orderBy('takenAt')
         .execute();
     return { items: rows.map(toSnapshot), next: null };
@@ -54,6 +61,8 @@ export async function findGamesReadings(db, tag, { startedAt }) {
             .select(['takenAt', 'memberStats'])
             .where(about({ tag, kind: 'clan' }))
             .where('takenAt', comparison, startedAt)
+            // The next games begin within this time.
+            .where('takenAt', '<', isoAfter(startedAt, 40 * DAY_MS))
             .orderBy('takenAt', 'desc')
             .limit(READINGS_PER_SIDE)
             .execute();
@@ -73,41 +82,51 @@ export const findDueSubjects = (db, now) =>
     db
         .selectFrom('trackedTags')
         .select(['tag', 'kind'])
-        .where('dueAt', '<=', now.toISOString())
+        .where(isDue(now))
         .where(hasFollower)
         .orderBy('dueAt')
         .limit(DUE_PER_BATCH)
         .execute();
 
-/** Takes on a due snapshot, and tells whether it did. Of the servers that try at once, one does. */
+/**
+ * Takes on a due snapshot, and gives its `retries` so far and the last `profile` saved. Of the
+ * servers that try at once, one does; the others get nothing.
+ */
 export async function claimSnapshot(db, subject, now) {
-    const { numUpdatedRows } = await db
+    const row = await db
         .updateTable('trackedTags')
         .set({ dueAt: isoAfter(now, RETRY_MS) })
         .where(about(subject))
-        .where('dueAt', '<=', now.toISOString())
+        .where(isDue(now))
+        .returning(['retries', 'profile'])
         .executeTakeFirst();
-    return numUpdatedRows > 0n;
+    return row && { retries: row.retries, profile: JSON.parse(row.profile) };
 }
 
 export const postponeSnapshot = (db, subject, dueAt) =>
     db.updateTable('trackedTags').set({ dueAt }).where(about(subject)).execute();
 
 /** Stores a profile as a snapshot, in place of any from the 24 hours before it. */
-export const saveSnapshot = (db, profile, dueAt = isoAfter(profile.takenAt, DAY_MS)) =>
+export const saveSnapshot = (db, profile, { dueInMs = DAY_MS, retries = 0 } = {}) =>
     db.transaction().execute(async (trx) => {
         const { tag, kind, name, takenAt, trophies, warStars, donations, donationsReceived } =
             profile;
         const memberStats = profile.members && JSON.stringify(profile.members);
         await trx
             .updateTable('trackedTags')
-            .set({ name, dueAt, profile: JSON.stringify(profile) })
+            .set({
+                name,
+                retries,
+                dueAt: isoAfter(takenAt, dueInMs),
+                profile: JSON.stringify(profile),
+            })
             .where(about(profile))
             .execute();
         await trx
             .deleteFrom('snapshots')
             .where(about(profile))
             .where('takenAt', '>', isoAfter(takenAt, -DAY_MS))
+            .where('takenAt', '<', isoAfter(takenAt, DAY_MS))
             .execute();
         await trx
             .insertInto('snapshots')

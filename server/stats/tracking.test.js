@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { DAY_MS, HOUR_MS } from '../../core/time.js';
+import { DAY_MS, HOUR_MS, isoAfter } from '../../core/time.js';
 import { GAME_PATHS, inventClan, inventPlayer } from '../testing/mockGame.js';
 import { CLAN_TAG, addressOf, startStatsWorld } from '../testing/statsWorld.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -188,3 +188,45 @@ test("clan games points are the rise in each member's Games Champion value", asy
     const { body } = await guest.get(`/snapshots?tag=${CLAN_TAG.slice(1)}&members=false`);
     assert.equal(body.items[0].memberStats, null);
 });
+
+test('a clan snapshot that lacks members is completed, or after six hours left as it is', async (t) => {
+    const { game, clan, players, follow, snapshotsOf, wait } = await startWorld(t);
+    const membersRead = async () =>
+        (await snapshotsOf(clan)).map(
+            ({ memberStats }) => memberStats.filter(({ gamesTotal }) => gamesTotal !== null).length,
+        );
+    const failOn = ({ tag }) => game.fail('maintenance', GAME_PATHS.player(tag));
+    await follow(clan, 'clan');
+    players.slice(1).forEach(failOn);
+    await wait(0);
+    assert.deepEqual(await membersRead(), [1]);
+
+    game.recover();
+    failOn(players[0]);
+    await wait(RETRY_MS);
+    assert.deepEqual(await membersRead(), [3]);
+
+    await wait(DAY_MS);
+    for (let count = 0; count < 24; count += 1) await wait(RETRY_MS);
+    game.requests.length = 0;
+    await wait(RETRY_MS);
+    assert.deepEqual([await membersRead(), game.requests], [[3, 2], []]);
+});
+
+for (const [way, days] of Object.entries({ ahead: 365, behind: -365 })) {
+    test(`a clock a year ${way} loses no snapshot, and does not put the next one off`, async (t) => {
+        const { players, follow, snapshotsOf, wait, runJob, misSetClock } = await startWorld(t);
+        await follow(players[0]);
+        await wait(DAY_MS);
+
+        misSetClock(days * DAY_MS);
+        await wait(0);
+        await runJob('oldSnapshots');
+        misSetClock(0);
+        await wait(DAY_MS);
+        assert.deepEqual(
+            (await snapshotsOf(players[0])).map(({ takenAt }) => takenAt),
+            [0, 1, 2].map((day) => isoAfter(AT, day * DAY_MS)),
+        );
+    });
+}

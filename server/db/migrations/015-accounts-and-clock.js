@@ -1,4 +1,4 @@
-import { ownedBy, primary, required } from '../columns.js';
+import { ownedBy, primary, required, startsAt } from '../columns.js';
 
 const RELEASED_SESSION_MS = 90 * 86_400_000;
 
@@ -29,6 +29,11 @@ export async function up(db) {
         .createTable('clocks')
         .addColumn('name', 'text', primary)
         .addColumn('time', 'text', required)
+        .execute();
+
+    await db.schema
+        .alterTable('trackedTags')
+        .addColumn('retries', 'integer', startsAt(0))
         .execute();
 
     // The machine's clock may be wrong on this very start, so the data says when it was last in use.
