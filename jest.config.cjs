@@ -8,6 +8,8 @@ const SHIPPED_AS_SOURCE = [
     '@shopify',
 ];
 
+process.env.EXPO_PUBLIC_API_URL = 'http://localhost:3000';
+
 const project = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

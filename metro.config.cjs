@@ -1,6 +1,11 @@
 const { basename, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Xcode and Gradle bundle with this command, and what they build has no other way to its server.
+if (process.argv.includes('export:embed') && !process.env.EXPO_PUBLIC_API_URL?.trim()) {
+    throw new Error('This build cannot tell where its server is. Set EXPO_PUBLIC_API_URL.');
+}
+
 const config = getDefaultConfig(__dirname);
 
 // The web build sets this to a folder that holds only the icons in use.

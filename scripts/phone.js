@@ -1,8 +1,10 @@
 // Starts the backend for the local network, and Expo beside it. The app takes the backend's host
 // from Expo's own address, so there is nothing to edit.
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 
 import { readSettings } from '../server/settings.js';
+import { phoneAdvice } from './phoneAdvice.js';
 import { EXPO_CLI, ROOT } from './shell.js';
 
 const start = (args, env, stdin) =>
@@ -12,11 +14,14 @@ const start = (args, env, stdin) =>
         stdio: [stdin, 'inherit', 'inherit'],
     });
 
+const { host, port } = readSettings({ HOST: '0.0.0.0', ...process.env });
+console.log(phoneAdvice({ host, port }, networkInterfaces()));
+
 const children = [
-    start(['server/cli.js', 'serve'], { HOST: process.env.HOST ?? '0.0.0.0' }, 'ignore'),
+    start(['server/cli.js', 'serve'], { HOST: host }, 'ignore'),
     start(
         [EXPO_CLI, 'start', ...process.argv.slice(2)],
-        { EXPO_PUBLIC_API_PORT: String(readSettings().port), EXPO_NO_TELEMETRY: '1' },
+        { EXPO_PUBLIC_API_PORT: String(port), EXPO_NO_TELEMETRY: '1' },
         'inherit',
     ),
 ];

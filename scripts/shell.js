@@ -17,11 +17,13 @@ export function run(program, args, env = {}) {
     if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Exports the app. This needs neither the network nor a native SDK. */
+/** With these, Expo asks nothing of the network. */
+export const OFFLINE = {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
+};
+
+/** Exports the app. This needs no native SDK. */
 export const exportApp = (args, env) =>
-    run(process.execPath, [EXPO_CLI, 'export', ...args], {
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DEPENDENCY_VALIDATION: '1',
-        ...env,
-    });
+    run(process.execPath, [EXPO_CLI, 'export', ...args], { ...OFFLINE, ...env });

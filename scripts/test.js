@@ -60,6 +60,7 @@ const SUITES = {
         orElse: 'SAMPLES_DIR is not set',
         run: () => nodeTests(['core', 'server'], { ending: '.samples.js' }),
     },
+    native: { run: () => nodeTests(['plugins', 'scripts']) },
     screens: {
         run: () => node(['node_modules/jest/bin/jest.js', `--maxWorkers=${AT_ONCE}`, pathPart]),
     },

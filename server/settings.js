@@ -35,6 +35,28 @@ function trustedProxies(text = '') {
     return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
 }
 
+function iosAppId(text = '') {
+    if (text.trim() && !/^[A-Z\d]{10}\.[\w.-]+$/.test(text.trim())) {
+        throw new Error(
+            'IOS_APP_ID must be the team id, a dot and the bundle id, as in ABCDE12345.app.clashcompanion.',
+        );
+    }
+    return text.trim() || undefined;
+}
+
+/** Tools print a fingerprint with or without colons, and Android wants them. */
+function certificateFingerprints(text = '') {
+    const listed =
+        text
+            .toUpperCase()
+            .replaceAll(':', '')
+            .match(/[^\s,]+/g) ?? [];
+    if (!listed.every((digits) => /^[\dA-F]{64}$/.test(digits))) {
+        throw new Error('ANDROID_CERT_SHA256 must list SHA-256 fingerprints, with commas between.');
+    }
+    return listed.map((digits) => digits.match(/../g).join(':'));
+}
+
 export function readSettings(env = process.env) {
     return {
         port: wholeNumber(env, 'PORT', 3000, 65535),
@@ -48,6 +70,9 @@ export function readSettings(env = process.env) {
         translateKey: env.TRANSLATE_KEY?.trim() || undefined,
         publicUrl: webAddress(env, 'PUBLIC_URL'),
         operatorContact: env.OPERATOR_CONTACT?.trim() || undefined,
+        iosAppId: iosAppId(env.IOS_APP_ID),
+        androidPackage: env.ANDROID_PACKAGE?.trim() || 'app.clashcompanion',
+        androidCertificates: certificateFingerprints(env.ANDROID_CERT_SHA256),
         trustProxy: trustedProxies(env.TRUST_PROXY),
         rateLimit: wholeNumber(env, 'RATE_LIMIT', USUAL_RATE_LIMIT, 1_000_000_000),
     };

@@ -2,13 +2,23 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+/** In development the backend runs on the computer that serves the app's code. */
+const developmentHost = () =>
+    Platform.OS === 'web'
+        ? globalThis.location.hostname
+        : Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+
 function findServer() {
     // The web build is served by the backend itself.
     if (Platform.OS === 'web' && !__DEV__) return globalThis.location.origin;
-    if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL.replace(/\/+$/, '');
+    const given = process.env.EXPO_PUBLIC_API_URL?.trim();
+    if (given) return given.replace(/\/+$/, '');
 
-    // In development the backend runs on the computer that serves the app's code.
-    const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+    const host = developmentHost();
+    // On a phone, localhost is the phone: every screen would only say that it is offline.
+    if (!host) {
+        throw new Error('This build cannot tell where its server is. Set EXPO_PUBLIC_API_URL.');
+    }
     return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 }
 
