@@ -19,9 +19,11 @@ const NAMES = {
     state: 'state status linkstatus estado statut stato durum статус',
     // These three answer yes or no, though "published" may also be a date.
     published: 'published ispublished',
-    alive: 'active isactive alive works working valid',
+    alive: 'active isactive alive works working valid linkworks stillworks',
     gone: 'dead isdead expired isexpired archived isarchived retired broken deleted',
 };
+
+const GONE_ALONE = /^\W{0,5}(dead|expired|archived)( link)?\W{0,5}$/i;
 
 const KNOWN = new Map(
     Object.entries(NAMES).flatMap(([field, names]) =>
@@ -50,5 +52,8 @@ export function cellsByField(cells, columns) {
     for (const [field, index] of Object.entries(columns)) {
         if (field !== 'link' && cells[index]) texts[field] = cells[index];
     }
+    // A cell that says only "Dead" is a status, whatever its column is called.
+    const gone = cells.find((cell, index) => index !== columns.title && GONE_ALONE.test(cell));
+    if (gone) texts.state = gone;
     return texts;
 }

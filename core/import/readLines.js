@@ -6,6 +6,8 @@ import { linksIn, mentionsLink } from './links.js';
 
 export const LINE_END = /\r*\n|\r/;
 const SEPARATORS = [',', ';', '\t', '|'];
+// As in "<link> (dead)" or "Expired: <link>".
+const BETWEEN_REMARKS = /[,;\t|()[\]]|[:–-] |https?:\/\/\S+/;
 const HEADER_WITHIN_LINES = 50;
 
 const isFilled = (text) => /[\p{L}\p{N}]/u.test(text);
@@ -65,7 +67,9 @@ export function readRows(rows, firstRow, firstHeader = asHeader([])) {
         );
         if (links.length === 0) {
             const named = asHeader(cells);
-            if (fieldCount(named) >= 2 || cells.join() === header.names.join()) {
+            const { link, title } = named.columns;
+            const isHeader = fieldCount(named) >= 2 && (link ?? title) !== undefined;
+            if (isHeader || cells.join() === header.names.join()) {
                 header = named;
                 continue;
             }
@@ -84,7 +88,11 @@ const readList = (lines, firstRow) =>
     lines.flatMap((line, offset) => {
         if (!isFilled(line)) return [];
         const links = linksIn(line).map((link) => ({ link, headings: [] }));
-        return { row: firstRow + offset, texts: {}, links };
+        return {
+            row: firstRow + offset,
+            texts: cellsByField(line.split(BETWEEN_REMARKS), {}),
+            links,
+        };
     });
 
 /** Gives `{row, texts, links, isShifted?}` for each row, where a link is `{link, headings}`. */

@@ -10,7 +10,6 @@ export const curationCalls = {
     importLayouts: (content, query) =>
         upload('/console/layouts/import', content, IMPORT_LIMIT_MB, query),
 
-    reportLink: (id) => callServer('POST', `/layouts/${encodeURIComponent(id)}/report`),
     listAttention: (query) => callServer('GET', '/console/attention', { query }),
     listAttentionIds: (query) => callServer('GET', '/console/attention/ids', { query }),
     countAttention: () => callServer('GET', '/console/attention/counts'),
