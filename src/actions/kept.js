@@ -5,8 +5,8 @@
 import { queryClient } from '../api/queryClient';
 import { forgetDrafts } from '../store/drafts';
 import { syncProfile } from './account';
-import { sendCopies } from './copying';
-import { forgetAccountFavourites, syncFavourites } from './favourites';
+import { forgetCopies, sendCopies, syncCopies } from './copying';
+import { forgetAccountFavourites, resendFavourites, syncFavourites } from './favourites';
 import { forgetPurchase, syncPurchase } from './purchase';
 import { forgetRecords, resendRecords, syncRecords } from './records';
 import { forgetAccountReminders, syncReminders } from './reminders';
@@ -14,10 +14,10 @@ import { discardSetAside, reportSetAside } from './setAside';
 import { syncTables } from './tables';
 
 export const KEPT = [
-    { sync: sendCopies, resend: sendCopies },
+    { sync: syncCopies, resend: sendCopies, forget: forgetCopies },
     { sync: syncProfile },
     { sync: syncPurchase, forget: forgetPurchase },
-    { sync: syncFavourites, forget: forgetAccountFavourites },
+    { sync: syncFavourites, resend: resendFavourites, forget: forgetAccountFavourites },
     { sync: syncRecords, resend: resendRecords, forget: forgetRecords },
     { sync: syncReminders, forget: forgetAccountReminders },
     { sync: syncTables },
