@@ -12,6 +12,7 @@ import { forgetRecords, resendRecords, syncRecords } from './records';
 import { forgetAccountReminders, syncReminders } from './reminders';
 import { discardSetAside, reportSetAside } from './setAside';
 import { syncTables } from './tables';
+import { chooseVillage } from './villages';
 
 export const KEPT = [
     { sync: syncCopies, resend: sendCopies, forget: forgetCopies },
@@ -23,5 +24,6 @@ export const KEPT = [
     { sync: syncTables },
     { sync: reportSetAside, forget: ({ isDeleted }) => isDeleted && discardSetAside() },
     { forget: forgetDrafts },
+    { forget: () => chooseVillage(null) },
     { forget: () => queryClient.removeQueries({ queryKey: ['account'] }) },
 ];

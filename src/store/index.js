@@ -1,4 +1,5 @@
 // Every device store, so that all are loaded before the first screen, lazy screens' too.
+import './browsing';
 import './copies';
 import './drafts';
 import './favourites';
