@@ -1,22 +1,76 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { madeUpLayoutLink } from '../core/testing/links.js';
 import { sharedBrowser, startSite } from './support/browser.js';
-import { clipboardText, control, eventually, fill, pick, see, seeNo, tap } from './support/page.js';
+import {
+    clipboardText,
+    control,
+    eventually,
+    fill,
+    openedLinks,
+    pick,
+    see,
+    seeNo,
+    tap,
+} from './support/page.js';
 import { addPicture } from './support/pictures.js';
 
 const openApp = await sharedBrowser();
 
-test('search narrows the grid by title or trait', async (t) => {
+const returnToApp = (page) =>
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+test('a guest picks a base by its traits, copies it and confirms it for the next player', async (t) => {
     const site = await startSite(t);
-    await site.addLayout({ title: 'Sky guard', traits: ['anti-air'] });
-    await site.addLayout({ title: 'Ring road' });
+    const sky = await site.addLayout({ title: 'Sky guard', traits: ['anti-air'] });
+    await site.addLayout({ title: 'Ring road', note: 'Pulls the Queen away.' });
     const page = await openApp(t, site);
 
-    await see(page, 'Ring road');
-    await fill(page, 'Title or trait', 'ANTI air');
-    await seeNo(page, 'Ring road');
     await see(page, 'Sky guard');
+    await fill(page, 'Title or trait', 'war queen');
+    await seeNo(page, 'Sky guard');
+    await tap(page, 'Copy Ring road');
+    await tap(page, "Don't show again");
+
+    await tap(page, 'Clear');
+    await tap(page, 'Anti-air', 'checkbox');
+    await seeNo(page, 'Ring road');
+    await tap(page, 'Copy Sky guard');
+    assert.equal((await openedLinks(page)).at(-1), sky.gameLink);
+    assert.equal(await page.getByText('Install the game').count(), 0);
+    await returnToApp(page);
+    await tap(page, 'Yes');
+    await see(page, 'Opened today');
+
+    const next = await openApp(t, site);
+    await tap(next, 'Confirmed', 'checkbox');
+    await seeNo(next, 'Ring road');
+    await tap(next, /Sky guard/, 'link');
+    await see(next, 'Opened in the game today');
+    for (const answer of ['A curator will check the link.', 'already reported']) {
+        await tap(next, "This link didn't work");
+        await see(next, answer);
+        await next.reload();
+    }
+});
+
+test('a double tap on a heart removes one favourite, and Undo brings it back', async (t) => {
+    const site = await startSite(t);
+    const titles = ['First', 'Second', 'Third'];
+    for (const title of titles) await site.addLayout({ title });
+    const page = await openApp(t, site);
+    await see(page, 'First');
+    for (const title of titles) await tap(page, `Favourite ${title}`, 'checkbox');
+    await tap(page, 'Favourites');
+    await see(page, 'Recently copied');
+
+    const cards = page.getByTestId('layout-card').filter({ visible: true });
+    await control(page, 'checkbox', 'Favourite Third').dblclick();
+    await see(page, 'Removed from favourites.');
+    assert.equal(await cards.count(), 2);
+    await tap(page, 'Undo');
+    await eventually(async () => assert.match(await cards.first().innerText(), /Third/));
 });
 
 async function seeCopyInView(page) {
@@ -30,10 +84,12 @@ test('the smallest phone shows Copy without scrolling, and search on request', a
     await seeCopyInView(page);
 
     await tap(page, 'Search');
-    await fill(page, 'Title or trait', 'heron');
-    await seeNo(page, 'Dusky Lynx');
+    await fill(page, 'Title or trait', 'no such base');
+    await see(page, 'Nothing matches');
     await tap(page, 'Search');
-    await see(page, 'Dusky Lynx');
+    await pick(page, 'Town Hall 17');
+    await see(page, 'Farming');
+    await seeCopyInView(page);
 
     await page.goto('/app/armies');
     await seeCopyInView(page);
@@ -58,10 +114,10 @@ test('the app reopens on the last village and level', async (t) => {
     await page.goto('/');
 
     await see(page, 'Wizard Valley default');
-    await see(page, 'District Hall 5 · Game default');
+    await see(page, 'District Hall 5');
 });
 
-test("Share copies the layout's own address, which opens it", async (t) => {
+test("Share copies the game's link and our address, which opens the layout", async (t) => {
     const site = await startSite(t);
     const layout = await site.addLayout({ title: 'Ring road', credit: 'A clan mate' });
     const page = await openApp(t, site);
@@ -69,15 +125,17 @@ test("Share copies the layout's own address, which opens it", async (t) => {
     await tap(page, 'Share');
     await see(page, 'Link copied.');
 
-    const address = await clipboardText(page);
+    const [address, gameLink] = (await clipboardText(page)).match(/http\S+/g);
+    assert.equal(gameLink, layout.gameLink);
     assert.equal(address, `${site.address}/app/layouts/${layout.id}`);
-    await see(await openApp(t, site, { path: address }), 'A clan mate');
+    await see(await openApp(t, site, { path: `${address}.` }), 'A clan mate');
 });
 
-test('a long scroll keeps few cards mounted, and Back returns to the same place', async (t) => {
+test('a long scroll keeps few cards mounted, its place after Back, and up with the curators', async (t) => {
     const site = await startSite(t);
+    const layouts = [];
     for (let number = 0; number < 200; number += 1)
-        await site.addLayout({ title: `Base ${number}.` });
+        layouts.push(await site.addLayout({ title: `Base ${number}.` }));
     const page = await openApp(t, site);
     const grid = page.getByTestId('layout-grid');
     const cards = page.getByTestId('layout-card');
@@ -96,25 +154,28 @@ test('a long scroll keeps few cards mounted, and Back returns to the same place'
     await page.waitForTimeout(500);
     const before = await sameCard.boundingBox();
     await sameCard.click();
-    await see(page, 'Added');
+    await see(page, 'Copies');
     await page.goBack();
     await page.waitForTimeout(500);
     await eventually(async () =>
         assert.ok(Math.abs((await sameCard.boundingBox()).y - before.y) < 2),
     );
+
+    const [neighbour] = /Base \d+\./.exec(await cards.nth(2).innerText());
+    const pathOf = (wanted) => `/layouts/${layouts.find((each) => each.title === wanted).id}`;
+    const { body } = await site.curator.patch(pathOf(title), { gameLink: madeUpLayoutLink('new') });
+    await site.curator.patch(pathOf(neighbour), { state: 'retired' });
+    await returnToApp(page);
+    await seeNo(page, neighbour);
+    await tap(page, `Copy ${title}`);
+    assert.deepEqual(await openedLinks(page), [body.gameLink]);
 });
 
-test('the picture zooms by double tap and pinch, and pans', async (t) => {
+test('the detail swipes to the next layout, and its picture zooms and pans', async (t) => {
     const site = await startSite(t);
-    const { id } = await site.addLayout({ imageUrl: await addPicture(site) });
-    const page = await openApp(t, site, { path: `/app/layouts/${id}` });
-    await tap(page, 'Zoom into the picture');
-    const box = () => page.getByTestId('zoomed-picture').boundingBox();
-    const untilWidth = (width) =>
-        eventually(async () => assert.equal(Math.round((await box()).width), width));
-    const baseFillsScreen = (390 * 4) / 3;
-    await untilWidth(baseFillsScreen);
-
+    await site.addLayout({ title: 'No picture' });
+    const { id } = await site.addLayout({ title: 'Pictured', imageUrl: await addPicture(site) });
+    const page = await openApp(t, site);
     const touchScreen = await page.context().newCDPSession(page);
     async function stroke(pointsAt) {
         const touch = (type, xs) =>
@@ -126,6 +187,20 @@ test('the picture zooms by double tap and pinch, and pans', async (t) => {
         for (let step = 1; step <= 10; step += 1) await touch('touchMove', pointsAt(10 * step));
         await touch('touchEnd', []);
     }
+
+    await tap(page, /Pictured/, 'link');
+    await see(page, '1 / 2');
+    await stroke((distance) => [300 - distance]);
+    await see(page, 'Add a screenshot');
+    await stroke((distance) => [100 + distance]);
+    await page.waitForURL(`**/${id}`);
+
+    await tap(page, 'Zoom into the picture');
+    const box = () => page.getByTestId('zoomed-picture').boundingBox();
+    const untilWidth = (width) =>
+        eventually(async () => assert.equal(Math.round((await box()).width), width));
+    const baseFillsScreen = (390 * 4) / 3;
+    await untilWidth(baseFillsScreen);
 
     await stroke((spread) => [165 - spread, 225 + spread]);
     await eventually(async () => assert.ok((await box()).width > 800));

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY_MS } from '../core/time.js';
 import { sharedBrowser, startSite } from './support/browser.js';
-import { eventually, openedLinks, pick, see, seeNo, tap } from './support/page.js';
+import { eventually, fill, openedLinks, pick, see, seeNo, tap } from './support/page.js';
 import { addPicture, seePicture } from './support/pictures.js';
 
 const openApp = await sharedBrowser();
@@ -20,10 +20,25 @@ async function afterOneVisit(t, options) {
     return { site, layout, page };
 }
 
-test('with the server gone, the app restarts and shows what was seen, pictures included', async (t) => {
+/** The name of the cache that holds each stored picture. */
+const storedPictures = (page) =>
+    page.evaluate(async () => {
+        const holders = [];
+        for (const name of await caches.keys()) {
+            const requests = await (await caches.open(name)).keys();
+            for (const { url } of requests) if (url.includes('/pictures/')) holders.push(name);
+        }
+        return holders;
+    });
+const KEPT_ONCE = ['favourite-pictures', 'favourite-pictures'];
+
+test("with the server gone, the app restarts with what was seen, and a favourite's pictures are stored once", async (t) => {
     const { site, layout, page } = await afterOneVisit(t, { serviceWorkers: 'allow' });
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await seePicture(page, 480);
+    await page.goto('/');
+    await eventually(async () => assert.deepEqual(await storedPictures(page), ['seen-pictures']));
+    await tap(page, 'Favourite Ring road', 'checkbox');
+    await eventually(async () => assert.deepEqual(await storedPictures(page), KEPT_ONCE));
     await site.app.close();
 
     await page.reload();
@@ -31,19 +46,16 @@ test('with the server gone, the app restarts and shows what was seen, pictures i
     await seePicture(page, 480);
     await tap(page, 'Copy Ring road');
     assert.deepEqual(await openedLinks(page), [layout.gameLink]);
+
+    await tap(page, /Ring road/, 'link');
+    await seePicture(page, 1600);
+    assert.deepEqual(await storedPictures(page), KEPT_ONCE);
 });
 
-test("a favourite's large picture shows offline, though it was never opened", async (t) => {
+test("without a service worker too, a favourite's large picture shows offline", async (t) => {
     const { page } = await afterOneVisit(t);
     await tap(page, 'Favourite Ring road', 'checkbox');
-    await eventually(async () =>
-        assert.equal(
-            await page.evaluate(
-                async () => (await (await caches.open('favourite-pictures')).keys()).length,
-            ),
-            2,
-        ),
-    );
+    await eventually(async () => assert.deepEqual(await storedPictures(page), KEPT_ONCE));
 
     await page.route(/\/(pictures|layouts)\//, (route) => route.abort());
     await tap(page, /Ring road/, 'link');
@@ -67,7 +79,7 @@ test('a copy made offline outlives a restart and is counted later', async (t) =>
     const { site, layout, page } = await afterOneVisit(t);
     await page.route(API, (route) => route.abort());
     await tap(page, 'Copy Ring road');
-    await untilStored(page, 'copiedAt');
+    await untilStored(page, '"copies":[{');
 
     await page.unroute(API);
     await page.reload();
@@ -136,16 +148,57 @@ test("a tab of an older release leaves a newer release's favourites alone", asyn
     assert.equal(await page.evaluate(() => localStorage['companion.favourites']), newer);
 });
 
-test('offline, a category shows its part of what was seen under All', async (t) => {
+test('offline, what was seen under one filter shows under any other, and sorts and searches', async (t) => {
     const site = await startSite(t);
-    await site.addLayout({ title: 'Ring road', category: 'war' });
-    await site.addLayout({ title: 'Loot box', category: 'farming' });
-    const page = await openApp(t, site);
-    await see(page, 'Ring road');
-    await page.route(API, (route) => route.abort());
+    const copied = await site.addLayout({ title: 'Ring road', traits: ['anti-air'] });
+    site.skip(1000);
+    await site.addLayout({ title: 'Sky guard' });
+    await site.guest.post(`/layouts/${copied.id}/copy`);
+    const page = await openApp(t, site, { path: 'about:blank' });
+    const onlyWar = (route) =>
+        /category=war|counts/.test(route.request().url()) ? route.continue() : route.abort();
+    await page.route(API, onlyWar);
+    await page.goto('/');
+    await pick(page, 'War');
+    await untilStored(page, 'Ring road');
 
-    await pick(page, /Farming/);
+    await page.route(API, (route) => route.abort());
+    await page.reload();
+    const seeCards = (titles) =>
+        eventually(async () => {
+            const cards = await page.getByTestId('layout-card').allInnerTexts();
+            assert.deepEqual(cards.join().match(/Ring road|Sky guard/g), titles);
+        });
     await see(page, "You're offline. This is a saved copy.");
-    await see(page, 'Loot box');
-    await seeNo(page, 'Ring road');
+    await seeCards(['Sky guard', 'Ring road']);
+    await tap(page, /^Order/);
+    await seeCards(['Ring road', 'Sky guard']);
+    await fill(page, 'Title or trait', 'anti air');
+    await seeCards(['Ring road']);
+
+    await tap(page, 'Clear');
+    await pick(page, 'Farming');
+    await seeCards(null);
+});
+
+test("a player's heart on a stalled connection outlives the app, and reaches the account", async (t) => {
+    const site = await startSite(t);
+    const { id } = await site.addLayout({ title: 'Ring road' });
+    const player = await site.signUp();
+    const page = await openApp(t, site, { as: player });
+    await see(page, 'Ring road');
+    await page.route(API, () => {});
+    await tap(page, 'Favourite Ring road', 'checkbox');
+    await page.goto('about:blank');
+
+    await page.unroute(API);
+    await page.goto('/');
+    await eventually(async () => {
+        const { items } = (await player.get('/favourites')).body;
+        assert.deepEqual(
+            items.map(({ itemId }) => itemId),
+            [id],
+        );
+    });
+    assert.ok(await page.getByRole('checkbox', { name: 'Favourite Ring road' }).isChecked());
 });

@@ -23,10 +23,12 @@ export default function libraryChecks(openApp) {
 
         for (let taps = 0; taps < 2; taps += 1) {
             await Promise.all([page.waitForResponse(/\/copy/), tap(page, 'Copy Ring road')]);
+            await see(page, 'Install the game to paste this layout.');
             await see(page, '1 copy');
-            await page.waitForFunction(() => !localStorage['companion.copies'].includes('itemId'));
+            await page.waitForFunction(() =>
+                localStorage['companion.copies'].includes('"copies":[]'),
+            );
         }
-        await see(page, 'Install the game to paste this layout.');
         assert.deepEqual(await openedLinks(page), [gameLink, gameLink]);
         assert.equal((await site.guest.get(`/layouts/${id}`)).body.copyCount, 1);
     });

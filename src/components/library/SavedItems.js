@@ -1,4 +1,6 @@
 // Favourites, or recent copies: entries that hold their items, so they read the same offline.
+import { useState } from 'react';
+
 import { useOfferSwipeOrder } from '../../hooks/useSwipeOrder';
 import { useBrowsing } from '../../store/browsing';
 import ArmyCard, { ARMY_CARD_WIDTH } from '../armies/ArmyCard';
@@ -6,10 +8,18 @@ import LayoutCard, { layoutCardWidth } from '../layouts/LayoutCard';
 import CardList from '../ui/CardList';
 import GoneCard from './GoneCard';
 
+/** The order that the list opened with, under anything new: a Copy must not move its card away. */
+function useSteadyOrder(entries) {
+    const [places] = useState(() => new Map(entries.map(({ itemId }, place) => [itemId, place])));
+    const placeOf = ({ itemId }) => places.get(itemId) ?? -1;
+    return [...entries].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
 /** `entries` are all of one `itemType`. The rest are CardList's props. */
 export default function SavedItems({ itemType, entries, ...props }) {
     const large = useBrowsing((browsing) => browsing.showsLargeCards);
-    useOfferSwipeOrder(entries.filter(({ isGone }) => !isGone).map(({ item }) => item));
+    const shown = useSteadyOrder(entries);
+    useOfferSwipeOrder(shown.filter(({ isGone }) => !isGone).map(({ item }) => item));
 
     function renderCard(entry) {
         const { item, copiedAt } = entry;
@@ -20,7 +30,7 @@ export default function SavedItems({ itemType, entries, ...props }) {
 
     return (
         <CardList
-            items={entries}
+            items={shown}
             keyOf={(entry) => entry.itemId}
             minCardWidth={itemType === 'army' ? ARMY_CARD_WIDTH : layoutCardWidth(large)}
             renderCard={renderCard}

@@ -11,10 +11,11 @@ import FavouritesLink from './FavouritesLink';
 import SearchAndSort from './SearchAndSort';
 
 /**
- * `strip` continues the header, `search` holds SearchAndSort's props, `note` stands under it, and the
- * rest are PagedList's.
- * A new `listKey` starts the list at its top. What would push the first Copy out of view waits behind
- * a header button: the search row and `finerFilters` on a low screen, and sideways all the rest too.
+ * `strip` continues the header, `search` holds SearchAndSort's props, `note` stands under that row,
+ * and the rest are PagedList's. A new `listKey` starts the list at its top.
+ *
+ * What would push the first Copy out of view waits behind a header button: the search row and
+ * `finerFilters` on a low screen, and sideways the strip and the filters too.
  */
 export default function ShelfFrame({
     itemType,

@@ -107,7 +107,7 @@ export default function SavedScreen({ navigation, route: { params } }) {
     return (
         <ScreenFrame scroll={false} header={sections}>
             <SavedItems
-                key={section}
+                key={`${section} ${itemType} ${chips?.value}`}
                 itemType={itemType}
                 entries={entries.filter(({ item }) => matches(item))}
                 header={filters}
