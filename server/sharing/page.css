@@ -1,4 +1,7 @@
 /* A shared address before any script has loaded, in the colours and measures of src/theme. */
+body {
+    margin: 0;
+}
 .plain {
     --ground: #ecf0f1;
     --card: #fff;
@@ -15,7 +18,12 @@
     background: var(--ground);
     color: var(--ink);
     font:
-        16px/1.4 system-ui,
+        16px/1.4 -apple-system,
+        BlinkMacSystemFont,
+        'Segoe UI',
+        Roboto,
+        Helvetica,
+        Arial,
         sans-serif;
     overflow-wrap: anywhere;
 }
@@ -82,11 +90,20 @@
     list-style: none;
 }
 .plain li {
-    padding: 3px 10px;
-    border-radius: 99px;
+    padding: 2px 8px;
+    border-radius: 4px;
     background: var(--sunken);
-    font-size: 14px;
+    font-size: 12px;
     font-weight: 700;
+}
+.plain h2 {
+    margin-bottom: -8px;
+    color: var(--soft);
+    font-size: 12px;
+}
+.plain p {
+    font-size: 14px;
+    white-space: pre-line;
 }
 .plain small {
     color: var(--soft);
@@ -113,7 +130,18 @@
     opacity: 0.7;
 }
 .plain .link {
-    grid-template-columns: 1fr max-content;
+    display: flex;
     align-items: center;
-    font-weight: 700;
+    padding: 8px;
+}
+.plain .link b {
+    flex: 1;
+    padding-left: 4px;
+}
+.plain .link img {
+    width: 80px;
+    border-radius: 8px;
+}
+.plain .link a {
+    flex: none;
 }

@@ -1,5 +1,5 @@
-// What each address that players share says before the app has loaded. A page is `{title, facts,
-// text, picture, links}`, where a link is `{gameLink, title}`, or nothing if it is not published.
+// What each address that players share says before the app has loaded, or nothing if it is not
+// published. An item is `{title, facts, paragraphs, gameLink}`, and a set `{title, links}`.
 import { contentsAsText } from '../../core/armies/armyText.js';
 import { listContents } from '../../core/armies/contents.js';
 import { SET_PATH } from '../../core/bases/sets.js';
@@ -27,17 +27,24 @@ async function layoutPage(request, { layouts, level }) {
             layouts.categories[layout.category],
             ...layout.traits.map((trait) => layouts.traits[trait]),
         ],
-        text: layout.note,
-        picture: layout.imageUrl && { large: layout.imageUrl, thumb: layout.thumbUrl },
-        links: [{ gameLink: layout.gameLink }],
+        paragraphs: layout.note ? [{ text: layout.note }] : [],
+        imagePath: layout.imageUrl,
+        thumbUrl: layout.thumbUrl,
+        gameLink: layout.gameLink,
     };
+}
+
+/** "Troops: 10× Dragon" as a heading and its text, with each count held to its unit. */
+function toParagraph(line) {
+    const [heading, ...units] = line.split(': ');
+    return { heading, text: units.join(': ').replaceAll('× ', '×\u00a0') };
 }
 
 async function armyPage(request, { armies, level, term }) {
     const army = await findItem(request, SHELVES.army);
     if (!army) return null;
     const contents = listContents(readArmyLink(army.gameLink), await loadTables(request.server.db));
-    const text = contentsAsText(contents, {
+    const lines = contentsAsText(contents, {
         nameOf: ({ gameId, name }) => term('items', gameId) ?? name ?? '?',
         airMode: armies.airMode,
         titles: {
@@ -47,22 +54,17 @@ async function armyPage(request, { armies, level, term }) {
             heroes: term('words', 'heroes'),
             castle: term('items', CLAN_CASTLE_ID),
         },
-    });
+    }).split('\n');
     return {
         title: army.name,
         facts: [level('main', army.level), armies.difficulties[army.difficulty]],
-        text,
-        links: [{ gameLink: army.gameLink }],
+        paragraphs: lines.map(toParagraph),
+        gameLink: army.gameLink,
     };
-}
-
-async function setPage({ server, query }, words) {
-    const set = await describeSetPage(server.db, query, words);
-    return set && { ...set, picture: set.imagePath && { large: set.imagePath } };
 }
 
 export const SHARED_PAGES = {
     '/app/layouts/:id': layoutPage,
     '/app/armies/:id': armyPage,
-    [SET_PATH]: setPage,
+    [SET_PATH]: ({ server, query }, words) => describeSetPage(server.db, query, words),
 };

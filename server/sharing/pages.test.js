@@ -46,7 +46,7 @@ test("pages are whole in every language, and an army's units have their official
         }
     }
     const german = await htmlAt(guest, `/app/armies/${army.id}`, { 'accept-language': 'de' });
-    assert.match(german, /Rathaus 7.*10× Drache.*>Kopieren</s);
+    assert.match(german, /Rathaus 7.*10×\sDrache.*>Kopieren</s);
     assert.deepEqual(linksOf(german), [army.gameLink]);
     assert.equal((await guest.get(new URL(tagOf(german, 'image')).pathname)).status, 200);
 });

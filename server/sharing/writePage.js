@@ -12,47 +12,58 @@ const STYLES = readFileSync(new URL('./page.css', import.meta.url), 'utf8').repl
 
 const each = (items, write) => items.map(write).join('');
 
-function writeHead({ title, facts = [], text, picture, links }, origin, path) {
-    const names = [...facts, ...links.flatMap((link) => link.title ?? [])];
-    const description = [names.join(' · '), text].filter(Boolean).join('\n');
+function writeHead({ title, facts, paragraphs = [], links, imagePath }, origin, path) {
+    const names = facts ?? links.map((link) => link.title);
+    const description = [names.join(' · '), ...paragraphs.map(({ text }) => text)].join('\n');
     const tags = {
         'og:type': 'website',
         'og:site_name': SITE_NAME,
         'og:title': title,
         'og:description': description,
         'og:url': origin + path,
-        'og:image': origin + (picture?.large ?? SITE_PICTURE),
+        'og:image': origin + (imagePath ?? SITE_PICTURE),
     };
     const writeTag = ([name, content]) => `<meta property="${name}" content="${escape(content)}">`;
     return `${each(Object.entries(tags), writeTag)}
-        <meta name="twitter:card" content="${picture ? 'summary_large_image' : 'summary'}">
+        <meta name="twitter:card" content="${imagePath ? 'summary_large_image' : 'summary'}">
         <meta name="description" content="${escape(description)}">
         <style>${STYLES}</style>`;
 }
 
-function writeBody({ title, facts, text = '', picture, links }, { library, unofficial }) {
-    // In a tab of its own, so that the app goes on loading and is there on the way back.
-    const writeCopy = ({ gameLink }) =>
-        `<a href="${escape(gameLink)}" target="_blank" rel="noopener">${escape(library.copy)}</a>`;
-    const writeRow = (link) =>
-        `<section class="link"><p>${escape(link.title)}</p>${writeCopy(link)}</section>`;
-    const isList = links.every((link) => link.title);
+const writePicture = (address) => (address ? `<img src="${escape(address)}" alt="">` : '');
 
-    return `<div class="plain">
+const writeParagraph = ({ heading, text }) =>
+    `${heading ? `<h2>${escape(heading)}</h2>` : ''}<p>${escape(text)}</p>`;
+
+// In a tab of its own, so that the app goes on loading and is there on the way back.
+const writeCopy = (gameLink, { library }) =>
+    `<a href="${escape(gameLink)}" target="_blank" rel="noopener">${escape(library.copy)}</a>`;
+
+const writeItem = ({ title, facts, paragraphs, thumbUrl }) =>
+    `${writePicture(thumbUrl)}
+    <section>
+        <h1>${escape(title)}</h1>
+        <ul>${each(facts, (fact) => `<li>${escape(fact)}</li>`)}</ul>
+        ${each(paragraphs, writeParagraph)}
+    </section>`;
+
+function writeList({ title, links }, words) {
+    const writeRow = (link) =>
+        `<section class="link">
+            ${writePicture(link.thumbUrl)}<b>${escape(link.title)}</b>${writeCopy(link.gameLink, words)}
+        </section>`;
+    return `<h1>${escape(title)}</h1>${each(links, writeRow)}`;
+}
+
+const writeBody = (page, words) =>
+    `<div class="plain">
         <header>${SITE_NAME}</header>
         <main>
-            ${picture?.thumb ? `<img src="${escape(picture.thumb)}" alt="">` : ''}
-            <section>
-                <h1>${escape(title)}</h1>
-                ${facts ? `<ul>${each(facts, (fact) => `<li>${escape(fact)}</li>`)}</ul>` : ''}
-                ${each(text.split('\n').filter(Boolean), (line) => `<p>${escape(line)}</p>`)}
-            </section>
-            ${isList ? each(links, writeRow) : ''}
-            <small>${escape(unofficial)}</small>
+            ${page.links ? writeList(page, words) : writeItem(page)}
+            <small>${escape(words.unofficial)}</small>
         </main>
-        ${isList ? '' : `<footer>${each(links, writeCopy)}</footer>`}
+        ${page.links ? '' : `<footer>${writeCopy(page.gameLink, words)}</footer>`}
     </div>`;
-}
 
 /** The HTML in `shellFile` with the page that `describe` gives, or nothing if it gives none. */
 export async function writeSharedPage(request, describe, shellFile) {
