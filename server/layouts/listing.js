@@ -1,4 +1,6 @@
 // How the layouts are ordered, narrowed and counted, beyond their village, level and category.
+import { sql } from 'kysely';
+
 import { confirmedSince } from '../../core/library/freshness.js';
 import { readLayoutLink } from '../../core/links/layoutLink.js';
 import { selectLayoutIdsByLink } from './links.js';
@@ -29,39 +31,38 @@ export function narrowLayouts(all, { trait = [], confirmed, lacks, link }, now) 
     return query;
 }
 
-const CELL = ['village', 'level', 'category'];
-const cellKey = (row) => CELL.map((name) => row[name]).join();
+const TALLIED = ['village', 'level', 'category', 'traits'];
+
+// A confirmation runs out with time, so no trigger could keep this count.
+const countConfirmed = (now) => (eb) =>
+    TALLIED.reduce(
+        (query, name) => query.whereRef(`layouts.${name}`, '=', `layoutsTallies.${name}`),
+        eb.selectFrom('layouts').where('state', '=', 'published').where(isConfirmed(now)),
+    )
+        .select(eb.fn.countAll().as('count'))
+        .as('confirmed');
 
 /** For each category at each level: its layouts, those with each trait, and the confirmed ones. */
 export async function countLayouts(db, now) {
     const tallies = await db
         .selectFrom('layoutsTallies')
-        .select([...CELL, 'traits', 'count'])
+        .select([...TALLIED, 'count', countConfirmed(now)])
         .where('count', '>', 0)
-        .orderBy('village')
-        .orderBy('level')
-        .orderBy('category')
-        .execute();
-    const confirmed = await db
-        .selectFrom('layouts')
-        .select([...CELL, 'state', (eb) => eb.fn.countAll().as('count')])
-        .where(isConfirmed(now))
-        .groupBy(['village', 'level', 'state', 'category'])
+        .orderBy(sql.join(TALLIED.map(sql.ref)))
         .execute();
 
     const cells = new Map();
-    for (const { traits, count, ...place } of tallies) {
-        const key = cellKey(place);
-        if (!cells.has(key)) cells.set(key, { ...place, count: 0, traits: {}, confirmed: 0 });
+    for (const { village, level, category, traits, count, confirmed } of tallies) {
+        const key = `${village} ${level} ${category}`;
+        if (!cells.has(key)) {
+            cells.set(key, { village, level, category, count: 0, traits: {}, confirmed: 0 });
+        }
         const cell = cells.get(key);
         cell.count += count;
+        cell.confirmed += confirmed;
         for (const trait of JSON.parse(traits)) {
             cell.traits[trait] = (cell.traits[trait] ?? 0) + count;
         }
-    }
-    for (const row of confirmed) {
-        const cell = cells.get(cellKey(row));
-        if (cell && row.state === 'published') cell.confirmed = row.count;
     }
     return [...cells.values()];
 }

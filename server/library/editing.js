@@ -87,5 +87,3 @@ export async function changeItem(db, shelf, id, { version, state, ...changes }, 
         : await checkedColumns(db, shelf, { ...shelf.toFields(row), ...changes }, now);
     return saveOver(db, shelf, row, { columns, state, version }, now);
 }
-
-export { seedShelf } from './seeding.js';

@@ -69,10 +69,11 @@ async function addListIndexes(db, isSqlite) {
     for (const [name, order] of Object.entries(ORDERS)) {
         await index(`${name}_of_all`, ['state', ...order]).execute();
         await index(`${name}_of_category`, [...level, 'category', ...order, 'traits']).execute();
-        // With the text in the index, a search reads only the rows that match.
-        await index(`${name}_of_level`, [...level, ...order, 'traits', 'searchText']).execute();
+        // With these in the index, a filter or a search reads only the rows that match.
+        const tested = ['traits', 'lastOpenedAt', 'searchText'];
+        await index(`${name}_of_level`, [...level, ...order, ...tested]).execute();
     }
-    await index('opened', [...level, 'lastOpenedAt', 'category'])
+    await index('opened', [...level, 'category', 'traits', 'lastOpenedAt'])
         .where(sql.ref('lastOpenedAt'), 'is not', null)
         .execute();
     await index('edited_of_level', ['village', 'level', 'updatedAt', 'id']).execute();
