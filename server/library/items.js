@@ -24,13 +24,7 @@ export const toItem = (shelf, row) => ({
 export const itemFields = (shelf) => ({
     id: TEXT,
     level: NUMBER,
-    ...(shelf.answerFields ?? {
-        name: TEXT,
-        difficulty: TEXT,
-        purpose: TEXT,
-        notes: TEXT,
-        units: TEXT,
-    }),
+    ...shelf.answerFields,
     gameLink: TEXT,
     copyCount: NUMBER,
     state: TEXT,

@@ -7,8 +7,6 @@ import { fetchPage } from '../db/keyset.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { toCuratorItem, toItem } from './items.js';
 
-export { toCuratorItem, toItem };
-
 export const ORDERS = {
     newest: { publishedAt: String, id: String },
     copies: { copyCount: Number, publishedAt: String, id: String },

@@ -1,5 +1,6 @@
 // Players' search. Reading a level in order until a page is full is quick for a common word, but a
-// rare one would read the whole level, so rare matches come from word indexes in memory.
+// rare one would read the whole level, or with no level the whole library, while SQLite holds up
+// every other request. So rare matches come from word indexes in memory.
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 
