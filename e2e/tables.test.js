@@ -15,7 +15,7 @@ async function openRow(page, name) {
 test("a level published through the form reaches a guest's calculator, until it is retired", async (t) => {
     const site = await startSite(t);
     const lists = { home: [{ id: 28000000, from: 1, to: 3, copies: 1 }], builder: [] };
-    const stores = { drafts: { drafts: { upgrade: { lists } } } };
+    const stores = { drafts: { drafts: { upgrade: { way: 'list', lists } } } };
     const guest = await openApp(t, site, { path: '/app/tools/upgrades', stores });
     await see(guest, 'Finish in 6 h');
 

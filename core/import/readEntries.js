@@ -69,9 +69,11 @@ export function readEntries(text) {
 
     const read = [];
     for (const { row, links, texts, isShifted } of rows) {
-        const tidied = tidyAll(texts);
+        let tidied = tidyAll(texts);
         for (const { link, headings } of links.length > 0 ? distinctLinks(links) : [NO_LINK]) {
             read.push({ row, link, headings, texts: tidied, isShifted });
+            // The stated level is the first link's: the next may be the Builder Base's.
+            tidied = { ...tidied, level: '' };
         }
     }
     const entries = read.concat(findPassedOver(content, read));

@@ -2,11 +2,12 @@
 import { RuleError } from '../RuleError.js';
 import { IMPORT_NESTING_LIMIT } from '../curation/limits.js';
 import { cellsByField, findColumns } from './columns.js';
+import { stateNamed } from './labels.js';
 import { linksIn, mentionsLink } from './links.js';
 import { readRows } from './readLines.js';
 
 // What a collection says of all its layouts. Its own title or picture is not theirs.
-const SHARED_FIELDS = ['category', 'credit'];
+const SHARED_FIELDS = ['category', 'credit', 'alive', 'gone'];
 const LINK_KEY = /link|url/i;
 
 const isNested = (value) => typeof value === 'object' && value !== null;
@@ -34,6 +35,12 @@ const textsOf = (pairs) =>
         columnsOf(pairs.map(([key]) => key)),
     );
 
+function sharedFieldsOf(texts) {
+    // A wrapper's status is often that of the request that fetched it.
+    const isHidden = ['retired', 'draft'].includes(stateNamed(texts.state ?? ''));
+    return SHARED_FIELDS.filter((field) => texts[field]).concat(isHidden ? 'state' : []);
+}
+
 const linksUnder = (headings, text) => linksIn(text).map((link) => ({ link, headings }));
 
 function readList(list, headings, depth) {
@@ -58,6 +65,20 @@ function readList(list, headings, depth) {
 /** An entry that is filed under its link, as `{"TH12:…": "Ring"}` or `{"TH12:…": {…}}`. */
 const keyedByLink = (link, value) =>
     isRecord(value) ? { ...value, '': link } : { '': link, title: value === true ? null : value };
+
+/** A table that is stored by column, as pandas writes it, as a list of rows. Otherwise nothing. */
+function rowsOfColumns(record) {
+    const columns = Object.values(record);
+    if (columns.length < 2 || !columns.every(isNested)) return undefined;
+    const { link, ...others } = findColumns(Object.keys(record));
+    if (link === undefined || Object.keys(others).length === 0) return undefined;
+
+    const keys = Object.keys(columns[link]);
+    if (columns.some((column) => Object.keys(column).join() !== keys.join())) return undefined;
+    return keys.map((key) =>
+        Object.fromEntries(Object.entries(record).map(([name, column]) => [name, column[key]])),
+    );
+}
 
 function readRecord(record, headings, depth) {
     const links = [];
@@ -90,9 +111,7 @@ function readRecord(record, headings, depth) {
     const isOneLayout = links.length > 0 || parts.some(({ isOwn }) => isOwn);
     const texts = { ...(isOneLayout && details.length > 0 && textsOf(details)), ...textsOf(plain) };
     for (const { entries, isOwn } of parts) {
-        for (const field of isOwn
-            ? Object.keys(texts)
-            : SHARED_FIELDS.filter((name) => texts[name])) {
+        for (const field of isOwn ? Object.keys(texts) : sharedFieldsOf(texts)) {
             for (const entry of entries) entry.texts[field] ??= texts[field];
         }
     }
@@ -106,7 +125,10 @@ function readValue(value, headings, depth) {
         throw new RuleError('nestedTooDeep', { limit: IMPORT_NESTING_LIMIT });
     }
     if (Array.isArray(value)) return readList(value, headings, depth);
-    if (isNested(value)) return readRecord(value, headings, depth);
+    if (isNested(value)) {
+        const rows = rowsOfColumns(value);
+        return rows ? readList(rows, headings, depth) : readRecord(value, headings, depth);
+    }
     const links = linksUnder(headings, asCell(value));
     return links.length > 0 ? [{ texts: {}, links }] : [];
 }

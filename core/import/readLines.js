@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { cellsByField, findColumns } from './columns.js';
 import { linksIn, mentionsLink } from './links.js';
 
-export const LINE_END = /\r*\n|\r/;
+export const LINE_END = /\r{0,2}\n|\r/;
 const SEPARATORS = [',', ';', '\t', '|'];
 // As in "<link> (dead)" or "Expired: <link>".
 const BETWEEN_REMARKS = /[,;\t|()[\]]|[:–-] |https?:\/\/\S+/;

@@ -78,6 +78,23 @@ const SHAPES = {
         `name,link\nRing,${A},${B}`,
         ['A Ring popular', 'B Ring popular'],
     ],
+    'dead links with no status column': [
+        `Dead zone ${A}\n${B} (dead)\nExpired: ${C}`,
+        ['A - popular', 'B - popular retired', 'C - popular retired'],
+    ],
+    'a status under any name': [
+        `name,link,condition\nDead,${A},fine\nBox,${B},DEAD`,
+        ['A Dead popular', 'B Box popular retired'],
+    ],
+    "a group's status, but not a wrapper's": [
+        { status: 'success', groups: [{ bases: [A] }, { status: 'Expired', bases: [B] }] },
+        ['A - popular', 'B - popular retired'],
+    ],
+    'a Markdown table': [`| Name | Link |\n|---|---|\n| Ring | [copy](${A}) |`, ['A Ring popular']],
+    'a table stored by column': [
+        { name: { 0: 'Ring', 1: 'Box' }, link: { 0: A, 1: B } },
+        ['A Ring popular', 'B Box popular'],
+    ],
     'a formula': [`name\tlink\nRing\t=HYPERLINK("${A}";"Copy")`, ['A Ring popular']],
     'quotation marks in titles': [
         `name,link\n"Big" box,${A}\n"Open,${B}\n12" wall,${C}`,
@@ -91,6 +108,15 @@ const SHAPES = {
 for (const [name, [file, expected]] of Object.entries(SHAPES)) {
     test(name, () => assert.deepEqual(outline(file), expected));
 }
+
+test("a row's level is that of its first link", () => {
+    const second = madeUpLayoutLink('night', { hall: 9, slot: 'BB2' });
+    const read = readImport(`TH,Home link,Builder link\n12,${A},${second}`);
+    assert.deepEqual(
+        read.map(({ fields }) => fields?.gameLink),
+        [A, second],
+    );
+});
 
 test('a link is found at any depth of any JSON, once', () => {
     const { tree } = fc.letrec((tie) => ({

@@ -8,7 +8,7 @@ import { DATE_ORDERS } from '../../core/import/dates.js';
 import { DEFAULT_CATEGORY } from '../../core/import/labels.js';
 import { CATEGORIES } from '../../core/library/vocabulary.js';
 import { ANY_JSON, FLAG, NUMBER, TEXT, TIME, many, maybe, pageOf, shape } from '../http/answers.js';
-import { idParams, listOf, object, oneOf, paging, text } from '../http/schemas.js';
+import { idParams, listOf, object, oneOf, paging, text, version } from '../http/schemas.js';
 import { layoutShelf } from '../layouts/shelf.js';
 import { curatorItemFields } from '../library/items.js';
 import { curatorSearchOf } from '../library/schemas.js';
@@ -59,7 +59,16 @@ export const selectionSchemas = (shelf) => ({
     ),
     state: forCurators(
         `Publishes or retires several ${shelf.table}; one that is unfit to publish is \`refused\``,
-        { body: object({ ids, state: oneOf(['published', 'retired']) }, ['ids', 'state']) },
+        {
+            body: object(
+                {
+                    ids,
+                    state: oneOf(['published', 'retired']),
+                    version: { ...version, description: "A single item's; a stale one gets 409." },
+                },
+                ['ids', 'state'],
+            ),
+        },
         shape({ ...CHANGED, refused: NUMBER }),
     ),
 });

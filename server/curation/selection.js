@@ -1,6 +1,7 @@
 // What a curator does to many items at once. Each change is given in the form that `undo.js` keeps.
 import { attempt } from '../../core/RuleError.js';
 import { fetchPage } from '../db/keyset.js';
+import { HttpProblem } from '../http/HttpProblem.js';
 import { endReports, markChecked } from '../layouts/linkChecks.js';
 import { loadTables } from '../tables/queries.js';
 import { readReports } from './undo.js';
@@ -21,10 +22,13 @@ async function keepPublishable(db, shelf, rows) {
 }
 
 /** Publishes or retires those of `ids` that are in another state, or only those in state `from`. */
-export async function changeStates(db, shelf, { ids, state, from }, time) {
+export async function changeStates(db, shelf, { ids, state, from, version }, time) {
     const { table } = shelf;
     const found = await db.selectFrom(table).selectAll().where('id', 'in', ids).execute();
     const due = found.filter((row) => (from ? row.state === from : row.state !== state));
+    if (version !== undefined && due.some((row) => row.version !== version)) {
+        throw new HttpProblem(409, 'staleEdit');
+    }
     const isPublishing = state === 'published';
     const rows = isPublishing ? await keepPublishable(db, shelf, due) : due;
 

@@ -67,6 +67,18 @@ test('Undo of a publish leaves a draft that was never published', async (t) => {
     assert.deepEqual([state, publishedAt], ['draft', null]);
 });
 
+test('an old card does not publish what was retired meanwhile', async (t) => {
+    const { curator, addLayout } = await startTestServer(t);
+    const { id, version } = await addLayout({ state: 'draft' });
+    await curator.patch(`/layouts/${id}`, { state: 'retired' });
+    const late = await curator.post('/console/layouts/state', {
+        ids: [id],
+        state: 'published',
+        version,
+    });
+    assert.equal(late.body.code, 'staleEdit');
+});
+
 test('Undo of a check brings back the reports and the idle days', async (t) => {
     const { guest, signUp, addLayout, skip } = await startTestServer(t);
     const { id } = await addLayout();

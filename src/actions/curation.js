@@ -46,9 +46,9 @@ async function sendInParts(itemType, ids, send) {
     return { refused, undo };
 }
 
-export const changeStates = (itemType, ids, state) =>
+export const changeStates = (itemType, { ids, ...change }) =>
     sendInParts(itemType, ids, (part) =>
-        curationCalls.changeStates(itemType, { ids: part, state }),
+        curationCalls.changeStates(itemType, { ...change, ids: part }),
     );
 
 export const markChecked = (id) => sendInParts('layout', [id], curationCalls.markChecked);

@@ -50,11 +50,11 @@ export const useCoverage = () =>
 export const useShelfChange = (itemType, options) =>
     useMutation({ ...options, onSettled: () => refreshShelf(itemType) });
 
-/** `mutate({ids, state})` publishes or retires items, and offers Undo. */
+/** `mutate({ids, state, version?})` publishes or retires items, and offers Undo. */
 export function useStateChange(itemType) {
     const { t } = useWords();
     return useShelfChange(itemType, {
-        mutationFn: ({ ids, state }) => changeStates(itemType, ids, state),
+        mutationFn: (change) => changeStates(itemType, change),
         onSuccess({ refused, undo }, { ids, state }) {
             const count = ids.length - refused;
             const unfit = refused > 0 ? t('selection.unfit', { count: refused }) : '';

@@ -41,7 +41,7 @@ export default memo(function ShelfCard({ itemType, item, isSelected, onToggle })
                     title={t(titleKey)}
                     label={`${t(titleKey)}: ${SHELF[itemType].titleOf(item)}`}
                     busy={isPending}
-                    onPress={() => mutate({ ids: [item.id], state })}
+                    onPress={() => mutate({ ids: [item.id], state, version: item.version })}
                 />
             </Row>
         </Panel>

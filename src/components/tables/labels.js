@@ -24,6 +24,7 @@ export function asTypedTime(seconds) {
 
 export function choiceTitle(name, value, { t, terms }) {
     if (name === 'village') return terms.word(value === 'home' ? 'homeVillage' : 'builderBase');
+    if (name === 'role') return t(`armies.roles.${value}`);
     if (name === 'resource') return terms.resource(value);
     return name === 'rarity' ? terms.word(value) : t(`tables.choices.${value}`);
 }
