@@ -8,93 +8,53 @@ import { clipboardText, eventually, field, fill, pick, see, seeNo, tap } from '.
 
 const openApp = await sharedBrowser();
 const path = '/app/tools/medals';
-const clan = inventClan({ tag: '#2PP0' });
+const clan = inventClan({ tag: '#2PP0', size: 16 });
 const { name: firstMember } = clan.memberList[0];
 
-async function openOnClan(t) {
+test("a leader's week: from the clan's page, on two devices, with newer results and offline", async (t) => {
     const game = await startMockGame(t);
-    const starsOf = ({ clan: team }) => (team.tag === clan.tag ? 3 : 1);
+    const starsOf = ({ clan: team, index, state }) => {
+        if (team.tag !== clan.tag) return 1;
+        return index === 0 && state === 'inWar' ? null : 3;
+    };
     const play = (battleRound) =>
         game.addLeague(inventLeague({ clan, clanCount: 4, battleRound, starsOf }));
     game.addClan(clan);
     play(2);
-
-    const site = await startSite(t, { env: game.env });
-    const page = await openApp(t, site, { path });
-    await tap(page, 'By clan tag', 'tab');
-    await fill(page, 'Clan tag', ' 2ppo ');
-    await tap(page, 'Look up');
-    await see(page, 'Round 2 of 3');
-    return { page, site, play };
-}
-
-test("a clan tag fills in both calculators, and a member's own stars", async (t) => {
-    const { page } = await openOnClan(t);
-    await see(page, '274 medals');
-    await tap(page, /^Show medals for/);
-    await tap(page, new RegExp(`^${firstMember}`));
-    await see(page, '219 medals');
-
-    await tap(page, 'My medals', 'tab');
-    await see(page, '274 × 80% for 6 stars = 219');
-
-    await tap(page, 'My clan', 'tab');
-    await see(page, 'Bonuses given: 3 of 3');
-    await tap(page, 'Copy bonuses only');
-    await see(page, 'Copied.');
-    assert.match(await clipboardText(page), new RegExp(`^Bonuses of 75 medals: ${firstMember}, `));
-});
-
-test('a followed clan is read in one tap, and Hand out bonuses leads to the roster', async (t) => {
-    const game = await startMockGame(t);
-    game.addClan(clan);
     const site = await startSite(t, { env: game.env });
     const leader = await site.signUp();
-    await leader.post('/follows', { tag: clan.tag, kind: 'clan' });
 
-    const page = await openApp(t, site, {
-        path,
-        as: leader,
-        viewport: { width: 320, height: 568 },
-    });
-    await tap(page, 'By clan tag', 'tab');
-    await tap(page, new RegExp(`^${clan.name}`));
-    await tap(page, 'Hand out bonuses');
+    const page = await openApp(t, site, { path: '/app/clans/2PP0', as: leader });
+    await see(page, 'Still to attack: 1');
+    await tap(page, 'Open league week');
+    await see(page, 'Round 2 of 3');
+    await tap(page, 'Copy a nudge');
+    await see(page, 'Copied.');
+    assert.match(await clipboardText(page), new RegExp(`^War ends in .* ${firstMember}\\.$`));
+
+    await pick(page, 'Tomorrow');
+    await see(page, `Put in: ${clan.memberList[15].name}`);
+    await pick(page, 'Bonuses');
+    await pick(page, 'Most donations');
     await eventually(async () => {
-        const { y } = await field(page, `Bonus for ${firstMember}`).boundingBox();
-        assert.ok(y > 100 && y < 500, `the first member is at ${y}`);
+        assert.equal((await leader.get('/league-sheets')).body.items[0].rule, 'donations');
     });
-});
-
-test('it reopens on the last clan with newer results, and offline with the last ones', async (t) => {
-    const { page, site, play } = await openOnClan(t);
-    play(4);
-    site.skip(HOUR_MS);
-    await page.reload();
-    await see(page, 'Final result');
-
-    await page.route('**/clans/**', (route) => route.abort());
-    await page.reload();
-    await see(page, "You're offline. This is a saved copy.");
-    await tap(page, 'Hand out bonuses');
-    await see(page, '5 bonuses');
-});
-
-test('what was filled in can be edited, and the edit outlasts a newer reading', async (t) => {
-    const { page, site, play } = await openOnClan(t);
-    await tap(page, 'Hand out bonuses');
-    await tap(page, new RegExp(`^${firstMember}`));
-    await fill(page, 'Stars', '2');
-    await tap(page, 'Done');
-    await see(page, '6 stars short');
-    await tap(page, 'By clan tag', 'tab');
 
     play(4);
     site.skip(HOUR_MS);
-    await page.reload();
-    await see(page, 'Final result');
-    await tap(page, 'My clan', 'tab');
-    await see(page, '6 stars short');
+    const other = await openApp(t, site, { path, as: leader });
+    await tap(other, 'By clan tag', 'tab');
+    await fill(other, 'Clan tag', ' 2ppo ');
+    await tap(other, 'Look up');
+    await see(other, 'Complete');
+    await pick(other, 'Bonuses');
+    await see(other, 'By troops donated');
+
+    await other.route('**/clans/**', (route) => route.abort());
+    await other.reload();
+    await see(other, "You're offline. This is a saved copy.");
+    await pick(other, 'Bonuses');
+    await see(other, '5 bonuses');
 });
 
 test('a faulty roster names its line, and its text survives closing the sheet', async (t) => {
@@ -125,7 +85,7 @@ test('a saved plan reopens with its inputs, and a league offers only its own war
 
     await page.goto('/app/plans');
     await tap(page, /^Legend League, position 2/);
-    await see(page, '505 × 100% for 8 stars = 505');
+    await see(page, '505 medals');
     await tap(page, 'My clan', 'tab');
     await see(page, '15 v 15');
     await seeNo(page, '30 v 30');

@@ -24,6 +24,15 @@ test("bonuses are the league's own for the war size, plus one for each win", () 
     assert.throws(() => countBonuses({ ...season, warsWon: 8 }), { code: 'warsWonInvalid' });
 });
 
+test('5 v 5 has its own count, and a size that the tables lack is never taken for another', () => {
+    const small = { ...season, warSize: 5, warsWon: 3 };
+    assert.equal(countBonuses(small).available, 3);
+    assert.equal(countBonuses({ ...small, league: 48000013 }).available, 4);
+    assert.throws(() => countBonuses({ ...small, league: 48000016 }), { code: 'warSizeInvalid' });
+    assert.equal(countBonuses({ ...small, league: 48000016, guaranteed: 2 }).available, 5);
+    assert.equal(countBonuses({ ...small, guaranteed: 2 }).available, 3);
+});
+
 test('bonuses are suggested by stars, and a tie goes to fewer attacks', () => {
     const { givenIds, members, medals } = payClan({ ...season, roster });
     assert.deepEqual(givenIds, ['d', 'c']);

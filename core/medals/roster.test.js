@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { attempt } from '../RuleError.js';
 import { forAll } from '../testing/property.js';
-import { ROSTER_TEXT_LIMIT, mergeRoster, readRoster, replaceMember } from './roster.js';
+import { ROSTER_TEXT_LIMIT, mergeRoster, readMembers, readRoster, removeMember } from './roster.js';
 
 const pairs = (text) => readRoster(text).map(({ name, stars }) => [name, stars]);
 
@@ -38,6 +38,20 @@ const SAME_ROSTER = {
     'a header that sorting moved down': 'Ada Lee,12\nName,Stars\nBo,7',
     'a header unlike its rows': 'Name, Stars\nAda Lee 12\nBo 7',
     'another word for stars': 'Name,Score\nAda Lee,12\nBo,7',
+    'a leaderboard, with the name last':
+        '\u200e # STR DEST HIT TH NAME\n\u200e 1  12 400% 5/7 16 Ada Lee\n\u200e 2   7 250% 3/7 15 Bo',
+    'a leaderboard in a code block':
+        '```css\n`# Player Name TH Total Stars`\n`1 Ada Lee 16 12`\n`2 Bo 15 7`\n```',
+    'destruction and attacks after the stars': 'Ada Lee 12 400% 5/7\nBo 7 (3 attacks)',
+    'other figures before the stars': 'Ada Lee (TH16) 5 attacks 12⭐\nBo 250% 7',
+    'a hall after the stars': 'Ada Lee 12 TH16\nBo, 7, TH 15',
+    labels: 'Ada Lee - Stars: 12, Attacks: 5\nBo 7, attacks: 3',
+    'chat formatting': '**Ada Lee** 12 :star:\n`Bo` 7',
+    'wide characters': 'Ada Lee：１２\nBo（7）',
+    'shared ranks': '11 Ada Lee 12\n11 Bo 7',
+    'totals above and below':
+        'CWL Day 5\nAda Lee 12\nBo 7\nTotal stars: 19\nWars won: 4\nTotal: 19',
+    'a header that each page repeats': 'Name,Stars\nAda Lee,12\nName,Stars\nBo,7',
     German: 'Spieler;Angriffe;Sterne\nAda Lee;5;12\nBo;3;7',
     Russian: 'Игрок\tЗвёзды\nAda Lee\t12\nBo\t7',
 };
@@ -79,6 +93,72 @@ test('names keep their digits, signs and script', () => {
     ]);
 });
 
+test('a name that looks like a heading, a title, a total or a bullet is kept', () => {
+    const names = [
+        'Nick',
+        'Ad',
+        'CWL King',
+        'Total War',
+        'Rock Star',
+        '- Ada -',
+        '★ Ace ★',
+        'Bo TH9',
+    ];
+    for (const name of names) {
+        for (const gap of [' ', '\t', ': ', ' - ']) {
+            const text = `${name}${gap}19\nBo${gap}12`;
+            assert.deepEqual(pairs(text)[0], [name, 19], text);
+        }
+        assert.deepEqual(pairs(`${name}\nBo`)[0], [name, 8]);
+    }
+    assert.deepEqual(pairs('Nick, Bo').length, 2);
+    assert.deepEqual(pairs('Nick: ⭐⭐⭐\nBo: ⭐')[0], ['Nick', 3]);
+    assert.deepEqual(pairs('- - Ada - 19\n- Bo 12')[0], ['- Ada -', 19]);
+    assert.deepEqual(pairs('Ada\nBo\nCy Mini 2.0')[2], ['Cy Mini 2.0', 8]);
+    assert.deepEqual(pairs('Ada\nBo\n"Mini 2"')[2], ['Mini 2', 8]);
+    assert.deepEqual(pairs('Mini 2: 5'), [['Mini 2', 5]]);
+});
+
+test('a line with figures is read right or refused, whatever stands beside the stars', () => {
+    const extra = fc.constantFrom(
+        '150%',
+        '(5 attacks)',
+        '5/7',
+        '7',
+        '16',
+        '2.4',
+        'avg 2',
+        '[3]',
+        '4 wins',
+    );
+    const member = fc.record({
+        stars: fc.integer({ min: 9, max: 21 }),
+        mark: fc.constantFrom('', '⭐', ' stars'),
+    });
+    const gaps = fc.constantFrom(' ', '  ', '\t', ', ', ' | ', ' - ');
+    const check = (members, extras, gap) => {
+        const lines = members.map(({ stars, mark }, index) =>
+            [`Ad${'aeiou'[index]}`, stars + mark, ...extras].join(gap),
+        );
+        const { value, error } = attempt(() => readRoster(lines.join('\n')));
+        if (error) return assert.ok(error.details.line > 0);
+        const expected = members.map(({ stars }, index) => ({
+            name: `Ad${'aeiou'[index]}`,
+            stars,
+        }));
+        assert.deepEqual(value, expected);
+    };
+    const members = fc.array(member, { minLength: 2, maxLength: 5 });
+    forAll([members, fc.array(extra, { maxLength: 3 }), gaps], check, 3000);
+});
+
+test("a table's halls are read too", () => {
+    assert.deepEqual(readMembers('Name,TH,Stars\nAda,16,12\nBo,,7'), [
+        { name: 'Ada', stars: 12, hall: 16 },
+        { name: 'Bo', stars: 7 },
+    ]);
+});
+
 test('drawn stars are counted, and names alone start at 8', () => {
     assert.deepEqual(pairs('Ada ⭐⭐⭐\nBo ★★☆'), [
         ['Ada', 3],
@@ -103,6 +183,14 @@ test('what is wrong or unclear is named with its line', () => {
         ['Ada 12\nBo -3', 'rosterStarsInvalid', 2],
         ['Name,Stars\nAda,many', 'rosterStarsInvalid', 2],
         ['Ada 12 7\nBo 7 3', 'rosterStarsUnclear', 1],
+        ['Ada 12 7', 'rosterStarsUnclear', 1],
+        ['Ada 12 Bo 7', 'rosterStarsUnclear', 1],
+        ['Ada 3⭐ 2⭐ 3⭐', 'rosterStarsUnclear', 1],
+        ['Ada\nBo 150%', 'rosterStarsUnclear', 2],
+        ['Ada 5/7\nBo 3/7', 'rosterStarsUnclear', 1],
+        ['1 21 700% 7/7 17 Ada\n2 14 560% 6/7 16 Bo', 'rosterStarsUnclear', 1],
+        ['Name,TH,Stars\nLee, Ada,16,12', 'rosterStarsUnclear', 2],
+        ['Ada\nBo\nCy 5', 'rosterStarsStray', 3],
         ['Ada,12,7', 'rosterStarsUnclear', 1],
         ['Name,Stars\n,4', 'rosterNameInvalid', 2],
         [`${'a'.repeat(41)} 4`, 'rosterNameInvalid', 1],
@@ -149,10 +237,13 @@ test('pasting again updates those listed, and keeps two players of one name apar
     ]);
 });
 
-test("a removed member's bonus does not pass to the next one added", () => {
+test("a removed member's bonus and rounds do not pass to the next one added", () => {
     const roster = mergeRoster([], readRoster('Ada 3\nBo 4'));
-    assert.deepEqual(replaceMember({ roster, bonusIds: ['1', '2'] }, '2', null), {
+    const choices = { bonusIds: ['1', '2'], always: { 1: true, 2: true }, away: { 2: [7] } };
+    assert.deepEqual(removeMember({ roster, ...choices }, '2'), {
         roster: [roster[0]],
         bonusIds: ['1'],
+        always: { 1: true },
+        away: {},
     });
 });

@@ -1,122 +1,100 @@
-// A roster written freely, a member at a time: "Ada 12", "1. Ada - 12 stars", "Ada (12), Bo (7)".
+// A roster written freely. What one line leaves open, the lines around it settle or it is refused.
 import { RuleError } from '../RuleError.js';
-import { foldForSearch } from '../text.js';
-import { NAME_WORDS, STAR_WORDS } from './rosterWords.js';
+import { MOST_STARS, MOST_WARS } from '../war/rules.js';
+import { withoutHeading, withoutListMarks } from './rosterFrame.js';
+import {
+    LONGEST_LINE,
+    QUOTED,
+    hasFigure,
+    readLine,
+    readStarsFirst,
+    unquoted,
+} from './rosterLine.js';
+import { HALL_WORDS, OTHER_WORDS, STAR_WORDS } from './rosterWords.js';
 import { FULL_STARS } from './rules.js';
-import { MOST_STARS } from '../war/rules.js';
 
-const STAR_SIGN = '[⭐★☆🌟]\\uFE0F?';
-const MARK = `(?:${STAR_SIGN}|\\*|${STAR_WORDS})`;
-const GAP = '[\\s,;:|=(\\[–—-]';
-// A dash that touches only the number is a minus sign, which no count of stars has.
-const NUMBER = '((?:(?<=[\\s,;:|])-)?\\d+(?:\\.\\d+)?)(?:\\s*/\\s*\\d+)?';
-
-// Each gives the name and then the stars. A number that is marked as stars may have more after it.
-const FORMS = [
-    `^(.*?)${GAP}${NUMBER}\\s*${MARK}(?![\\p{L}\\d])(?!\\s*\\d+$)`,
-    `^(.*?)(?:${GAP}|${STAR_SIGN})${NUMBER}["\\s)\\],;|.]*$`,
-    `^(.*?)${GAP}"(\\d+)"[,;]*$`,
-].map((form) => new RegExp(form, 'iu'));
-const DRAWN_STARS = new RegExp(`^([^⭐★☆🌟]+?)${GAP}+((?:${STAR_SIGN})+)$`, 'u');
-const STARS_FIRST = new RegExp(`^(\\d+)\\s*(?:${MARK}${GAP}*|${GAP}+)(.+)$`, 'iu');
-const NAME_END = new RegExp(`(?:[\\s,;:|=(–—]|\\s-|\\s${STAR_SIGN})+$`, 'u');
-const LIST_MARK = /^(?:[-*•|]\s+|#?\d+[.)]\s*(?=\D))/;
-const TITLE = /:$|\b(cwl|league|liga|ligue|lega|roster|season|results?)\b|лиг|лвк/;
-const HEADER = new RegExp(
-    `^(?:(?:#|rank|no\\.?)[ ,;:|]*)?(?:${NAME_WORDS})(?: name)?(?:$|[,;:|]\\D*$| (?:total )?(?:${STAR_WORDS}|score|⭐)\\D*$)`,
+const MOST_ACCOUNTS_OF_A_NAME = 4;
+const LABELLED_FIGURE = new RegExp(
+    `^(?:${OTHER_WORDS}|${HALL_WORDS}|${STAR_WORDS})[\\s:]*\\d`,
+    'iu',
 );
-const LONGEST_LINE = 200;
+const NUMBERED_NAME = /^(?<stem>.*\S)\s+\d+$/;
+const VERSIONED_NAME = /\p{L} \d\.\d$/u;
+// A name that holds a cell of figures, two numbers in a row, or a count of something.
+const NAME_WITH_COLUMN = new RegExp(
+    `(?:[\\t,;:|(\\[]| [–—-])\\s*\\d[\\d.%]*\\s*(?:$|[\\t,;|)\\]–—-])|(?:^|\\s)\\d+\\s+(?:\\d+|${OTHER_WORDS})(?:$|[\\s:])`,
+    'iu',
+);
 
-const cleanName = (text) =>
-    text
-        .replace(NAME_END, '')
-        .replace(/^"(.*)"$/, '$1')
-        .trim();
-
-/** `{name, stars}` with the stars as written, or null for a line that has none. */
-function readEntry(text) {
-    if (text.length > LONGEST_LINE) return null;
-    const [, name, stars] = FORMS.map((form) => form.exec(text)).find(Boolean) ?? [];
-    if (stars !== undefined) return { name: cleanName(name), stars };
-
-    const drawn = DRAWN_STARS.exec(text);
-    const count = drawn?.[2].replace(/[☆\uFE0F]/g, '');
-    return drawn && { name: cleanName(drawn[1]), stars: String([...count].length) };
-}
+const refuse = (code, { line, text }) => {
+    throw new RuleError(code, { line, text: text.slice(0, LONGEST_LINE) });
+};
 
 /** "Ada 12, Bo 7" is two members, and so is "Ada, Bo" when it is the only line. */
-function splitLine({ line, text }, _index, lines) {
+function splitLine({ line, text }, isOnlyLine) {
     const parts = text.split(/[,;]/).flatMap((part) => part.trim() || []);
-    const isList =
-        parts.every((part) => /^\D/.test(part) && readEntry(part)) ||
-        (lines.length === 1 && parts.every((part) => /^\D/.test(part) && !readEntry(part)));
+    const isMember = (part) => /^\D/.test(part) && !LABELLED_FIGURE.test(part) && readLine(part);
+    const isName = (part) => !hasFigure(part);
+    const isList = parts.every(isMember) || (isOnlyLine && parts.every(isName));
     return (isList ? parts : [text]).map((part) => ({ line, text: part }));
 }
 
-function withoutNumbering(lines) {
-    const isNumbered =
-        lines.length > 1 && lines.every(({ text }, index) => parseInt(text, 10) === index + 1);
-    const mark = isNumbered ? /^\d+[\s.),;:|-]+/ : LIST_MARK;
-    return lines.map(({ line, text }) => ({ line, text: text.replace(mark, '') }));
+/** "Ada 12 7" may be stars and attacks, and "Ada 12 16" stars and a hall. "Mini 2 8" is neither. */
+function mayBeStarsFirst({ name, stars, isSetApart }) {
+    const first = Number(/(?<!\S)\d+/.exec(name)?.[0]);
+    const isSecondAccount = first <= MOST_ACCOUNTS_OF_A_NAME && stars > MOST_WARS;
+    return !isSetApart && first <= MOST_STARS && !isSecondAccount;
 }
 
-// In "League 2026-06" the last number is part of a date.
-function isTitle({ text }) {
-    const stars = readEntry(text)?.stars;
-    const hasStars = Number(stars) <= MOST_STARS && !/\d{4}[-/.]\d\d/.test(text);
-    return !hasStars && TITLE.test(foldForSearch(text));
-}
-
-/** Where the members start: after a header that no member stands above, else after any title. */
-function firstMemberAt(lines) {
-    const header = lines.findIndex(({ text }) => HEADER.test(foldForSearch(text)));
-    const hasStars = (line) => readEntry(line.text) && !isTitle(line);
-    const isHeader =
-        header === 0 ||
-        (header > 0 &&
-            !lines.slice(0, header).some(hasStars) &&
-            lines.slice(header).some(hasStars));
-    if (isHeader) return header + 1;
-    const first = lines.findIndex((line) => !isTitle(line));
-    return first < 0 ? lines.length : first;
-}
-
-/** Two numbers on a line are two columns, unless the first is part of a name, as in "Mini 2 8". */
+/** A second number is a column, unless it is part of a name, as in "Mini 1 8" beside "Mini 2 3". */
 function refuseSecondNumbers(entries) {
-    const stems = entries.map(({ name }) => /^(.*\S)\s+\d+$/.exec(name)?.[1]);
-    const allHaveTwo =
-        entries.length > 1 && stems.every(Boolean) && new Set(stems).size === stems.length;
-    const unclear = allHaveTwo
-        ? entries[0]
-        : entries.find(({ name }) => /[\t,;|]\s*\d[\d.%]*\s*($|[\t,;|])/.test(name));
-    if (unclear) throw new RuleError('rosterStarsUnclear', { line: unclear.line });
+    const stemOf = ({ name }) => NUMBERED_NAME.exec(name)?.groups.stem ?? name;
+    const hasSibling = (entry) =>
+        entries.some((other) => other.name !== entry.name && stemOf(other) === stemOf(entry));
+    const isDoubtful = (entry) => !entry.isQuoted && hasFigure(entry.name) && !hasSibling(entry);
+
+    const doubtful = entries.filter((entry) => /\p{L}/u.test(entry.name) && isDoubtful(entry));
+    const isLoneNumberedName = entries.length === 1 && NUMBERED_NAME.test(entries[0].name);
+    const areMost = doubtful.length > entries.length / 2 && !isLoneNumberedName;
+    const unclear = entries.find(
+        (entry) =>
+            entry.hasMoreStars ||
+            (!entry.isQuoted && NAME_WITH_COLUMN.test(entry.name)) ||
+            (doubtful.includes(entry) && (areMost || mayBeStarsFirst(entry))),
+    );
+    if (unclear) refuse('rosterStarsUnclear', unclear);
+    return entries;
+}
+
+function asNamesAlone(items) {
+    return items.map((item) => {
+        // A number of stars by itself has lost its name.
+        if (/^\d\d?$/.test(item.text)) return { ...item, name: '' };
+        const isName = [/^\d+$/, QUOTED, VERSIONED_NAME].some((form) => form.test(item.text));
+        if (!isName && hasFigure(item.text)) refuse('rosterStarsUnclear', item);
+        return { ...item, name: unquoted(item.text), stars: String(FULL_STARS) };
+    });
 }
 
 /** `lines` are `{line, text}`. Gives `{line, name, stars}`; names alone get full stars. */
 export function readFreeLines(lines) {
-    const items = withoutNumbering(lines.slice(firstMemberAt(lines))).flatMap(splitLine);
-    const entries = items.map(({ line, text }) => ({ line, text, ...readEntry(text) }));
-    const starless = entries.filter(({ stars }) => stars === undefined);
+    const members = withoutListMarks(withoutHeading(lines));
+    const items = members.flatMap((member) => splitLine(member, members.length === 1));
+    const readAll = (read) => items.map((item) => ({ ...item, ...read(item.text) }));
+    const hasStars = ({ stars }) => stars !== undefined;
 
-    if (starless.length === 0) {
-        refuseSecondNumbers(entries);
-        return entries;
+    const entries = readAll(readLine);
+    if (entries.every(hasStars)) return refuseSecondNumbers(entries);
+    const reversed = readAll(readStarsFirst);
+    if (reversed.every(hasStars)) return refuseSecondNumbers(reversed);
+
+    const starless = entries.filter((entry) => !hasStars(entry));
+    if (starless.length <= entries.length / 2) {
+        refuse(
+            hasFigure(starless[0].text) ? 'rosterStarsUnclear' : 'rosterStarsMissing',
+            starless[0],
+        );
     }
-    if (items.every(({ text }) => STARS_FIRST.test(text))) {
-        return items.map(({ line, text }) => {
-            const [, stars, name] = STARS_FIRST.exec(text);
-            return { line, name: name.trim(), stars };
-        });
-    }
-    if (starless.length === entries.length) {
-        // A number of stars by itself has lost its name.
-        const nameOf = (text) => (/^\d\d?$/.test(text) ? '' : text);
-        return items.map(({ line, text }) => ({
-            line,
-            name: nameOf(text),
-            stars: `${FULL_STARS}`,
-        }));
-    }
-    const [{ line, text }] = starless;
-    throw new RuleError('rosterStarsMissing', { line, text: text.slice(0, LONGEST_LINE) });
+    const stray = entries.find((entry) => hasStars(entry) && !VERSIONED_NAME.test(entry.text));
+    return stray ? refuse('rosterStarsStray', stray) : asNamesAlone(items);
 }

@@ -3,18 +3,61 @@ import Papa from 'papaparse';
 
 import { RuleError } from '../RuleError.js';
 import { foldForSearch } from '../text.js';
-import { NAME_WORDS, STAR_WORDS } from './rosterWords.js';
+import { LONGEST_LINE } from './rosterLine.js';
+import { HALL_WORDS, NAME_LIKE_WORDS, NAME_WORDS, STAR_SIGN, STAR_WORDS } from './rosterWords.js';
 
 const SEPARATORS = ['\t', '|', ';', ','];
-const NAME_HEADING = new RegExp(`^(?:${NAME_WORDS})(?: name)?$`);
-const STARS_HEADING = new RegExp(`^(?:(?:total|league|cwl|war) )?(?:${STAR_WORDS}|⭐\uFE0F?|★)$`);
-const OTHER_STARS = /^(?:stars? (?:earned|total)|total)$/;
-
-// Bots line their columns up with spaces.
+// Bots line their columns up with spaces, which a chat may squeeze to one.
+const SPACES = ' ';
 const PADDING = / {2,}/;
+const SPACED_HEADING =
+    /(?:(?:total|league|cwl|war|avg\.?|average|new|true|town|player|member) (?=stars|hall|name|tag|dest))?\S+/gi;
 
-function cellsOf({ line, text }, delimiter) {
-    if (delimiter === PADDING) return text.trim().split(PADDING);
+const heading = (words) => new RegExp(`^(?:${words})$`, 'u');
+const NAME_HEADING = heading(`(?:${NAME_WORDS}|${NAME_LIKE_WORDS})(?: name)?`);
+const STARS_HEADINGS = [
+    heading(`(?:(?:total|league|cwl|war) )?(?:${STAR_WORDS}|str|${STAR_SIGN})`),
+    heading('stars? (?:earned|total)|total'),
+];
+const HALL_HEADING = heading(`(?:${HALL_WORDS})(?: level)?`);
+
+function columnsOf(text, delimiter) {
+    const cells =
+        delimiter === SPACES
+            ? text.match(SPACED_HEADING)
+            : text.replaceAll('"', '').split(delimiter);
+    const headings = cells.map(foldForSearch);
+    const find = (pattern) => headings.findIndex((cell) => pattern.test(cell));
+    const name = find(NAME_HEADING);
+    const stars = STARS_HEADINGS.map(find).find((index) => index >= 0);
+    if (
+        name < 0 ||
+        stars === undefined ||
+        headings.some((cell) => /^\d+$/.test(cell) && delimiter === SPACES)
+    )
+        return null;
+    // Under two headings that only spaces part, the rows may be written in any way.
+    if (delimiter === SPACES && (cells.length === 2 || /[\t|;,]/.test(text))) return null;
+    return { delimiter, name, stars, hall: find(HALL_HEADING), count: cells.length };
+}
+
+/** Only a name holds spaces, so it is what the columns on either side of it leave over. */
+function spacedCells({ line, text }, { name, count }) {
+    const padded = text.trim().split(PADDING);
+    if (padded.length === count) return padded;
+
+    const words = text.trim().split(/\s+/);
+    const nameEnd = words.length - (count - name - 1);
+    const [before, after] = [words.slice(0, name), words.slice(nameEnd)];
+    if (nameEnd <= name || [...before, ...after].some((word) => /^\p{L}+$/u.test(word))) {
+        throw new RuleError('rosterStarsUnclear', { line });
+    }
+    return [...before, words.slice(name, nameEnd).join(' '), ...after];
+}
+
+function cellsOf({ line, text }, columns) {
+    const { delimiter } = columns;
+    if (delimiter === SPACES) return spacedCells({ line, text }, columns);
     const { data, errors } = Papa.parse(text, { delimiter });
     if (errors.length === 0) return data[0];
     // Spreadsheets copy a name such as "Ace" Ada as it stands.
@@ -22,45 +65,44 @@ function cellsOf({ line, text }, delimiter) {
     throw new RuleError('rosterQuoteOpen', { line });
 }
 
-function columnsOf(text, delimiter) {
-    const cells = (delimiter === PADDING ? text.trim() : text).replaceAll('"', '').split(delimiter);
-    const headings = cells.map(foldForSearch);
-    const find = (pattern) => headings.findIndex((heading) => pattern.test(heading));
-    const name = find(NAME_HEADING);
-    const stars = [STARS_HEADING, OTHER_STARS].map(find).find((index) => index >= 0);
-    const isTable = name >= 0 && stars !== undefined && (delimiter !== PADDING || cells.length > 2);
-    return isTable ? { delimiter, name, stars } : null;
-}
-
 /** An empty stars cell is a member who has none. */
 function readRow({ line, text }, columns) {
-    const cells = cellsOf({ line, text }, columns.delimiter);
+    const cells = cellsOf({ line, text }, columns);
     const stars = cells[columns.stars];
-    if (stars === undefined) throw new RuleError('rosterStarsMissing', { line, text });
+    if (stars === undefined) {
+        throw new RuleError('rosterStarsMissing', { line, text: text.slice(0, LONGEST_LINE) });
+    }
+    // A separator inside a name would shift every column after it.
+    if (cells.slice(columns.count).some((cell) => cell.trim())) {
+        throw new RuleError('rosterStarsUnclear', { line });
+    }
     return {
         line,
         name: cells[columns.name]?.trim() ?? '',
         stars: stars.replace(/[⭐★\uFE0F]|\/\s*\d+/g, '').trim() || '0',
+        hall: Number(/\d+/.exec(cells[columns.hall] ?? '')?.[0]),
     };
 }
 
 function readRows(lines, headerIndex, columns) {
     // What stands above the header is a title, unless sorting the sheet put members there.
-    const isMember = ({ text }) => {
-        const cells = text.split(columns.delimiter);
+    function isMember({ text }) {
+        const cells = text.split(columns.delimiter === SPACES ? PADDING : columns.delimiter);
         return cells[columns.name]?.trim() && /^\s*\d\d?\s*$/.test(cells[columns.stars]);
-    };
-    const rows = [...lines.slice(0, headerIndex).filter(isMember), ...lines.slice(headerIndex + 1)];
+    }
+    const header = lines[headerIndex].text;
+    const below = lines.slice(headerIndex + 1).filter(({ text }) => text !== header);
+    const rows = [...lines.slice(0, headerIndex).filter(isMember), ...below];
     return rows.map((row) => readRow(row, columns));
 }
 
-/** `{line, name, stars}` for each of `lines`, or null if they are no table with a header. */
+/** `{line, name, stars, hall}` for each of `lines`, or null if they are no table with a header. */
 export function readTable(lines) {
     for (const [index, { text }] of lines.entries()) {
-        const columns = [...SEPARATORS, PADDING]
+        const columns = [...SEPARATORS, SPACES]
             .map((delimiter) => columnsOf(text, delimiter))
             .find(Boolean);
-        const isParted = (row) => row.text.split(columns.delimiter).length > 1;
+        const isParted = (row) => row.text.includes(columns.delimiter);
         if (columns && lines.slice(index + 1).some(isParted))
             return readRows(lines, index, columns);
     }

@@ -1,7 +1,7 @@
 // A league is `{season, state, roundCount, clans, wars, unreadWars}`. Its wars are `readWar`'s, in
 // order, each with its `round` from 1.
 import { DAY_MS, isoAfter } from '../time.js';
-import { isWarOn, roundsFrom } from './rules.js';
+import { isWarOn, numbersFrom } from './rules.js';
 
 export const warsOf = ({ wars }, clanTag) =>
     wars.filter(({ clan, opponent }) => clan.tag === clanTag || opponent.tag === clanTag);
@@ -16,7 +16,7 @@ export function countUnknownWars(league, clanTag) {
     const ownRounds = warsOf(league, clanTag).map(({ round }) => round);
     const isFull = (round) =>
         league.wars.filter((war) => war.round === round).length >= warsInRound;
-    return roundsFrom(1, league.roundCount).filter(
+    return numbersFrom(1, league.roundCount).filter(
         (round) => !ownRounds.includes(round) && !isFull(round),
     ).length;
 }
@@ -30,7 +30,7 @@ export function remainingRounds(league, clanTag, now) {
     const drawn = wars
         .filter((war) => isWarOn(war, now))
         .map(({ round, endTime }) => ({ round, endTime, isExpected: false }));
-    const expected = roundsFrom(last.round + 1, league.roundCount).map((round) => ({
+    const expected = numbersFrom(last.round + 1, league.roundCount).map((round) => ({
         round,
         endTime: isoAfter(last.endTime, (round - last.round) * DAY_MS),
         isExpected: true,

@@ -14,5 +14,5 @@ export const byMerit = (a, b) => b.stars - a.stars || (a.attacks ?? 0) - (b.atta
 
 export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
-export const roundsFrom = (first, last) =>
+export const numbersFrom = (first, last) =>
     Array.from({ length: last - first + 1 }, (_, index) => first + index);

@@ -127,8 +127,8 @@ const playedSeason = fc.record({
     }),
 });
 
-/** The league as read during `battleRound`, and as it ends. */
-function playOut({ clanCount, battleRound, unreadWar, forms, turns }) {
+/** The league as read during `battleRound`, and as it ends or stands after `lastRound`. */
+function playOut({ clanCount, battleRound, unreadWar, forms, turns }, lastRound = Infinity) {
     const roundCount = clanCount - 1 + (clanCount % 2);
     const attacksOf = (clan, round, isFinal) =>
         numbersTo(TEAM_SIZE).map((member) => {
@@ -150,9 +150,8 @@ function playOut({ clanCount, battleRound, unreadWar, forms, turns }) {
     const seen = warsOf(stateNow, false).filter(
         ({ round }, index) => round <= battleRound + 1 && index !== unreadWar,
     );
-    return [seen, warsOf(() => 'warEnded', true)].map((wars) =>
-        summariseSeason(leagueOf(clanCount, roundCount, wars), US),
-    );
+    const ended = warsOf(() => 'warEnded', true).filter(({ round }) => round <= lastRound);
+    return [seen, ended].map((wars) => summariseSeason(leagueOf(clanCount, roundCount, wars), US));
 }
 
 test('however the remaining wars go, no clan or member leaves its floor and ceiling', () => {
@@ -174,4 +173,54 @@ test('however the remaining wars go, no clan or member leaves its floor and ceil
         }
     };
     forAll([playedSeason], check, 1000);
+});
+
+test("the stars needed in a round allow for the win's ten, and for the other wars", () => {
+    const wars = [
+        warOf(1, 'inWar', sideOf(0, [[2, 60], null, null]), sideOf(1, [[3, 100], [1, 50], null])),
+        warOf(
+            1,
+            'inWar',
+            sideOf(2, [
+                [3, 100],
+                [3, 100],
+                [1, 50],
+            ]),
+            sideOf(3, [
+                [1, 50],
+                [0, 40],
+                [0, 40],
+            ]),
+        ),
+    ];
+    assert.deepEqual(summariseSeason(leagueOf(4, 3, wars), US).needs, {
+        starsLeft: 6,
+        win: { asThingsStand: 3, toBeSure: 6 },
+        hold: { position: 3, asThingsStand: 0, toBeSure: 0 },
+        gain: { position: 2, asThingsStand: 3, toBeSure: 6 },
+    });
+    assert.equal(duel('warEnded', [[2, 80]], [[2, 81]]).needs, null);
+});
+
+test('a clan that takes the stars to be sure ends the round in that place, whatever the others do', () => {
+    let checked = 0;
+    const check = (given) => {
+        const season = { ...given, unreadWar: -1 };
+        const [early, ended] = playOut(season, season.battleRound);
+        if (!early.needs) return;
+
+        const starsOf = ({ lineUps }) =>
+            sumOf(
+                lineUps.find(({ round }) => round === season.battleRound).members,
+                ({ stars }) => stars,
+            );
+        for (const need of [early.needs.hold, early.needs.gain]) {
+            if (!need || need.toBeSure === null || starsOf(ended) - starsOf(early) < need.toBeSure)
+                continue;
+            assert.ok(ended.position <= need.position);
+            checked += 1;
+        }
+    };
+    forAll([playedSeason], check, 400);
+    assert.ok(checked > 50);
 });

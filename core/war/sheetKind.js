@@ -11,7 +11,7 @@ import { BONUS_RULES } from './bonusRules.js';
 import { STARS_PER_ATTACK } from './rules.js';
 
 export const USUAL_STARS_PER_ATTACK = 2;
-export const MOST_GUARANTEED = 50;
+export const MOST_GUARANTEED = 12;
 
 /** What a leader has decided for one clan in one season. Members are known by their tags. */
 export const LEAGUE_SHEETS = {

@@ -132,6 +132,10 @@ export default async function statsRoutes(app) {
             everyMs: MINUTE_MS / 2,
             run: (signal) => takeDueSnapshots(app, signal),
         },
-        { name: 'oldSnapshots', everyMs: DAY_MS, run: () => deleteOldSnapshots(db, now()) },
+        {
+            name: 'oldSnapshots',
+            everyMs: DAY_MS,
+            run: () => deleteOldSnapshots(db, app.settledNow()),
+        },
     );
 }

@@ -1,4 +1,12 @@
 import { callServer } from './callServer';
 
-export const fetchClanLeague = (tag) =>
-    callServer('GET', `/clans/${encodeURIComponent(tag)}/league`);
+/** While the server reads the league from the game, `onProgress` is given `{read, total}`. */
+export async function fetchClanLeague(tag, { signal, onProgress }) {
+    const path = `/clans/${encodeURIComponent(tag)}/league`;
+    // Each call waits a second for the reading, so the loop needs no pause of its own.
+    for (;;) {
+        const answer = await callServer('GET', path, { query: { progress: true } });
+        if (answer.clan || signal.aborted) return answer;
+        onProgress(answer);
+    }
+}

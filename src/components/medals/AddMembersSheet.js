@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
-import { ROSTER_TEXT_LIMIT, mergeRoster, readRoster } from '../../../core/medals/roster.js';
+import { ROSTER_TEXT_LIMIT, mergeRoster, readMembers } from '../../../core/medals/roster.js';
 import { FULL_STARS } from '../../../core/medals/rules.js';
 import { useWords } from '../../hooks/useWords';
 import { keepDraft, readDraft } from '../../store/drafts';
@@ -21,7 +21,7 @@ export default function AddMembersSheet({ roster, onEdit, onClose }) {
     // Half a line is no mistake while it is being typed.
     const [showsError, setShowsError] = useState(false);
     const { value, error } = attempt(() => {
-        const members = readRoster(text);
+        const members = readMembers(text);
         return { members, merged: mergeRoster(roster, members) };
     });
 

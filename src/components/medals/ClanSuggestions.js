@@ -1,6 +1,7 @@
-// Before any clan is read: the clans that the player follows, or else what a tag is good for.
+// The clans of the player's villages and those that they follow, or else what a tag is good for.
 import { KIND_LOOK } from '../../constants/stats';
 import { useFollows } from '../../hooks/useStats';
+import { useVillageName, useVillages } from '../../hooks/useVillages';
 import { useWords } from '../../hooks/useWords';
 import IconDisc from '../ui/IconDisc';
 import ListRow from '../ui/ListRow';
@@ -9,21 +10,31 @@ import Placeholder from '../ui/Placeholder';
 
 const { icon, tone } = KIND_LOOK.clan;
 
-export default function ClanSuggestions({ onLookUp }) {
+export default function ClanSuggestions({ isExplained, onLookUp }) {
     const { t } = useWords();
-    const clans = useFollows().data?.items.filter(({ kind }) => kind === 'clan') ?? [];
+    const nameVillage = useVillageName();
+    const followed = useFollows().data?.items.filter(({ kind }) => kind === 'clan') ?? [];
+    const homes = useVillages()
+        .filter(({ clanTag }) => clanTag)
+        .map((village) => ({
+            tag: village.clanTag,
+            name: t('week.clanOf', { village: nameVillage(village) }),
+        }));
+    const clans = [...new Map([...homes, ...followed].map((clan) => [clan.tag, clan])).values()];
 
     if (clans.length === 0) {
         return (
-            <Placeholder
-                icon="podium"
-                title={t('medals.tag.empty')}
-                line={t('medals.tag.emptyLine')}
-            />
+            isExplained && (
+                <Placeholder
+                    icon="podium"
+                    title={t('medals.tag.empty')}
+                    line={t('medals.tag.emptyLine')}
+                />
+            )
         );
     }
     return (
-        <Panel title={t('stats.followed')}>
+        <Panel title={t('week.yourClans')}>
             {clans.map(({ tag, name }) => (
                 <ListRow
                     key={tag}

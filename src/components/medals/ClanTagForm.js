@@ -5,11 +5,10 @@ import { attempt } from '../../../core/RuleError.js';
 import { TAG_TEXT_LIMIT, readTag } from '../../../core/tags.js';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
-import IconAction from '../ui/IconAction';
 import Panel from '../ui/Panel';
 import TextField from '../ui/TextField';
 
-export default function ClanTagForm({ clanTag, hasReading, busy, onLookUp }) {
+export default function ClanTagForm({ clanTag, busy, onLookUp, onCancel }) {
     const { t } = useWords();
     const [text, setText] = useState(clanTag ?? '');
     const [error, setError] = useState();
@@ -27,18 +26,6 @@ export default function ClanTagForm({ clanTag, hasReading, busy, onLookUp }) {
         setText(next);
     }
 
-    const isShown = hasReading && text === clanTag;
-    const refresh = (
-        <IconAction
-            icon="refresh"
-            tone="violet"
-            label={t('medals.tag.refresh')}
-            aria-busy={busy}
-            disabled={busy}
-            onPress={submit}
-        />
-    );
-
     return (
         <Panel>
             <TextField
@@ -51,17 +38,17 @@ export default function ClanTagForm({ clanTag, hasReading, busy, onLookUp }) {
                 maxLength={TAG_TEXT_LIMIT}
                 value={text}
                 error={error}
-                trailing={isShown && refresh}
                 onChangeText={type}
                 onSubmitEditing={submit}
             />
-            {!isShown && (
-                <ActionButton
-                    icon="search"
-                    title={t('medals.tag.lookUp')}
-                    busy={busy && text === clanTag}
-                    onPress={submit}
-                />
+            <ActionButton
+                icon="search"
+                title={t('medals.tag.lookUp')}
+                busy={busy && text === clanTag}
+                onPress={submit}
+            />
+            {onCancel && (
+                <ActionButton compact kind="plain" title={t('common.cancel')} onPress={onCancel} />
             )}
         </Panel>
     );

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -14,16 +15,17 @@ export default memo(function MemberRow({ id, medals, bonus, onOpen, onToggleBonu
     const { t, format } = useWords();
     const theme = useTheme();
     const styles = useStyles();
+    const Body = onOpen ? Tappable : View;
 
     return (
         <Row role="listitem" style={styles.row}>
-            <Tappable style={styles.member} onPress={() => onOpen(id)}>
+            <Body style={styles.member} {...(onOpen && { onPress: () => onOpen(id) })}>
                 <MemberTally {...tally} />
                 <Row role="img" aria-label={t('plans.medals', { count: medals })} gap={GAP.tiny}>
                     <AppText bold>{format.number(medals)}</AppText>
                     <Glyph name="medal" size={14} tone="amber" />
                 </Row>
-            </Tappable>
+            </Body>
             <IconAction
                 role="checkbox"
                 aria-checked={bonus}

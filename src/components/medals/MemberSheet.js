@@ -1,7 +1,7 @@
 // Edits apply as they are made, so closing the sheet loses nothing.
 import { useState } from 'react';
 
-import { MEMBER_NAME_LIMIT } from '../../../core/medals/roster.js';
+import { HALL_LIMIT, MEMBER_NAME_LIMIT } from '../../../core/medals/roster.js';
 import { MOST_STARS } from '../../../core/war/rules.js';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
@@ -10,8 +10,8 @@ import NumberStepper from '../ui/NumberStepper';
 import Row from '../ui/Row';
 import TextField from '../ui/TextField';
 
-export default function MemberSheet({ member, onChange, onClose }) {
-    const { t } = useWords();
+export default function MemberSheet({ member, onChange, onRemove, onClose }) {
+    const { t, terms } = useWords();
     const [firstName] = useState(member.name);
     const [typedName, setTypedName] = useState(member.name);
 
@@ -21,7 +21,7 @@ export default function MemberSheet({ member, onChange, onClose }) {
     }
     function remove() {
         onClose();
-        onChange(null);
+        onRemove();
     }
 
     return (
@@ -39,6 +39,13 @@ export default function MemberSheet({ member, onChange, onClose }) {
                 value={member.stars}
                 max={MOST_STARS}
                 onChange={(stars) => onChange({ ...member, stars })}
+            />
+            <NumberStepper
+                label={terms.word('townHall')}
+                hint={t('medals.roster.hallHint')}
+                value={member.hall ?? 0}
+                max={HALL_LIMIT}
+                onChange={(hall) => onChange({ ...member, hall })}
             />
             <Row even={120}>
                 <ActionButton kind="danger" title={t('common.remove')} onPress={remove} />

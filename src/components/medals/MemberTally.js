@@ -8,11 +8,19 @@ import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 
-export default memo(function MemberTally({ name, stars, attacks, missedAttacks, starsShort }) {
+export default memo(function MemberTally({
+    name,
+    stars,
+    attacks,
+    missedAttacks,
+    starsShort,
+    note,
+}) {
     const { t } = useWords();
     const facts = [
         t('medals.starCount', { count: stars }),
         attacks !== undefined && t('medals.roster.attacks', { count: attacks }),
+        note,
     ];
 
     return (

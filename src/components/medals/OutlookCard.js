@@ -18,10 +18,9 @@ function labelKey({ isComplete, position }, isLive) {
     return isLive ? 'medals.tag.ifEndedNow' : 'medals.tag.whenRead';
 }
 
-export default function OutlookCard({ season, league, isLive, ownTag }) {
+export default function OutlookCard({ season, league, isLive, member }) {
     const { t, format } = useWords();
     const styles = useStyles();
-    const member = season.members.find(({ tag }) => tag === ownTag);
     const { now, floor, ceiling } = medalRange(season, league, member, useTables());
     const { position, bestPosition, worstPosition, isComplete } = season;
 

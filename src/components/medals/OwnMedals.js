@@ -1,4 +1,4 @@
-// My medals: the answer with its arithmetic, then what a better result would pay.
+// My medals: the answer with any arithmetic that changes it, then what a better result would pay.
 import { compareResults } from '../../../core/medals/forecast.js';
 import { FULL_STARS } from '../../../core/medals/rules.js';
 import { CALCULATORS } from '../../constants/tools';
@@ -14,7 +14,7 @@ import PositionBars from './PositionBars';
 import SavingPanel from './SavingPanel';
 import StandingFields from './StandingFields';
 
-export default function OwnMedals({ inputs, sums: { row, own }, onEdit }) {
+export default function OwnMedals({ inputs, row, own, onEdit }) {
     const words = useWords();
     const { t, terms } = words;
     const comparison = compareResults(inputs, useTables());
@@ -27,8 +27,8 @@ export default function OwnMedals({ inputs, sums: { row, own }, onEdit }) {
                 label={describeResult(row, position, words)}
                 answer={t('plans.medals', { count: own.medals })}
                 lines={[
-                    t('medals.mine.share', { ...own, count: stars }),
-                    t('medals.mine.withBonus', { ...own, bonus: own.bonusMedals }),
+                    own.earned < own.full && t('medals.mine.share', { ...own, count: stars }),
+                    bonus && t('medals.mine.withBonus', { ...own, bonus: own.bonusMedals }),
                 ]}
             />
             <Panel>

@@ -15,7 +15,8 @@ import MovementMark from './MovementMark';
 export default function StandingsPanel({ season, league, clanTag }) {
     const { t, format } = useWords();
     const styles = useStyles();
-    const row = leagueRow(league, useTables());
+    const tables = useTables();
+    const row = league && leagueRow(league, tables);
 
     function renderClan({ tag, name, position, stars, destruction, warsWon }) {
         const isOurs = tag === clanTag;
@@ -26,7 +27,7 @@ export default function StandingsPanel({ season, league, clanTag }) {
         return (
             <Row key={tag} role="listitem" style={[styles.clan, isOurs && styles.ours]}>
                 <AppText bold>{position}</AppText>
-                <MovementMark movement={movementAt(row, position)} />
+                <MovementMark movement={row && movementAt(row, position)} />
                 <View style={styles.words}>
                     <AppText bold={isOurs}>{name}</AppText>
                     <AppText size="caption" tone="soft">

@@ -2,11 +2,13 @@ import HistoryPanel from '../../components/stats/HistoryPanel';
 import MemberTable from '../../components/stats/MemberTable';
 import ProfileFrame from '../../components/stats/ProfileFrame';
 import ProfileHead from '../../components/stats/ProfileHead';
-import WarPanel from '../../components/stats/WarPanel';
+import ActionButton from '../../components/ui/ActionButton';
+import WarPanel from '../../components/war/WarPanel';
+import { SCREEN } from '../../constants/screens';
 import { useFreshReminders } from '../../hooks/useFreshReminders';
 import { useWords } from '../../hooks/useWords';
 
-export default function ClanScreen({ route }) {
+export default function ClanScreen({ route, navigation }) {
     const { t, terms } = useWords();
     useFreshReminders();
     const factsOf = ({ memberCount, warLeague }) => [
@@ -19,7 +21,16 @@ export default function ClanScreen({ route }) {
             {(clan) => (
                 <>
                     <ProfileHead profile={clan} facts={factsOf(clan)} />
-                    <WarPanel clan={clan} />
+                    <WarPanel clan={clan}>
+                        <ActionButton
+                            kind="secondary"
+                            icon="medal"
+                            title={t('week.open')}
+                            onPress={() =>
+                                navigation.push(SCREEN.leagueMedals, { clan: clan.tag.slice(1) })
+                            }
+                        />
+                    </WarPanel>
                     <MemberTable clan={clan} />
                     <HistoryPanel profile={clan} />
                 </>

@@ -1,49 +1,54 @@
-// One set of inputs behind three tabs: a player's medals, a leader's bonuses, and the game's data.
-import { useCallback, useRef } from 'react';
+// Three tabs: a player's medals and a typed clan's, which share their inputs, and a clan's real week.
+import { useLayoutEffect, useRef } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
-import { BLANK_WORKSHEET, editByHand, workOut } from '../../../core/medals/worksheet.js';
+import { explainMedals } from '../../../core/medals/forecast.js';
+import { leagueRow } from '../../../core/medals/leagues.js';
+import { payClan } from '../../../core/medals/payout.js';
+import { BLANK_WORKSHEET, subjectOfPlan } from '../../../core/medals/worksheet.js';
 import ClanPayout from '../../components/medals/ClanPayout';
-import ClanReading from '../../components/medals/ClanReading';
+import ClanWeek from '../../components/medals/ClanWeek';
 import LeagueField from '../../components/medals/LeagueField';
 import OwnMedals from '../../components/medals/OwnMedals';
 import CalculatorFrame from '../../components/plans/CalculatorFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import { useCalculator } from '../../hooks/useCalculator';
-import { useClanLeague } from '../../hooks/useClanLeague';
+import { useWeekClan } from '../../hooks/useClanLeague';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import { describeResult } from '../../i18n/describePayout';
-import { GAP } from '../../theme';
+import { offerUndo } from '../../store/toasts';
 
 const SECTIONS = ['mine', 'clan', 'tag'];
+const OPTIONS = { tabInput: 'section', subjectOf: subjectOfPlan };
 
-export default function LeagueMedalsScreen() {
+export default function LeagueMedalsScreen({ route }) {
     const words = useWords();
     const { t, terms } = words;
     const tables = useTables();
-    const calculator = useCalculator('medals', BLANK_WORKSHEET, 'section');
-    const clanLeague = useClanLeague(calculator);
+    const calculator = useCalculator('medals', BLANK_WORKSHEET, OPTIONS);
+    const [clanTag, pickClan] = useWeekClan();
     const scroller = useRef(null);
-    const isHandingOut = useRef(false);
 
     const { inputs, change } = calculator;
-    const { section, position } = inputs;
-    const edit = useCallback((part) => change((now) => editByHand(part, now)), [change]);
-    const { value: sums, error } = attempt(() => workOut(inputs, tables));
+    const { section, position, roster } = inputs;
+    // A curator can retire a league that a draft or a plan still names.
+    const { value: row, error } = attempt(() => leagueRow(inputs.league, tables));
+    const own = row && explainMedals(inputs, tables);
+    const paid = attempt(() => payClan(inputs, tables));
 
-    function show(next) {
-        change({ section: next });
+    const ledTo = route.params?.clan;
+    useLayoutEffect(() => {
+        if (ledTo) change({ section: 'tag' });
+    }, [ledTo, change]);
+
+    function show(next, part) {
+        change({ ...part, section: next });
         scroller.current.scrollTo({ y: 0, animated: false });
     }
-    // The roster lies under the clan's figures, and has no place until it has been laid out.
-    function handOut() {
-        isHandingOut.current = true;
-        show('clan');
-    }
-    function onRosterLayout({ nativeEvent: { layout } }) {
-        if (isHandingOut.current) scroller.current.scrollTo({ y: layout.y - GAP.medium });
-        isHandingOut.current = false;
+    function copySeason(copy) {
+        show('clan', copy);
+        if (roster.length > 0) offerUndo(t('week.rosterReplaced'), () => show('clan', inputs));
     }
     const tabs = (
         <SectionTabs
@@ -55,26 +60,29 @@ export default function LeagueMedalsScreen() {
     );
 
     function renderSection() {
-        // A curator can retire a league that a draft or a plan still names.
-        if (error) return <LeagueField error={error} onChange={(league) => edit({ league })} />;
-        if (section === 'tag')
-            return <ClanReading inputs={inputs} {...clanLeague} onHandOut={handOut} />;
-        const shared = { inputs, sums, onEdit: edit };
+        if (section === 'tag') {
+            return <ClanWeek clanTag={clanTag} onPickClan={pickClan} onCopySeason={copySeason} />;
+        }
+        if (error) return <LeagueField error={error} onChange={(league) => change({ league })} />;
+        const shared = { inputs, row, onEdit: change };
         return section === 'clan' ? (
-            <ClanPayout {...shared} onRosterLayout={onRosterLayout} />
+            <ClanPayout {...shared} paid={paid} />
         ) : (
-            <OwnMedals {...shared} />
+            <OwnMedals {...shared} own={own} />
         );
     }
 
-    function describePlan({ row, own, payout }) {
-        const isClan = section === 'clan';
+    function describePlan() {
+        if (section === 'mine' && row) {
+            const suggestedName = describeResult(row, position, words);
+            return { hasInput: true, result: { medals: own.medals }, suggestedName };
+        }
+        if (section !== 'clan' || !paid.value) return {};
+        const league = terms.warLeague(row.id, row.name);
         return {
             hasInput: true,
-            result: { medals: (isClan && inputs.roster.length > 0 ? payout : own).medals },
-            suggestedName: isClan
-                ? t('medals.clan.planName', { league: terms.warLeague(row.id, row.name), position })
-                : describeResult(row, position, words),
+            result: { medals: (roster.length > 0 ? paid.value : own).medals },
+            suggestedName: t('medals.clan.planName', { league, position }),
         };
     }
 
@@ -83,7 +91,7 @@ export default function LeagueMedalsScreen() {
             calculator={calculator}
             header={tabs}
             scrollRef={scroller}
-            {...(sums && section !== 'tag' && describePlan(sums))}
+            {...describePlan()}
         >
             {renderSection()}
         </CalculatorFrame>

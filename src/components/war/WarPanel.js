@@ -1,4 +1,4 @@
-// A clan's current war, ordinary or league, and its reminder.
+// A clan's current war, ordinary or league: its score, who is still to attack, and its reminder.
 import { isWarOn } from '../../../core/war/rules.js';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
@@ -9,17 +9,20 @@ import FactRow from '../ui/FactRow';
 import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
 import ToggleRow from '../ui/ToggleRow';
+import StillToAttack from './StillToAttack';
 import WarScore from './WarScore';
 
-export default function WarPanel({ clan: { tag, war, warProblem } }) {
+export default function WarPanel({ clan: { tag, war, warProblem, isSearching }, children }) {
     const { t, terms, format } = useWords();
     const now = useNow();
+    const searching = isSearching && <Notice icon="search" text={t('war.searching')} />;
 
     if (!war) {
         const isPrivate = warProblem?.code === 'warLogPrivate';
         return (
             <Panel title={t('war.title')}>
-                {!warProblem && <AppText tone="soft">{t('war.none')}</AppText>}
+                {searching}
+                {!warProblem && !isSearching && <AppText tone="soft">{t('war.none')}</AppText>}
                 {warProblem && (
                     <Notice
                         tone="amber"
@@ -29,12 +32,16 @@ export default function WarPanel({ clan: { tag, war, warProblem } }) {
                     />
                 )}
                 {isPrivate && <ToggleRow disabled label={t('war.remindMe')} value={false} />}
+                {children}
             </Panel>
         );
     }
 
     const isOn = isWarOn(war, now);
     const isPreparing = isOn && war.state === 'preparation';
+    const timeLeft = isOn ? format.duration((Date.parse(war.endTime) - now) / 1000) : null;
+    // A profile that an older server kept has no line-ups.
+    const { members = [] } = war.clan;
     const phase = isOn ? (
         <Badge
             tone={isPreparing ? 'blue' : 'red'}
@@ -49,6 +56,7 @@ export default function WarPanel({ clan: { tag, war, warProblem } }) {
             title={war.round ? t('war.round', { round: war.round }) : t('war.title')}
             aside={phase}
         >
+            {searching}
             <WarScore sides={[war.clan, war.opponent]} />
             {isPreparing && (
                 <FactRow label={t('war.starts')} value={format.dateTime(war.startTime)} />
@@ -57,15 +65,12 @@ export default function WarPanel({ clan: { tag, war, warProblem } }) {
                 label={t(isOn ? 'war.ends' : 'war.endedAt')}
                 value={format.dateTime(war.endTime)}
             />
-            {isOn && (
-                <>
-                    <FactRow
-                        label={t('war.left')}
-                        value={format.duration((Date.parse(war.endTime) - now) / 1000)}
-                    />
-                    <WarReminderToggle clanTag={tag} war={war} />
-                </>
+            {isOn && <FactRow label={t('war.left')} value={timeLeft} />}
+            {war.state !== 'preparation' && members.length > 0 && (
+                <StillToAttack members={members} timeLeft={timeLeft} />
             )}
+            {children}
+            {isOn && <WarReminderToggle clanTag={tag} war={war} />}
         </Panel>
     );
 }
