@@ -1,6 +1,8 @@
 // What a row of each table holds, and the key that it is filed under.
+import { armyUnitShape } from './armyRowShapes.js';
 import {
     choice,
+    duration,
     flag,
     group,
     list,
@@ -15,10 +17,9 @@ import {
 const MOST_HALLS = 40;
 
 const gameId = whole(1, 2_000_000_000);
-const linkId = whole(0, 9999);
 const hall = whole(1, MOST_HALLS);
 const level = whole(1, 300);
-const seconds = whole(0, 100_000_000);
+const seconds = duration(100_000_000);
 const amount = whole(0, 2_000_000_000);
 const few = whole(0, 9999);
 const item = reference('upgradeDurations');
@@ -28,8 +29,6 @@ const rarity = choice(['common', 'epic', 'legendary']);
 const byHall = list(whole(0, 999), { max: MOST_HALLS, numberedBy: 'hall' });
 const levelsOf = (fields) => list(tuple({ level, ...fields }), { max: 300 });
 
-const ID_OFFSETS = { spell: 26000000, hero: 28000000, pet: 73000000, equipment: 90000000 };
-const TROOP_OFFSET = 4000000;
 const byId = (row) => row.id;
 
 export const ROW_SHAPES = {
@@ -134,23 +133,7 @@ export const ROW_SHAPES = {
         },
     },
     heroLevels: { keyOf: byId, fields: { id: gameId, name: words(), capByHall: byHall } },
-    armyUnits: {
-        keyOf: (row) => (ID_OFFSETS[row.kind] ?? TROOP_OFFSET) + row.id,
-        fields: {
-            kind: choice(['troop', 'super', 'squad', 'siege', 'spell', 'hero', 'pet', 'equipment']),
-            id: linkId,
-            name: words(),
-            space: nullable(whole(1, 999)),
-            hall: nullable(hall),
-            base: optional(linkId),
-            baseLevel: optional(level),
-            hero: optional(linkId),
-            members: optional(list(tuple({ count: whole(1, 99), id: linkId }), { max: 9 })),
-            epic: flag(),
-            starter: flag(),
-            event: flag(),
-        },
-    },
+    armyUnits: armyUnitShape({ hall, level }),
     hallCapacities: {
         keyOf: (row) => row.hall,
         fields: {
