@@ -30,8 +30,6 @@ const TAB_BAR_HEIGHT = 58;
 // Narrower tabs take smaller labels, which Russian and German need.
 const ROOMY_TAB_WIDTH = 72;
 
-const FOLLOW_VILLAGE = [SCREEN.layouts, SCREEN.armies, SCREEN.tools];
-
 const inBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 const inCuratorBoundary = (props) => <CuratorsOnly>{inBoundary(props)}</CuratorsOnly>;
 
@@ -54,7 +52,7 @@ function useHeaderOptions() {
             borderBottomWidth: 0,
             ...(height && { height }),
         },
-        ...(FOLLOW_VILLAGE.includes(route.name) && { headerTitle: villageTitle }),
+        ...(route.name === SCREEN.tools && { headerTitle: villageTitle }),
         headerTintColor: theme.onFill,
         headerTitleAlign: 'center',
         headerTitleStyle: { fontFamily: 'System', fontWeight: 'bold' },
