@@ -29,6 +29,23 @@ test("Monday's trophy reset is no loss, and a weekend's lost defences are", () =
     assert.equal(week.change, -20 + 70 + 90);
 });
 
+test('a Monday resets the weekly leagues, and a dip in Legend I or of a clan is a loss', () => {
+    const overMonday = (kind, from, to) => {
+        const snapshots = daily('trophies', [null, null, from, to]).map((one) => ({
+            ...one,
+            kind,
+        }));
+        return historyOf(snapshots, 'trophies').change;
+    };
+    assert.equal(overMonday('player', 700, 400), 0);
+    assert.equal(overMonday('player', 5600, 5450), -150);
+    assert.equal(overMonday('player', 5060, 5020), -40);
+    assert.equal(overMonday('player', 5060, 5000), 0);
+    assert.equal(overMonday('clan', 41_300, 41_250), -50);
+    assert.equal(overMonday('clan', 3000, 2950), -50);
+    assert.equal(overMonday('clan', 41_300, 30_000), 0);
+});
+
 test('trophies that halve were reset, whatever the day', () => {
     assert.deepEqual(resetsIn(history('trophies', [900, 0])), [1]);
 });

@@ -50,3 +50,14 @@ export const isFollowed = async (db, subject) =>
             .limit(1)
             .executeTakeFirst(),
     );
+
+/** Gives a followed tag the name that a look-up found, ahead of its next snapshot. */
+export async function keepName(db, profile) {
+    const known = await db
+        .selectFrom('trackedTags')
+        .select('name')
+        .where(about(profile))
+        .executeTakeFirst();
+    if (!known || known.name === profile.name) return;
+    await db.updateTable('trackedTags').set({ name: profile.name }).where(about(profile)).execute();
+}

@@ -64,3 +64,11 @@ test("a follow is its owner's alone, and goes with the account", async (t) => {
     await user.delete('/account');
     assert.deepEqual(await db.selectFrom('follows').selectAll().execute(), []);
 });
+
+test('a followed tag takes the name that a look-up finds', async (t) => {
+    const { game, user, guest, players } = await startStatsWorld(t);
+    await user.post('/follows', { tag: players[0].tag, kind: 'player' });
+    game.addPlayer({ ...players[0], name: 'Renamed' });
+    await guest.get(`/players/${players[0].tag.slice(1)}`);
+    assert.equal((await user.get('/follows')).body.items[0].name, 'Renamed');
+});

@@ -36,23 +36,18 @@ async function knownShare(words, { mode }, signal) {
 }
 
 /** Chat is often too short for the detector. Then the dictionary that knows most of it decides. */
-async function findSource(directions, { text, guess: { likeliest, isSure }, signal }) {
-    const [guessed] = likeliest;
+async function findSource(directions, { text, guess: { likeliest, rival, isSure }, signal }) {
     const words = wordsOf(text);
-    if (isSure || words.length === 0) return guessed;
+    if (isSure || words.length === 0) return rival ?? likeliest[0];
 
-    let best = { share: 0 };
-    let guessedShare;
+    let best = { share: 0, language: likeliest[0] };
     for (const language of new Set([...likeliest, ...directions.map(({ from }) => from)])) {
         const direction = directions.find(({ from }) => from === language);
-        if (!direction) continue;
         const share = await knownShare(words, direction, signal);
         if (share === 1) return language;
         if (share > best.share) best = { language, share };
-        if (language === guessed) guessedShare = share;
     }
-    if (best.share >= CONVINCING_SHARE) return best.language;
-    return guessedShare === 0 ? undefined : guessed;
+    return best.share >= CONVINCING_SHARE ? best.language : (rival ?? best.language);
 }
 
 async function followRoute(route, { text, signal }) {
@@ -89,7 +84,7 @@ export async function openApertium(opening) {
     const directions = await findWorkingDirections(opening);
 
     async function translate(request) {
-        const source = await findSource(directions, request);
+        const source = request.source ?? (await findSource(directions, request));
         if (source === request.target) return { result: request.text, source };
 
         const route = findRoute(directions, source, request.target);
@@ -97,5 +92,9 @@ export async function openApertium(opening) {
         return { result: await followRoute(route, request), source };
     }
 
-    return { targets: [...new Set(directions.map(({ to }) => to))], translate };
+    return {
+        targets: [...new Set(directions.map(({ to }) => to))],
+        reads: (language) => directions.some(({ from }) => from === language),
+        translate,
+    };
 }

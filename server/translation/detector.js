@@ -15,5 +15,5 @@ export function detect(text) {
 
     const weigh = ([code, score]) => score + (!isSure && code in LANGUAGE_NAMES ? HEAD_START : 0);
     const ranked = Object.entries(detected.getScores()).sort((a, b) => weigh(b) - weigh(a));
-    return { likeliest: ranked.map(([code]) => code), isSure };
+    return { scores: ranked, isSure };
 }

@@ -16,39 +16,57 @@ async function call(address, init) {
 export async function openLibreTranslate(opening) {
     const { translateUrl, translateKey } = opening.settings;
     const languages = await call(`${translateUrl}/languages`, { signal: opening.signal });
-    const sources = new Set(languages.map(({ code }) => code.split('-')[0]));
+    const codeOf = (language) =>
+        languages
+            .map(({ code }) => code)
+            .find((code) =>
+                [language, ALSO_KNOWN_AS[language]].some((name) =>
+                    [code, code.split('-')[0]].includes(name),
+                ),
+            );
 
-    async function translate({ text, target, guess, signal }) {
-        // LibreTranslate reads a language that it lacks as one that it has, and reports no error.
-        const [guessed] = guess.likeliest;
-        const isLacking = guessed && !sources.has(guessed) && !sources.has(ALSO_KNOWN_AS[guessed]);
-        if (isLacking && guess.isSure) throw new Untranslatable(guessed);
-
-        const { translatedText, detectedLanguage } = await call(`${translateUrl}/translate`, {
+    async function ask({ text, target, signal }, source) {
+        const answer = await call(`${translateUrl}/translate`, {
             method: 'POST',
             headers: { 'content-type': 'application/json' },
             body: JSON.stringify({
                 q: text,
-                source: 'auto',
+                source,
                 target,
                 format: 'text',
                 api_key: translateKey,
             }),
             signal,
         });
-        if (typeof translatedText !== 'string' || translatedText === '')
+        if (typeof answer.translatedText !== 'string' || answer.translatedText === '')
             throw new EngineFault('LibreTranslate answered without a translation');
+        return { result: answer.translatedText, detected: answer.detectedLanguage };
+    }
+
+    async function translateFrom(language, request) {
+        const source = codeOf(language);
+        return { result: (await ask(request, source)).result, source };
+    }
+
+    async function translate(request) {
+        if (request.source) return translateFrom(request.source, request);
+        // LibreTranslate reads a language that it lacks as one that it has, and reports no error.
+        const { likeliest, rival, isSure } = request.guess;
+        if (rival && isSure) throw new Untranslatable(rival);
+
+        const { result, detected } = await ask(request, 'auto');
+        if (detected?.confidence !== 0) return { result, source: detected?.language ?? null };
 
         // With no idea of the language, it says English at no confidence.
-        if (detectedLanguage?.confidence === 0) {
-            if (isLacking) throw new Untranslatable(guessed);
-            if (translatedText === text) throw new Untranslatable();
-        }
-        return { result: translatedText, source: detectedLanguage?.language ?? null };
+        if (rival) throw new Untranslatable(rival);
+        const second = await translateFrom(likeliest[0] ?? detected.language, request);
+        if (second.result === request.text) throw new Untranslatable();
+        return second;
     }
 
     return {
         targets: [...new Set(languages.flatMap(({ code, targets }) => targets ?? [code]))],
+        reads: (language) => Boolean(codeOf(language)),
         translate,
     };
 }

@@ -1,5 +1,6 @@
 import { LANGUAGE_NAMES } from '../../core/accounts/preferences.js';
 import { CHAT_SIZE_LIMIT, readChatText } from '../../core/translation/chatText.js';
+import { FLAG, TEXT, maybe, pageOf, shape } from '../http/answers.js';
 import { object, oneOf, text } from '../http/schemas.js';
 import { describeLanguages } from './languageNames.js';
 import { createTranslator } from './translator.js';
@@ -16,11 +17,21 @@ const schemas = {
         summary: 'Lists the target languages that work; none if translation is not set up',
         access: 'anonymous',
         querystring: object({ locale }),
+        response: { 200: pageOf(shape({ code: TEXT, name: TEXT, ownName: TEXT })) },
     },
     translate: {
-        summary: 'Translates the first 1,000 characters and answers `{result, source, isCut}`',
+        summary: 'Translates the first 1,000 characters',
         access: 'anonymous',
-        body: object({ text: text(CHAT_SIZE_LIMIT), target: text(16), locale }, ['text', 'target']),
+        body: object(
+            {
+                text: text(CHAT_SIZE_LIMIT),
+                target: text(16),
+                source: text(16, { description: 'Detected if left out.' }),
+                locale,
+            },
+            ['text', 'target'],
+        ),
+        response: { 200: shape({ result: TEXT, source: maybe(TEXT), isCut: FLAG }) },
     },
 };
 

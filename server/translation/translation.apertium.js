@@ -49,3 +49,16 @@ test('a language without a pair is named, long or short, and nonsense is refused
         assert.match((await translate(text, 'en')).message, /German/);
     assert.equal((await translate('xqzt vvkk', 'es')).code, 'translationSourceUnknown');
 });
+
+test('a line of Spanish chat is read as Spanish, though it looks like a language without a pair', async () => {
+    for (const text of ['donen tropas porfa', 'tropas pa la guerra', 'grax x las tropas'])
+        assert.equal((await translate(text, 'en')).source, 'es', text);
+});
+
+test('a source that the player sets is taken at their word', async () => {
+    const from = async (source) =>
+        (await guest.post('/translate', { text: 'merci', target: 'es', source })).body;
+    assert.match((await from('fr')).result, /gracias/i);
+    assert.match((await from('IT')).result, /mercanc/i);
+    assert.equal((await from('de')).code, 'translationSourceInvalid');
+});

@@ -24,8 +24,8 @@ function refuseSource(language, locale) {
 
 /**
  * Translates with LibreTranslate if its address is set, otherwise with Apertium. An engine is
- * `{targets, translate({text, target, guess, signal})}`, and has no targets if it is not installed.
- * `patienceMs` covers a request's wait for its turn as well.
+ * `{targets, reads(language), translate({text, target, source or guess, signal})}`, and has no
+ * targets if it is not installed. `patienceMs` covers a request's wait for its turn as well.
  */
 export function createTranslator({ settings, log, patienceMs = 15_000 }) {
     const queue = new PQueue({ concurrency: AT_ONCE });
@@ -49,20 +49,27 @@ export function createTranslator({ settings, log, patienceMs = 15_000 }) {
         throw new HttpProblem(502, 'translationFailed');
     }
 
-    async function translate({ text, target: asked }) {
+    async function translate({ text, target: asked, source: stated }) {
         const signal = AbortSignal.timeout(patienceMs);
         const engine = await currentEngine();
         if (engine.targets.length === 0) throw new HttpProblem(503, 'translationNotSetUp');
 
-        const target = engine.targets.find(
-            (code) => code.toLowerCase() === asked.trim().toLowerCase(),
-        );
+        const offered = (typed) =>
+            engine.targets.find((code) => code.toLowerCase() === typed.trim().toLowerCase());
+        const target = offered(asked);
         if (!target) throw new RuleError('translationTargetUnsupported', { field: 'target' });
+        const source = stated && (offered(stated) ?? stated.trim().toLowerCase());
+        if (source && !engine.reads(source))
+            throw new RuleError('translationSourceInvalid', { field: 'source' });
         if (queue.size >= WAITING_LIMIT) throw new HttpProblem(429, 'serverBusy');
 
         return queue.add(
-            async () =>
-                engine.translate({ text, target, signal, guess: await detectLanguage(text) }),
+            async () => {
+                const origin = source
+                    ? { source }
+                    : { guess: await detectLanguage(text, engine.reads) };
+                return engine.translate({ text, target, signal, ...origin });
+            },
             { signal },
         );
     }

@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 
 import FollowedPanel from '../../components/stats/FollowedPanel';
+import RecentPanel from '../../components/stats/RecentPanel';
 import TagSearch from '../../components/stats/TagSearch';
 import HeaderAction from '../../components/ui/HeaderAction';
 import ScreenFrame from '../../components/ui/ScreenFrame';
@@ -25,6 +26,7 @@ export default function StatsScreen({ navigation }) {
     return (
         <ScreenFrame>
             <TagSearch />
+            <RecentPanel />
             <FollowedPanel />
         </ScreenFrame>
     );

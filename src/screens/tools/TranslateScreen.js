@@ -1,10 +1,8 @@
 // The text lives in this screen alone: chat is never written to the device.
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { CHAT_TEXT_LIMIT, cutChatText, readChatText } from '../../../core/translation/chatText.js';
-import { translationCalls } from '../../api/translation';
+import { CHAT_TEXT_LIMIT, cutChatText } from '../../../core/translation/chatText.js';
 import TranslationResult from '../../components/translation/TranslationResult';
 import ActionButton from '../../components/ui/ActionButton';
 import AppText from '../../components/ui/AppText';
@@ -14,24 +12,27 @@ import PasteField from '../../components/ui/PasteField';
 import Placeholder from '../../components/ui/Placeholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import SelectField from '../../components/ui/SelectField';
-import { useTargetLanguage } from '../../hooks/useTargetLanguage';
+import { useChatTranslation, useTargetLanguage } from '../../hooks/useTranslate';
 import { useWords } from '../../hooks/useWords';
+
+const DETECT = 'detect';
 
 export default function TranslateScreen() {
     const { t } = useWords();
     const { query, languages, locale, target, chooseTarget } = useTargetLanguage();
     const [typed, setTyped] = useState(() => cutChatText(''));
-
-    const translation = useMutation({
-        mutationFn: async () =>
-            translationCalls.translate({ text: readChatText(typed.text).text, target, locale }),
-        gcTime: 0,
-    });
+    const [source, setSource] = useState(DETECT);
+    const translation = useChatTranslation();
 
     function translate() {
         Keyboard.dismiss();
         if (query.isError) query.refetch();
-        translation.mutate();
+        translation.mutate({
+            text: typed.text,
+            target,
+            locale,
+            ...(source !== DETECT && { source }),
+        });
     }
     // An answer belongs to the text and language that it was asked for.
     const replacing = (change) => (value) => {
@@ -46,6 +47,11 @@ export default function TranslateScreen() {
         onPress: translation.error ? translate : query.refetch,
     };
     const limit = CHAT_TEXT_LIMIT;
+    const options = languages.map(({ code, name, ownName }) => ({
+        value: code,
+        title: name,
+        detail: code === locale ? undefined : ownName,
+    }));
 
     if (query.isSuccess && languages.length === 0) {
         return (
@@ -72,16 +78,20 @@ export default function TranslateScreen() {
                 />
                 {typed.isCut && <Notice tone="amber" text={t('translate.cut', { limit })} />}
                 {languages.length > 0 && (
-                    <SelectField
-                        label={t('translate.target')}
-                        options={languages.map(({ code, name, ownName }) => ({
-                            value: code,
-                            title: name,
-                            detail: code === locale ? undefined : ownName,
-                        }))}
-                        value={target}
-                        onChange={replacing(chooseTarget)}
-                    />
+                    <>
+                        <SelectField
+                            label={t('translate.source')}
+                            options={[{ value: DETECT, title: t('translate.detect') }, ...options]}
+                            value={source}
+                            onChange={replacing(setSource)}
+                        />
+                        <SelectField
+                            label={t('translate.target')}
+                            options={options}
+                            value={target}
+                            onChange={replacing(chooseTarget)}
+                        />
+                    </>
                 )}
                 <ActionButton
                     icon="language"

@@ -68,3 +68,12 @@ test('a server without a translator says so', async () => {
     openApp('tools/translate', { 'GET /translate/languages': listOf([]) });
     expect(await screen.findByText('Translation is not set up')).toBeOnTheScreen();
 });
+
+test('the player can say which language the text is in', async () => {
+    const sent = await openWith('porfa', { result: 'please', source: 'es' });
+    await press('Translate from: Detect the language');
+    await press(/^Spanish/);
+    await press('Translate');
+    await screen.findByText('please');
+    expect(sent()).toEqual([{ text: 'porfa', source: 'es', target: 'en', locale: 'en' }]);
+});

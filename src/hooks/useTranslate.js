@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { readChatText } from '../../core/translation/chatText.js';
 import { translationCalls } from '../api/translation';
 import { keepDraft, useDrafts } from '../store/drafts';
 
@@ -31,3 +32,11 @@ export function useTargetLanguage() {
         chooseTarget: (code) => keepDraft(DRAFT, code),
     };
 }
+
+/** Its answer is dropped with the screen, like the text. */
+export const useChatTranslation = () =>
+    useMutation({
+        mutationFn: async ({ text, ...languages }) =>
+            translationCalls.translate({ text: readChatText(text).text, ...languages }),
+        gcTime: 0,
+    });
