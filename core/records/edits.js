@@ -99,6 +99,7 @@ export function restoreRecord(kind, records, record, device) {
     return withFields(kind, records, id, { ...fieldsOf(kind, record), copyOf }, device);
 }
 
+/** Lets a record and its `other` version change places. */
 export function withVersionsSwapped(kind, records, other, device) {
     const { id, copyOf } = other;
     const shown = { ...fieldsOf(kind, findById(records, copyOf)), copyOf };

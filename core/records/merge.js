@@ -43,7 +43,8 @@ function mergeFields(kind, base, mine, theirs) {
  */
 export function resolveConflict(kind, { base, mine, theirs }) {
     const [own, other] = [fieldsOf(kind, mine), fieldsOf(kind, theirs)];
-    if (!kind.idOf || !base) return { kept: other, other: isSame(own, other) ? undefined : own };
+    if (isSame(own, other) || (base && hasSameFields(kind, base, own))) return { kept: other };
+    if (!kind.idOf || !base) return { kept: other, other: own };
     const { kept, hasClash } = mergeFields(kind, fieldsOf(kind, base), own, other);
     return { kept, other: hasClash ? own : undefined };
 }

@@ -70,6 +70,7 @@ test('a save from an editor that was opened before a sync keeps both plans', () 
 
     assert.deepEqual([saved.name, saved.inputs.from, saved.copyOf], ['Queen', 'A', 'plan']);
     assert.deepEqual(records, [saved, synced]);
+    assert.deepEqual(put(PLANS, [synced], opened, opened).records, [synced]);
 });
 
 test('an edit whose answer was lost is known again, even after another device built on it', () => {

@@ -2,9 +2,9 @@
 import {
     findById,
     isDeleted,
-    restoreRecord,
     putRecord,
     removeRecord,
+    restoreRecord,
     withVersionsSwapped,
     withoutId,
 } from '../../core/records/edits.js';
@@ -98,7 +98,7 @@ export function deleteRecord(kind, id) {
     };
 }
 
-/** Lets a record and its other version change places, so that the player can look at both. */
+/** Shows a record's other version in its place, so that the player can look at both. */
 export function swapVersions(kind, other) {
     write(kind, (records) => withVersionsSwapped(kind, records, other, DEVICE));
     sendSoon(kind);
