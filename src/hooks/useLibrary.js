@@ -1,7 +1,7 @@
 // The shelves as screens read them. A query says which items a list has, and in what order; what
 // each item is comes from the device's one truth, in store/seenItems.js.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { isConfirmed } from '../../core/library/freshness.js';
 import { compareItems } from '../../core/library/order.js';
@@ -71,6 +71,10 @@ function selectSeen(itemType, search, matches, byId) {
  */
 function useRecheck(itemType, place, awaitsPictures) {
     const waitMs = useRef(PICTURE_WAIT_MS.least);
+    useEffect(() => {
+        waitMs.current = PICTURE_WAIT_MS.least;
+    }, [place, awaitsPictures]);
+
     useQuery({
         queryKey: [itemType, 'held', place],
         async queryFn() {
@@ -87,6 +91,7 @@ function useRecheck(itemType, place, awaitsPictures) {
 /**
  * One level of a shelf. Until the server answers, and when it cannot, the list is made from what the
  * device has seen there, under any filter or order. `matches(item)` then stands in for `search.q`.
+ * While it `isWatched`, covers give way to pictures as the server gets them.
  */
 export function useShelfList(itemType, search, { matches, isWatched } = {}) {
     const { query, items: listed } = usePagedList([itemType, 'list', search], (cursor) =>

@@ -7,10 +7,10 @@ import { useWords } from '../../hooks/useWords';
 import { hideToast, takeUndo, useToast } from '../../store/toasts';
 import { CARD_LIFT, CORNER, GAP, THEME, TOUCH_SIZE } from '../../theme';
 import AppText from '../ui/AppText';
+import IconAction from '../ui/IconAction';
 import Tappable from '../ui/Tappable';
 
 const CLEAR_OF_BARS = 120;
-const UNDER_HEADER = 60;
 
 function Message({ text, tone, undo }) {
     const { t } = useWords();
@@ -45,11 +45,7 @@ function Hint({ text, dismiss }) {
             <AppText size="caption" style={[styles.text, styles.hintText]}>
                 {text}
             </AppText>
-            <Tappable style={[styles.button, styles.hintButton]} onPress={hideForGood}>
-                <AppText size="caption" tone="violet" bold center>
-                    {t('library.dontShowAgain')}
-                </AppText>
-            </Tappable>
+            <IconAction icon="close" label={t('library.dontShowAgain')} onPress={hideForGood} />
         </View>
     );
 }
@@ -60,10 +56,10 @@ export default function ToastLayer({ sheet }) {
     const insets = useSafeAreaInsets();
     const toast = useToast((state) => (state.sheets.at(-1) === sheet ? state.toast : null));
 
-    // A sheet fills the foot of the screen, and a hint must cover no Copy, so both stand at the top.
+    // A sheet fills the foot of the screen, and a hint must cover no base or Copy, so both stand at the top.
     const place =
         sheet || toast?.dismiss
-            ? { marginTop: insets.top + (sheet ? GAP.small : UNDER_HEADER) }
+            ? { marginTop: insets.top + GAP.small }
             : { marginTop: 'auto', marginBottom: insets.bottom + CLEAR_OF_BARS };
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -83,9 +79,14 @@ const useStyles = themedStyles((theme) => ({
         right: 0,
         pointerEvents: 'box-none',
     },
-    host: { alignItems: 'center', marginHorizontal: GAP.medium, pointerEvents: 'box-none' },
+    host: {
+        flexDirection: 'row',
+        justifyContent: 'center',
+        marginHorizontal: GAP.medium,
+        pointerEvents: 'box-none',
+    },
     toast: {
-        maxWidth: '100%',
+        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         borderRadius: CORNER.medium,
@@ -98,9 +99,14 @@ const useStyles = themedStyles((theme) => ({
         paddingVertical: GAP.small + GAP.tiny,
         pointerEvents: 'none',
     },
-    hint: { borderWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+    // It stands between the header's buttons.
+    hint: {
+        marginHorizontal: TOUCH_SIZE - GAP.small,
+        borderWidth: 1,
+        borderColor: theme.line,
+        backgroundColor: theme.card,
+    },
     hintText: { paddingVertical: GAP.tiny, paddingRight: 0 },
-    hintButton: { maxWidth: '42%' },
     button: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: GAP.medium },
     // The toast is dark in both themes.
     undoText: { color: THEME.dark.tones.violet.ink },

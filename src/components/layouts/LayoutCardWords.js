@@ -42,8 +42,8 @@ export default function LayoutCardWords({ layout, large, showsLevel, copiedAt })
                 </AppText>
             )}
             <OpenedMark layout={layout} isBrief={!large} />
-            <Row wrap spread style={styles.figures}>
-                <Row gap={GAP.tiny}>
+            <Row wrap spread gap={0} style={styles.figures}>
+                <Row wrap gap={GAP.tiny} style={styles.count}>
                     <NewMark item={layout} />
                     <CopyCount item={layout} />
                 </Row>
@@ -59,5 +59,6 @@ export default function LayoutCardWords({ layout, large, showsLevel, copiedAt })
 
 const styles = StyleSheet.create({
     words: { flexGrow: 1, paddingHorizontal: 10, paddingTop: GAP.small, paddingBottom: GAP.tiny },
-    figures: { marginTop: 'auto', rowGap: 0 },
+    figures: { marginTop: 'auto' },
+    count: { flexShrink: 1, marginRight: GAP.tiny },
 });

@@ -1,6 +1,6 @@
 // Stands in for a missing picture with what is known of the layout. It shows no grid or buildings,
 // so it cannot be taken for the base.
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { CATEGORY_LOOK, TRAIT_ICON, listedTime } from '../../constants/library';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -13,6 +13,8 @@ import Row from '../ui/Row';
 // A card's cover has room for no more, and its text cannot grow far.
 const TRAITS_ON_CARD = 2;
 const MOST_GROWTH = 1.1;
+// On a narrower phone, a long trait fits its line only in small letters and without an icon.
+const ROOMY_PHONE_WIDTH = 375;
 
 /** `scale` is 1 on a card. A cover below that is a bare thumbnail, without words. */
 export default function LayoutCover({ layout, scale = 1 }) {
@@ -20,6 +22,8 @@ export default function LayoutCover({ layout, scale = 1 }) {
     const styles = useStyles();
     const { tone, icon } = CATEGORY_LOOK[layout.category] ?? CATEGORY_LOOK.war;
     const backgroundColor = useTheme().tones[tone].soft;
+    const isLarge = scale > 1;
+    const isTight = useWindowDimensions().width < ROOMY_PHONE_WIDTH && !isLarge;
 
     if (scale < 1) {
         return (
@@ -29,7 +33,7 @@ export default function LayoutCover({ layout, scale = 1 }) {
         );
     }
 
-    const isLarge = scale > 1;
+    const headlineSize = isTight ? 'caption' : 'small';
     const traits = (layout.traits ?? []).map((trait) => ({
         glyph: TRAIT_ICON[trait],
         name: t(`layouts.traits.${trait}`),
@@ -55,10 +59,10 @@ export default function LayoutCover({ layout, scale = 1 }) {
             <View style={isLarge && styles.spaced}>
                 {headlines.slice(0, TRAITS_ON_CARD * scale).map(({ glyph, name }) => (
                     <Row key={name} gap={isLarge ? GAP.small : GAP.tiny}>
-                        <Glyph name={glyph} size={isLarge ? 20 : 14} tone={tone} />
+                        {!isTight && <Glyph name={glyph} size={isLarge ? 20 : 14} tone={tone} />}
                         <AppText
                             bold
-                            size={isLarge ? 'heading' : 'small'}
+                            size={isLarge ? 'heading' : headlineSize}
                             tone={tone}
                             maxFontSizeMultiplier={MOST_GROWTH}
                             style={styles.headline}
