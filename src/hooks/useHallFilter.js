@@ -10,8 +10,9 @@ const rankOf = ({ village = 'main' }) => VILLAGES.indexOf(village);
 /**
  * Narrows a list that mixes halls. `places` holds a `{village, level}` for each of its entries. Gives
  * the test `matches(place)`, and a ChipRow's props as `chips` once there are two halls to choose from.
+ * The choice follows from one `listName` to the next.
  */
-export function useHallFilter(places) {
+export function useHallFilter(places, listName) {
     const { t, terms } = useWords();
     const [choice, setChoice] = useState(null);
 
@@ -24,6 +25,13 @@ export function useHallFilter(places) {
     const isChoosing = halls.length > 1;
     const value = isChoosing && halls.some((hall) => hall.value === choice) ? choice : null;
     const options = [{ value: null, title: t('common.all') }, ...halls];
+
+    // What has just been added must not be hidden by an earlier choice.
+    const view = `${listName} ${choice}`;
+    const hidden = places.filter((place) => keyOf(place) !== choice).length;
+    const [before, setBefore] = useState({ view, hidden });
+    if (before.view !== view || before.hidden !== hidden) setBefore({ view, hidden });
+    if (before.view === view && hidden > before.hidden) setChoice(null);
 
     return {
         matches: (place) => value === null || (Boolean(place) && keyOf(place) === value),

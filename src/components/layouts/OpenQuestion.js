@@ -51,7 +51,12 @@ export default function OpenQuestion({ onCard, isStacked }) {
 
 const useStyles = themedStyles((theme) => ({
     onCard: { flex: 1, paddingHorizontal: 10, backgroundColor: theme.card },
-    stacked: { justifyContent: 'center', paddingHorizontal: 0, paddingTop: GAP.tiny },
+    stacked: {
+        justifyContent: 'center',
+        paddingHorizontal: 0,
+        paddingTop: GAP.small,
+        marginBottom: -GAP.tiny,
+    },
     inLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     text: { flexShrink: 1 },
     answer: { paddingHorizontal: GAP.tiny, minWidth: 60, gap: GAP.tiny },

@@ -7,6 +7,7 @@ import { useWords } from '../../hooks/useWords';
 import HeaderAction from '../ui/HeaderAction';
 import PagedList from '../ui/PagedList';
 import ScreenFrame from '../ui/ScreenFrame';
+import VillageTitle from '../villages/VillageTitle';
 import FavouritesLink from './FavouritesLink';
 import SearchAndSort from './SearchAndSort';
 
@@ -57,7 +58,7 @@ export default function ShelfFrame({
             ? ['options', t('library.filters')]
             : ['search', t('common.search')];
         navigation.setOptions({
-            headerTitle: title,
+            headerTitle: () => <VillageTitle title={title} />,
             headerLeft: () =>
                 isLow && (
                     <HeaderAction

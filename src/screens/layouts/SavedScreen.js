@@ -54,9 +54,13 @@ export default function SavedScreen({ navigation, route: { params } }) {
     const itemType = itemTypes.includes(wantedType) ? wantedType : itemTypes[0];
     const entries = held.filter((entry) => entry.itemType === itemType);
 
+    const listName = `${section} ${itemType}`;
     const basePlaces = useOwnBasePlaces();
     const itemPlaces = entries.map(({ item }) => item).filter(Boolean);
-    const { matches, chips } = useHallFilter(section === 'bases' ? basePlaces : itemPlaces);
+    const { matches, chips } = useHallFilter(
+        section === 'bases' ? basePlaces : itemPlaces,
+        listName,
+    );
 
     useShareSetAction(navigation, useSavedItems('layout').length + basePlaces.length > 0);
     useEffect(() => {
@@ -107,7 +111,7 @@ export default function SavedScreen({ navigation, route: { params } }) {
     return (
         <ScreenFrame scroll={false} header={sections}>
             <SavedItems
-                key={`${section} ${itemType} ${chips?.value}`}
+                key={`${listName} ${chips?.value}`}
                 itemType={itemType}
                 entries={entries.filter(({ item }) => matches(item))}
                 header={filters}

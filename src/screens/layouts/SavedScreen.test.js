@@ -1,5 +1,5 @@
 // The saved screen, and the detail that it and shared addresses lead to.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { useFavourites } from '../../store/favourites';
@@ -59,6 +59,17 @@ test('offline, favourites filter by hall, and what is copied joins Recently copi
     await press('Recently copied', 'tab');
     expect(screen.getAllByTestId('layout-card')).toHaveLength(1);
     expect(screen.getByText('Ring road')).toBeOnTheScreen();
+});
+
+test('a hall chip gives way to a new entry that it would hide', async () => {
+    const entries = [layout, other].map(entryOf);
+    useFavourites.setState({ entries });
+    openApp('favourites');
+    await press('Town Hall 13', 'radio');
+
+    const added = entryOf(layoutOf({ id: 'added', title: 'Sky guard', level: 15 }));
+    await act(async () => useFavourites.setState({ entries: [added, ...entries] }));
+    expect(screen.getByText('Sky guard')).toBeOnTheScreen();
 });
 
 test('a swipe in the detail leads to the next layout of the list', async () => {
