@@ -102,7 +102,7 @@ test('a cell of the grid leads to its list, where Select all reaches past what i
     await see(page, '130 selected');
     await tap(page, /^Select /, 'checkbox');
     page.once('dialog', (dialog) => dialog.accept());
-    await tap(page, 'Retire');
+    await tap(page, 'Retire: 129 selected');
     await see(page, '129 retired.');
     assert.deepEqual(await published(), [1, 1]);
     await tap(page, 'Undo');
@@ -177,7 +177,7 @@ test('a curator checks, replaces or retires reported links', async (t) => {
     await tap(page, 'Select Dead one', 'checkbox');
     await tap(page, 'Select all');
     page.once('dialog', (dialog) => dialog.accept());
-    await tap(page, 'Retire');
+    await tap(page, 'Retire: 2 selected');
     await see(page, 'Nothing to do here');
     const { items } = (await site.guest.get('/layouts')).body;
     assert.deepEqual(items.map(({ title }) => title).sort(), ['Moved', 'Works']);

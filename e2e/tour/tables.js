@@ -21,6 +21,7 @@ export default async function tablesTour({ t, open, stop }) {
     await tap(page, /^Army Camp/);
     await tap(page, /^Level 2/);
     await fill(page, 'Cost', 'lots');
+    await fill(page, 'Time', '1d 12h');
     await tap(page, 'Publish');
     await see(page, '“Cost” must be a whole number');
     await stop(page, 'upgrade-row');

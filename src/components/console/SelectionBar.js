@@ -53,6 +53,7 @@ export default function SelectionBar({ itemType, selection, listedState }) {
                         key={step.state}
                         kind={step.kind}
                         title={t(step.titleKey)}
+                        label={`${t(step.titleKey)}: ${t('selection.count', { count })}`}
                         busy={isPending && variables.state === step.state}
                         disabled={isPending || selection.isSelectingAll}
                         onPress={() => take(step)}

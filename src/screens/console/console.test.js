@@ -142,7 +142,7 @@ test('a selection of any size is sent in parts, under the filters of the address
     await press('Select all');
     await screen.findByText('1,501 selected');
     askToConfirm.mockResolvedValueOnce(true);
-    await press('Publish');
+    await press('Publish: 1,501 selected');
 
     await screen.findByText('1,501 published.');
     expect(sent(calls, 'GET /console/layouts/ids')[0].query).toEqual({
