@@ -64,6 +64,7 @@ test('an address holds no note, and ten long titles fit a chat message', () => {
     const base = { gameLink: LAYOUT, title: 'Größe '.repeat(13), note: 'secret', id: 'own-id' };
     const path = writeSetPath({ name: base.title, entries: Array(SET_LIMIT).fill(base) });
     assert.doesNotMatch(path, /secret|own-id/);
+    assert.equal(reopen(path).entries[9].title, `${base.title.slice(0, 39)}…`);
     assert.ok(path.length < 1900, String(path.length));
 });
 

@@ -12,8 +12,11 @@ export const SET_TEXT_LIMIT = 40;
 
 const LAYOUT_ID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-const shortText = (text) =>
-    typeof text === 'string' ? [...text.trim()].slice(0, SET_TEXT_LIMIT).join('').trim() : '';
+function shortText(text) {
+    const letters = typeof text === 'string' ? [...text.trim()] : [];
+    if (letters.length > SET_TEXT_LIMIT) letters.splice(SET_TEXT_LIMIT - 1, Infinity, '…');
+    return letters.join('');
+}
 
 /**
  * The path of a set of `{layoutId}` from the library and `{gameLink, title}` of a player's own.

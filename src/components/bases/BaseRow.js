@@ -12,11 +12,12 @@ import Tappable from '../ui/Tappable';
 export default function BaseRow({ title, place, pictured, leading, actions, children, ...props }) {
     const styles = useStyles();
     const Body = props.onPress ? Tappable : View;
+    const hasPicture = Boolean(pictured?.thumbUrl);
     return (
         <Row wrap gap={GAP.tiny} style={styles.card} testID="base-row">
-            <Body style={styles.body} {...(props.onPress && { role: 'link', ...props })}>
+            <Body style={[styles.body, hasPicture && styles.wideBody]} {...(props.onPress && { role: 'link', ...props })}>
                 {leading}
-                {pictured?.thumbUrl && <LayoutPicture layout={pictured} style={styles.picture} />}
+                {hasPicture && <LayoutPicture layout={pictured} coverScale={0.5} style={styles.picture} />}
                 <View style={styles.words}>
                     <AppText bold numberOfLines={2}>
                         {title}
@@ -29,7 +30,7 @@ export default function BaseRow({ title, place, pictured, leading, actions, chil
                     {children}
                 </View>
             </Body>
-            {actions}
+            {actions && <Row gap={GAP.tiny}>{actions}</Row>}
         </Row>
     );
 }
@@ -54,6 +55,7 @@ const useStyles = themedStyles((theme) => ({
         alignItems: 'center',
         gap: GAP.small + 2,
     },
+    wideBody: { flexBasis: 200 },
     picture: { width: 72, borderRadius: CORNER.small },
     words: { flex: 1, gap: 2 },
 }));

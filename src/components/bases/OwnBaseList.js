@@ -13,6 +13,7 @@ import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import CardList from '../ui/CardList';
 import Placeholder from '../ui/Placeholder';
+import Row from '../ui/Row';
 import BaseRow from './BaseRow';
 import { useBaseWords } from './useBaseWords';
 
@@ -48,30 +49,26 @@ export default function OwnBaseList({ matches }) {
         );
     }
 
-    return (
-        <CardList
-            items={bases}
-            renderCard={renderCard}
-            header={bases.length > 0 ? <ActionButton compact kind="secondary" {...paste} /> : null}
-            empty={
-                <Placeholder
-                    icon="link"
-                    title={t('bases.empty')}
-                    line={t('bases.emptyLine')}
-                    action={paste}
-                />
-            }
-            footer={
-                isSignedIn ? (
-                    <ActionButton
-                        kind="plain"
-                        size="small"
-                        icon="cloud-upload-outline"
-                        title={t('screens.Submissions')}
-                        onPress={() => navigation.navigate(SCREEN.submissions)}
-                    />
-                ) : null
-            }
+    const sent = isSignedIn && (
+        <ActionButton
+            compact
+            kind="plain"
+            icon="cloud-upload-outline"
+            title={t('screens.Submissions')}
+            onPress={() => navigation.navigate(SCREEN.submissions)}
         />
     );
+
+    if (bases.length === 0) {
+        const line = t('bases.emptyLine');
+        const empty = <Placeholder icon="link" title={t('bases.empty')} line={line} action={paste} />;
+        return <CardList items={bases} empty={empty} footer={sent || null} />;
+    }
+    const header = (
+        <Row even={150}>
+            <ActionButton compact kind="secondary" {...paste} />
+            {sent}
+        </Row>
+    );
+    return <CardList items={bases} renderCard={renderCard} header={header} />;
 }

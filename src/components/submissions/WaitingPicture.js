@@ -36,6 +36,7 @@ const useStyles = themedStyles((theme) => ({
     // It runs to the screen's edges, past the padding of the column that it stands in.
     picture: {
         aspectRatio: PICTURE_RATIO,
+        marginTop: -GAP.medium,
         marginHorizontal: -GAP.medium,
         backgroundColor: theme.stage,
     },
