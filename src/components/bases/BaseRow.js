@@ -15,9 +15,14 @@ export default function BaseRow({ title, place, pictured, leading, actions, chil
     const hasPicture = Boolean(pictured?.thumbUrl);
     return (
         <Row wrap gap={GAP.tiny} style={styles.card} testID="base-row">
-            <Body style={[styles.body, hasPicture && styles.wideBody]} {...(props.onPress && { role: 'link', ...props })}>
+            <Body
+                style={[styles.body, hasPicture && styles.wideBody]}
+                {...(props.onPress && { role: 'link', ...props })}
+            >
                 {leading}
-                {hasPicture && <LayoutPicture layout={pictured} coverScale={0.5} style={styles.picture} />}
+                {hasPicture && (
+                    <LayoutPicture layout={pictured} coverScale={0.5} style={styles.picture} />
+                )}
                 <View style={styles.words}>
                     <AppText bold numberOfLines={2}>
                         {title}

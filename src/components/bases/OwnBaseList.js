@@ -61,7 +61,9 @@ export default function OwnBaseList({ matches }) {
 
     if (bases.length === 0) {
         const line = t('bases.emptyLine');
-        const empty = <Placeholder icon="link" title={t('bases.empty')} line={line} action={paste} />;
+        const empty = (
+            <Placeholder icon="link" title={t('bases.empty')} line={line} action={paste} />
+        );
         return <CardList items={bases} empty={empty} footer={sent || null} />;
     }
     const header = (

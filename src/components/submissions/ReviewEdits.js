@@ -5,7 +5,7 @@ import LayoutDetailsFields from '../console/LayoutDetailsFields';
 import ToggleRow from '../ui/ToggleRow';
 import ArmyWordsFields from './ArmyWordsFields';
 
-export default function ReviewEdits({ form, change }) {
+export default function ReviewEdits({ name, form, change }) {
     const { t } = useWords();
     return (
         <>
@@ -20,6 +20,7 @@ export default function ReviewEdits({ form, change }) {
                     <LayoutDetailsFields
                         form={{ traits: [], note: '', credit: '', ...form }}
                         change={change}
+                        suggestedTitle={name}
                     />
                 </>
             )}

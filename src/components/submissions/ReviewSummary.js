@@ -51,7 +51,7 @@ export default function ReviewSummary({ name, form, change }) {
                     />
                 )}
             </Row>
-            {isEditing && <ReviewEdits form={form} change={change} />}
+            {isEditing && <ReviewEdits name={name} form={form} change={change} />}
         </Panel>
     );
 }

@@ -1,16 +1,16 @@
 import { SCREEN } from '../../constants/screens';
 import { forCurators, onDemand } from './entries';
 
+const screenOf = (load) => (name) => async () => ({ default: (await load())[name] });
+const bases = screenOf(() => import('../../screens/bases'));
+const submissions = screenOf(() => import('../../screens/submissions'));
+
 export const BASE_SCREENS = [
-    onDemand(SCREEN.addBase, 'bases/add', () => import('../../screens/bases/AddBaseScreen')),
-    onDemand(SCREEN.ownBase, 'bases/:id', () => import('../../screens/bases/OwnBaseScreen')),
-    onDemand(SCREEN.shareSet, 'set/new', () => import('../../screens/bases/ShareSetScreen')),
-    onDemand(SCREEN.sharedSet, 'set', () => import('../../screens/bases/SharedSetScreen')),
-    onDemand(SCREEN.submit, 'send', () => import('../../screens/bases/SubmitScreen')),
-    onDemand(SCREEN.submissions, 'sent', () => import('../../screens/bases/SubmissionsScreen')),
-    forCurators(
-        SCREEN.reviewQueue,
-        '/queue',
-        () => import('../../screens/bases/ReviewQueueScreen'),
-    ),
+    onDemand(SCREEN.addBase, 'bases/add', bases('AddBaseScreen')),
+    onDemand(SCREEN.ownBase, 'bases/:id', bases('OwnBaseScreen')),
+    onDemand(SCREEN.shareSet, 'set/new', bases('ShareSetScreen')),
+    onDemand(SCREEN.sharedSet, 'set', bases('SharedSetScreen')),
+    onDemand(SCREEN.submit, 'send', submissions('SubmitScreen')),
+    onDemand(SCREEN.submissions, 'sent', submissions('SubmissionsScreen')),
+    forCurators(SCREEN.reviewQueue, '/queue', submissions('ReviewQueueScreen')),
 ];
