@@ -27,7 +27,7 @@ function withTimerKeys(exported) {
             count: Math.min(1, row.count),
             timer: { ...row.timer, key: `${row.id}.${place}.${copy}` },
         }));
-    const result = { ...exported };
+    const result = { helpers: {}, ...exported };
     for (const realm of REALMS)
         result[realm] = exported[realm].flatMap((row, place) =>
             row.timer ? keyed(row, place) : [row],

@@ -13,7 +13,7 @@ export const exportNow = ({ exported, planning }, now, tables) =>
     replayJournal(exported, planning?.journal, now, tables);
 
 /** A helper that the export shows kept on a job is one that the player uses. */
-function helpersInUse({ home, helpers }) {
+function helpersInUse({ home, helpers = {} }) {
     const levels = {};
     for (const { timer } of home) {
         const name = timer?.keepsHelper && HELPER_OF_QUEUE[timer.queue];

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
+import { villageChoices } from '../../../core/upgrades/planning.js';
 import { VILLAGES } from '../../../core/villages/villageKind.js';
 import { recordFinish, recordStart, takeBack } from '../../actions/planning';
 import { useFreshRecords } from '../../hooks/useRecords';
@@ -20,6 +21,7 @@ import OtherJobSheet from './OtherJobSheet';
 import UnlistedJobSheet from './UnlistedJobSheet';
 import { useBoard } from './useBoard';
 import { useScheduleWords } from './useScheduleWords';
+import WaitingWorker from './WaitingWorker';
 
 const keyOf = ({ village, key }) => `${village.id} ${key}`;
 
@@ -64,13 +66,19 @@ export default function Board({ villages, tabs, onOpenVillage }) {
             .join(' · ');
 
     function renderWorker(worker) {
-        const Worker = worker.current ? BusyWorker : FreeWorker;
+        const shared = { worker, title: titleOf(worker), onOpen: () => setOpened({ worker }) };
+        if (worker.current) return <BusyWorker {...shared} />;
+        if (!worker.isDue) return <WaitingWorker {...shared} />;
+
+        // With no pins the laboratory takes whatever has most time left, which few players want.
+        const { village, realm, queue } = worker;
+        const hasPins = villageChoices(village).pinnedItems.length > 0;
+        const needsPins = realm === 'home' && queue === 'laboratory' && !hasPins;
         return (
-            <Worker
-                worker={worker}
-                title={titleOf(worker)}
+            <FreeWorker
+                {...shared}
                 onStart={() => start(worker, worker.next)}
-                onOpen={() => setOpened({ worker })}
+                onPin={needsPins ? () => onOpenVillage(village, { toPin: true }) : undefined}
             />
         );
     }

@@ -22,7 +22,7 @@ import { useScheduleWords } from './useScheduleWords';
 
 const INPUT_OF_WAY = { list: ListInput, export: ExportInput, hall: HallInput };
 
-export default function Calculator({ calculator, way, tabs, onOpenBoard }) {
+export default function Calculator({ calculator, way, tabs, opensPins, onOpenBoard }) {
     const { t, format, names } = useScheduleWords();
     const planner = useSchedule(calculator, way);
     const { village, inputs, inputsNow, choices, schedule, error, now, restart } = planner;
@@ -33,8 +33,9 @@ export default function Calculator({ calculator, way, tabs, onOpenBoard }) {
     const hasChoices = !isExport || Boolean(inputs.village);
 
     const nextJobs = schedule && <NextJobs schedule={schedule} moment={moment} />;
-    const priorities = schedule && way !== 'list' && <Priorities planner={planner} />;
-    const link = schedule && <BoardLink schedule={schedule} onPress={onOpenBoard} />;
+    const priorities = schedule && way !== 'list' && (
+        <Priorities planner={planner} opensPins={opensPins} />
+    );
 
     return (
         <CalculatorFrame
@@ -54,6 +55,7 @@ export default function Calculator({ calculator, way, tabs, onOpenBoard }) {
                     lines={[t(`upgrades.emptyLines.${way}`)]}
                 />
             )}
+            {schedule && village && <BoardLink schedule={schedule} onPress={onOpenBoard} />}
             {schedule && <ScheduleWarnings schedule={schedule} />}
             {restart && (
                 <Notice
@@ -63,7 +65,7 @@ export default function Calculator({ calculator, way, tabs, onOpenBoard }) {
                     action={{ title: t('upgrades.restart'), onPress: restart }}
                 />
             )}
-            {isExport && (village ? link : nextJobs)}
+            {isExport && !village && nextJobs}
             {isExport && priorities}
             <Panel>
                 {hasChoices && (

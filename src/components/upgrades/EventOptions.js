@@ -18,7 +18,7 @@ export default function EventOptions({ choices: { eventDiscount, eventDates }, n
     const { from, to } = eventDates ?? { from: today, to: LAST_TIME };
 
     function setPercent(percent) {
-        const isNew = eventDiscount === 0 || to <= now;
+        const isNew = eventDates ? to <= now : eventDiscount === 0;
         const dates = isNew && { eventDates: { from: today, to: daysAfter(today, USUAL_DAYS) } };
         onChange({ eventDiscount: percent, ...dates });
     }
@@ -37,7 +37,7 @@ export default function EventOptions({ choices: { eventDiscount, eventDates }, n
     // An event ends at the midnight after its last day.
     const lastDay = (end) => ({
         value: end,
-        title: end === LAST_TIME ? t('upgrades.options.noEnd') : format.date(end - 1),
+        title: end === LAST_TIME ? t('upgrades.options.noEnd') : format.dayMonth(end - 1),
     });
 
     return (
@@ -56,7 +56,7 @@ export default function EventOptions({ choices: { eventDiscount, eventDates }, n
                         label={t('upgrades.options.firstDay')}
                         options={midnights(today, from).map((value) => ({
                             value,
-                            title: format.date(value),
+                            title: format.dayMonth(value),
                         }))}
                         value={from}
                         onChange={setFrom}

@@ -1,37 +1,24 @@
 // An idle worker, with what it should start.
 import ActionButton from '../ui/ActionButton';
-import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
+import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 import JobFacts from './JobFacts';
 import { useScheduleWords } from './useScheduleWords';
 import WorkerLine from './WorkerLine';
 
-export default function FreeWorker({ worker: { next, isDue }, title, onStart, onOpen }) {
-    const { t, format, names } = useScheduleWords();
-    const job = next && names.job(next);
-    const badge = <Badge tone={isDue ? 'green' : 'slate'} text={t('upgrades.board.idle')} />;
+/** With `onPin`, it offers the way to better advice. */
+export default function FreeWorker({ worker: { next }, title, onStart, onOpen, onPin }) {
+    const { t, names } = useScheduleWords();
+    const job = names.job(next);
+    const badge = <Badge tone="green" text={t('upgrades.board.idle')} />;
 
     return (
         <Panel>
-            {isDue ? (
-                <WorkerLine title={title} badge={badge} job={next} jobName={job}>
-                    <JobFacts facts={names.price(next)} />
-                </WorkerLine>
-            ) : (
-                <WorkerLine
-                    title={title}
-                    badge={badge}
-                    jobName={t(next ? 'upgrades.board.nothingYet' : 'upgrades.board.nothingLeft')}
-                >
-                    {next && (
-                        <AppText size="small" tone="soft">
-                            {t('upgrades.board.nextIn', { job, time: format.duration(next.start) })}
-                        </AppText>
-                    )}
-                </WorkerLine>
-            )}
+            <WorkerLine title={title} badge={badge} job={next} jobName={job}>
+                <JobFacts facts={names.price(next)} />
+            </WorkerLine>
             <Row even={100}>
                 <ActionButton
                     compact
@@ -40,16 +27,22 @@ export default function FreeWorker({ worker: { next, isDue }, title, onStart, on
                     label={`${t('upgrades.board.somethingElse')}: ${title}`}
                     onPress={onOpen}
                 />
-                {isDue && (
-                    <ActionButton
-                        compact
-                        icon="checkmark"
-                        title={t('upgrades.board.started')}
-                        label={t('upgrades.board.startedJob', { job })}
-                        onPress={onStart}
-                    />
-                )}
+                <ActionButton
+                    compact
+                    icon="checkmark"
+                    title={t('upgrades.board.started')}
+                    label={t('upgrades.board.startedJob', { job })}
+                    onPress={onStart}
+                />
             </Row>
+            {onPin && (
+                <ListRow
+                    icon="pin"
+                    tone="violet"
+                    title={t('upgrades.board.pinArmy')}
+                    onPress={onPin}
+                />
+            )}
         </Panel>
     );
 }

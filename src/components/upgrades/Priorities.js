@@ -11,18 +11,18 @@ import PinSheet from './PinSheet';
 import { useScheduleWords } from './useScheduleWords';
 import { useWeights } from './useWeights';
 
-const HERO_CAPS = [1, 2, 3, 4];
+const HERO_CAPS = [1, 2, 3];
 const NAMED_PINS = 3;
 const NO_COST = { overall: 0, builders: 0 };
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 
-export default function Priorities({ planner }) {
+export default function Priorities({ planner, opensPins = false }) {
     const { choices, choose, schedule, inputsNow } = planner;
     const { t, names } = useScheduleWords();
     const { upgradeDurations: items } = useTables();
     const costs = useWeights(weighPriorities, inputsNow);
-    const [isPinning, setPinning] = useState(false);
+    const [isPinning, setPinning] = useState(opensPins);
     if (schedule.itemIds.length === 0) return null;
 
     const hasHeroes =
@@ -37,6 +37,7 @@ export default function Priorities({ planner }) {
             {hasHeroes && (
                 <>
                     <ChoiceTiles
+                        columns={4}
                         label={t('upgrades.priorities.heroesAtOnce')}
                         hint={names.weight(choices.heroesAtOnce ? costs?.heroesAtOnce : NO_COST)}
                         options={[

@@ -23,11 +23,15 @@ export default function Savings({ inputsNow, schedule, moment }) {
             key={magic}
             leading={<JobGlyph job={job} />}
             title={names.job(job)}
-            detail={t('upgrades.savings.magicSaves', {
-                book: t(`upgrades.books.${magic}`),
-                time: format.duration(job.end - job.start),
-                date: format.date(timeIn(schedule, job.start)),
-            })}
+            detail={[
+                t('upgrades.savings.magicSaves', {
+                    book: t(`upgrades.books.${magic}`),
+                    time: format.duration(job.end - job.start),
+                }),
+                t('upgrades.savings.plannedFor', {
+                    date: format.date(timeIn(schedule, job.start)),
+                }),
+            ].join('\n')}
         />
     );
 

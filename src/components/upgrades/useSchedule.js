@@ -19,6 +19,7 @@ import { changeVillageChoices } from '../../actions/planning';
 import { useNow } from '../../hooks/useNow';
 import { useTables } from '../../hooks/useTables';
 import { useActiveVillage } from '../../hooks/useVillages';
+import { showFailure } from '../../store/toasts';
 import { startingAt } from './startingAt';
 
 function inputsOfVillage(village, base, now, tables) {
@@ -79,6 +80,12 @@ export function useSchedule(calculator, way) {
         store(edit(isCarried ? carryOn(own, startingAt(Date.now()), tables) : own));
     }
 
+    function choose(part) {
+        if (!village) return change((some) => withChoices(some, part));
+        const { error: refusal } = attempt(() => changeVillageChoices(village.id, part, tables));
+        if (refusal) showFailure(refusal);
+    }
+
     function onSaved(saved) {
         const { options, moreOptions, progress } = saved.inputs;
         if (!village && !isOpenedPlan) store({ ...own, options, moreOptions, progress });
@@ -99,10 +106,7 @@ export function useSchedule(calculator, way) {
         error,
         now,
         change,
-        choose: (part) =>
-            village
-                ? changeVillageChoices(village.id, part, tables)
-                : change((some) => withChoices(some, part)),
+        choose,
         forgetPlan: () => isOpenedPlan || calculator.onSaved({ id: undefined }),
         chooseRealm: (base) => store(withChoices(own, { base })),
         restart: isUnderWay(inputs, now)

@@ -21,6 +21,7 @@ export default function UpgradeTimeScreen() {
     const [picked, setPicked] = useState(
         villages.length > 0 && !isPlanAsked ? BOARD : calculator.inputs.way,
     );
+    const [opensPins, setOpensPins] = useState(false);
     const tab = offered.includes(picked) ? picked : offered[0];
 
     // A saved plan is of one way, so it has no tabs.
@@ -29,6 +30,7 @@ export default function UpgradeTimeScreen() {
 
     function open(value) {
         setPicked(value);
+        setOpensPins(false);
         if (value !== BOARD) calculator.change((inputs) => switchWay(inputs, value));
     }
 
@@ -47,14 +49,16 @@ export default function UpgradeTimeScreen() {
                 calculator={calculator}
                 way={tab}
                 tabs={tabs}
+                opensPins={opensPins}
                 onOpenBoard={() => open(BOARD)}
             />
         );
     }
 
-    function openVillage({ id }) {
+    function openVillage({ id }, { toPin = false } = {}) {
         chooseVillage(id);
         setPicked('export');
+        setOpensPins(toPin);
     }
     return <Board villages={villages} tabs={tabs} onOpenVillage={openVillage} />;
 }

@@ -8,6 +8,8 @@ import { saveRecord } from '../../actions/records';
 import { openApp } from '../../testing/openApp';
 import { press, type } from '../../testing/player';
 
+const WIZARD = 4000006;
+
 test('typed times are planned offline, and one that cannot be read stays in its field', async () => {
     openApp('tools/upgrades');
     await press('My list', 'tab');
@@ -77,22 +79,26 @@ test('the board records a start, another job and an early end, and undoes them',
     await press('It has finished');
     await screen.findByRole('button', { name: 'Started: Barbarian King to level 40' });
 
-    await press('Something else: Laboratory');
+    await press(/^Laboratory.*Something else/);
     await press(/^Another job/);
     await type('Time remaining', '3d');
     await press('Save');
     await press(/Laboratory.*Another job/);
     await press('Undo the start');
-    await screen.findByRole('button', { name: 'Something else: Laboratory' });
+    await screen.findByRole('button', { name: /^Laboratory.*Something else/ });
 });
 
 test("one tap pins an army, and a village's options leave My list alone", async () => {
     const gameLink = 'https://link.clashofclans.com/en?action=CopyArmy&army=u8x8s3x2';
     saveRecord(OWN_ARMIES, { name: 'Dragons', level: 15, gameLink });
-    fileExport(exportOf(newHallLists(15), Date.now()));
+    fileExport(
+        exportOf(
+            newHallLists(15, (row) => ({ ...row, lvl: row.data === WIZARD ? 1 : row.lvl })),
+            Date.now(),
+        ),
+    );
     openApp('tools/upgrades');
-    await press(/^#2PP · Town Hall 15/);
-    await press(/^Do these first/);
+    await press('Research your army first');
     await press('Pin Dragons');
     await press('Done');
     await screen.findByText(/^Dragon\s+(Free|Costs)/);
