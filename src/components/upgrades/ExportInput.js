@@ -1,6 +1,9 @@
 // The way in from the game's own export. It goes to its village, or into the plan that is open.
+import { useEffect } from 'react';
+
 import { withFreshExport } from '../../../core/upgrades/carryOn.js';
 import { lastingChoices } from '../../../core/upgrades/choices.js';
+import { planNewHall } from '../../../core/upgrades/plans.js';
 import { readExport } from '../../../core/upgrades/readExport.js';
 import { fileExport } from '../../actions/fileExport';
 import { changeVillageChoices } from '../../actions/planning';
@@ -12,11 +15,21 @@ import { startingAt } from './startingAt';
 import { useExportPaste } from './useExportPaste';
 import { useScheduleWords } from './useScheduleWords';
 
+const REHEARSAL_DELAY_MS = 400;
+const rehearse = () => planNewHall(15, { builders: 5, heroesAtOnce: 2, isLive: true });
+
 export default function ExportInput({ planner }) {
     const { calculator, village, inputs, choices, schedule } = planner;
     const { t, format, names } = useScheduleWords();
     const tables = useTables();
     const exported = inputs.village;
+
+    // A browser runs code slowly the first time. The player is off copying, so that time is now.
+    const isEmpty = !exported;
+    useEffect(() => {
+        const timer = isEmpty && setTimeout(rehearse, REHEARSAL_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [isEmpty]);
 
     function keepInVillage(text, how) {
         const filed = fileExport(text, how);
