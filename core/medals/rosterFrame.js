@@ -19,7 +19,9 @@ const SUMMARY = new RegExp(
     'u',
 );
 const startsWithFigure = (words) => new RegExp(`^\\P{L}*(?:${words})(?!\\p{L})\\P{L}*\\d`, 'u');
-const FIRST_SUMMARY = startsWithFigure(`${TOTAL_WORDS}|(?:cwl |league |war )?(?:round|day|season)`);
+const FIRST_SUMMARY = startsWithFigure(
+    `${TOTAL_WORDS}|(?:cwl |league |war )?(?:(?:round|day)(?= [1-7](?!\\d))|season)`,
+);
 const LAST_SUMMARY = startsWithFigure(`${TOTAL_WORDS}|sum|summe|average|avg`);
 
 const TITLE_WORD = /\b(?:cwl|league|liga|ligue|lega|roster|season|results?)\b|лиг|лвк/g;
@@ -35,8 +37,8 @@ const HEADER = new RegExp(
 const RANK = /^#?(\d+)[\s.),;:|-]+/;
 const LIST_MARK = /^(?:[-*•|]\s+|#?\d+[.)]\s*(?=\D))/;
 // "- Ada -" is a name where its closing mark ends the cell, and perhaps where a number follows.
-const FRAMED_CELL = /^([-*•★~]) (?!\1 ).* \1(?=$| *[\t,;:|=(]| +[–—-] )/;
-const FRAMED = /^([-*•★~]) (?!\1 ).* \1(?= +\d)/;
+const FRAMED_CELL = /^([-–—*•★~]) (?!\1 ).* \1(?=$| *[\t,;:|=(]| +[–—-] )/;
+const FRAMED = /^([-–—*•★~]) (?!\1 ).* \1(?= +\d)/;
 
 /** A member may be called Total or Sum, so those words alone count only at the ends of the list. */
 export function withoutSummaries(lines) {

@@ -8,8 +8,10 @@ const pattern = (source, flags = '') => new RegExp(source, `iu${flags}`);
 const GAP = '[\\s,;:|=(\\[–—-]';
 const WORD_END = '(?![\\p{L}\\d])';
 const MARK = `(?:${STAR_SIGN}|\\*|${STAR_WORDS})${WORD_END}`;
-// A dash that touches only the number is a minus sign. Out of 7 or fewer, it counts attacks.
-const NUMBER = '(?<stars>(?:(?<=[\\s,;:|])-)?\\d+(?:\\.\\d+)?)(?:\\s*/\\s*(?:[89]|\\d\\d))?';
+// A dash that touches only the number is a minus sign. Out of 7 or fewer, it counts attacks,
+// and in 12:05 minutes.
+const NUMBER =
+    '(?<!\\s\\d\\d?:)(?<stars>(?:(?<=[\\s,;:|])-)?\\d+(?:\\.\\d+)?)(?:\\s*/\\s*(?:[89]|\\d\\d))?';
 
 const OTHER_FIGURE = [
     '\\d[\\d.,]*\\s*%',
@@ -38,7 +40,7 @@ const CELL_END = /\s*[\t,;:|=][\s,;:|=([]*$/;
 const LOOSE_END = /(?:\s+[–—-])?[\s([]*$|[–—-]$/;
 export const QUOTED = /^["“„]([^"“”]*)["”“]$/;
 const FIGURE = pattern(
-    `(?<![\\p{L}\\p{N}_.'#@])\\p{Nd}+(?![\\p{L}\\p{N}_])|\\d\\s*(?:%|星|${MARK})`,
+    `(?<![\\p{L}\\p{N}_.'#@])\\p{Nd}+(?![\\p{L}\\p{N}_])|\\d\\s*(?:%|[颗个]?星|${MARK})|\\s[x×]\\d+$`,
 );
 
 /** Whether a number stands by itself in the text, as the 2 of "Mini 2" does and that of "Bo2" not. */

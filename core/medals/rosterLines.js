@@ -34,7 +34,7 @@ const refuse = (code, { line, text }) => {
 function splitLine({ line, text }, isOnlyLine) {
     const parts = text.split(/[,;]/).flatMap((part) => part.trim() || []);
     const isMember = (part) => /^\D/.test(part) && !LABELLED_FIGURE.test(part) && readLine(part);
-    const isName = (part) => !hasFigure(part);
+    const isName = (part) => !hasFigure(part) || (parts.length > 2 && isMember(part));
     const isList = parts.every(isMember) || (isOnlyLine && parts.every(isName));
     return (isList ? parts : [text]).map((part) => ({ line, text: part }));
 }

@@ -25,15 +25,22 @@ const readClan = ({ tag, name, members = [] }) => ({
 
 /**
  * `{league, isSearching}`. The league is as `core/war/league.js` describes it, or null outside one;
- * its `unreadWars` are drawn, but not shown by the game. `ownOnly` reads just the clan's own wars,
- * which takes fewer requests. `onProgress` is given `{read, total}`, in wars.
+ * its `unreadWars` are drawn, but not shown by the game. To take fewer requests, `ownOnly` reads just
+ * the clan's own wars, and `recentOnly` just the two rounds that can be on. `onProgress` is given
+ * `{read, total}`, in wars.
  */
-export async function readLeague(game, clanTag, { ownOnly, onProgress, ...options } = {}) {
+export async function readLeague(
+    game,
+    clanTag,
+    { ownOnly, recentOnly, onProgress, ...options } = {},
+) {
     const group = await game.leagueGroup(clanTag, options);
     if (!LEAGUE_STATES.includes(group?.state) || !group.rounds?.length) {
         return { league: null, isSearching: group?.state === 'searching' };
     }
-    const tagsByRound = drawnWarTags(group.rounds);
+    const drawn = drawnWarTags(group.rounds);
+    const firstRead = recentOnly ? drawn.findLastIndex((tags) => tags.length > 0) - 1 : 0;
+    const tagsByRound = drawn.map((tags, index) => (index < firstRead ? [] : tags));
     const total = tagsByRound.flat().length;
     let read = 0;
 

@@ -132,3 +132,12 @@ test('reading only our wars finds them anywhere in a round, and stops there', as
     );
     assert.equal(mock.requests.length, 1 + 4 + 1);
 });
+
+test('the current war takes only the last two rounds that are drawn', async (t) => {
+    const { read } = await setUp(t, { battleRound: 4 });
+    const { wars } = await read({ ownOnly: true, recentOnly: true });
+    assert.deepEqual(
+        wars.map(({ round }) => round),
+        [4, 5],
+    );
+});

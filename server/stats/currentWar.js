@@ -4,9 +4,6 @@ import { isWarOn } from '../../core/war/rules.js';
 import { readLeague } from '../game/league.js';
 import { settled } from './outcomes.js';
 
-export const readOwnLeague = (game, tag, options) =>
-    readLeague(game, tag, { ...options, ownOnly: true });
-
 /**
  * `{war, isSearching}`, with the war that `chooseCurrentWar` gives. During a league the game reports
  * no ordinary war, an old one or a private log, so none of those is believed before the league is
@@ -19,7 +16,8 @@ export async function readCurrentWar({ game, now }, tag, options, leagueRead) {
 
     const { league, isSearching = false } = isWarOn(ordinary, now())
         ? {}
-        : await (leagueRead ?? readOwnLeague(game, tag, options));
+        : await (leagueRead ??
+              readLeague(game, tag, { ...options, ownOnly: true, recentOnly: true }));
     const war = chooseCurrentWar({ ordinary, league }, tag, now());
     if (error && !isWarOn(war, now()) && !isSearching) throw error;
     return { war, isSearching };

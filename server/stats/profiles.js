@@ -1,11 +1,12 @@
 // Players and clans as the app shows them, read live from the game.
 import { latestGames, readClanGames } from '../../core/stats/clanGames.js';
 import { tallyMembers } from '../../core/war/season.js';
+import { readLeague } from '../game/league.js';
 import { readLevels } from '../game/levels.js';
 import { withinPatience } from '../game/patience.js';
 import { findSeason } from '../leagues/queries.js';
 import { loadTables } from '../tables/queries.js';
-import { readCurrentWar, readOwnLeague } from './currentWar.js';
+import { readCurrentWar } from './currentWar.js';
 import { isFollowed } from './follows.js';
 import { settled, toProblem } from './outcomes.js';
 import { findGamesReadings } from './snapshots.js';
@@ -50,7 +51,7 @@ export async function withClanGames({ db, now }, clan, newReadings = []) {
 /** A war or league that cannot be read leaves the rest of the profile standing. */
 async function readClan(app, tag, options) {
     const clan = await app.game.clan(tag, options);
-    const leagueRead = readOwnLeague(app.game, tag, options);
+    const leagueRead = readLeague(app.game, tag, { ...options, ownOnly: true });
     const lookUps = [readCurrentWar(app, tag, options, leagueRead), leagueRead];
     const [current, league] = await Promise.all(
         lookUps.map((lookUp) => settled(options.background ? lookUp : withinPatience(lookUp))),

@@ -4,9 +4,10 @@ import { callServer } from './callServer';
 export async function fetchClanLeague(tag, { signal, onProgress }) {
     const path = `/clans/${encodeURIComponent(tag)}/league`;
     // Each call waits a second for the reading, so the loop needs no pause of its own.
-    for (;;) {
+    while (!signal.aborted) {
         const answer = await callServer('GET', path, { query: { progress: true } });
-        if (answer.clan || signal.aborted) return answer;
+        if (answer.clan) return answer;
         onProgress(answer);
     }
+    throw new Error('Nobody is waiting for this league any more.');
 }

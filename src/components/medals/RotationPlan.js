@@ -25,12 +25,12 @@ export default function RotationPlan({ squad, choices, result, onChoose, childre
                 answer={t(gain < 0 ? 'plans.medals' : 'medals.mine.gain', { count: gain })}
                 lines={[
                     gain < 0 && t('week.plan.costOfAlways'),
-                    t('week.plan.paidInFull', paidInFull),
+                    paidInFull.planned !== paidInFull.ifKept &&
+                        t('week.plan.paidInFull', paidInFull),
                     t('week.plan.assumes', { count: starsPerAttack, position: result.position }),
                 ]}
             />
             <NextLineUp plan={plan} preparedIds={squad.preparedIds} warSize={result.warSize} />
-            <RoundGrid members={plan.members} rounds={squad.rounds} onChoose={onChoose} />
             <Panel>
                 <ChoiceTiles
                     label={t('week.plan.starsPerAttack')}
@@ -43,6 +43,7 @@ export default function RotationPlan({ squad, choices, result, onChoose, childre
                 />
                 {children}
             </Panel>
+            <RoundGrid members={plan.members} rounds={squad.rounds} onChoose={onChoose} />
         </>
     );
 }

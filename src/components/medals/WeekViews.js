@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { isWarOn } from '../../../core/war/rules.js';
 import { useFreshReminders } from '../../hooks/useFreshReminders';
 import { useWords } from '../../hooks/useWords';
-import ChoiceTiles from '../ui/ChoiceTiles';
+import ChipRow from '../ui/ChipRow';
 import LineUpsPanel from '../war/LineUpsPanel';
 import NeedsPanel from '../war/NeedsPanel';
 import WarPanel from '../war/WarPanel';
@@ -48,8 +48,7 @@ export default function WeekViews({ reading, onCopySeason }) {
 
     return (
         <>
-            <ChoiceTiles
-                bare
+            <ChipRow
                 label={t('week.view')}
                 options={offered.map((value) => ({ value, title: t(`week.views.${value}`) }))}
                 value={view}
