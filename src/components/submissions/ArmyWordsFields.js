@@ -6,7 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import ChoiceTiles from '../ui/ChoiceTiles';
 import TextField from '../ui/TextField';
 
-export default function ArmyWordsFields({ form, change, errorOf }) {
+export default function ArmyWordsFields({ form, change, errorOf, notesHint }) {
     const { t } = useWords();
     return (
         <>
@@ -40,7 +40,7 @@ export default function ArmyWordsFields({ form, change, errorOf }) {
             <TextField
                 multiline
                 label={t('armies.notes')}
-                hint={t('submit.notesLine')}
+                hint={notesHint ?? t('submit.notesLine')}
                 maxLength={NOTES_LIMIT}
                 value={form.notes}
                 onChangeText={(notes) => change({ notes })}

@@ -1,5 +1,5 @@
 import { RuleError, attempt } from '../../../core/RuleError.js';
-import { suggestTitle } from '../../../core/curation/suggestTitle.js';
+import { titleFor } from '../../../core/bases/titleFor.js';
 import { placeLayout } from '../../../core/library/placeLayout.js';
 import { TITLE_LIMIT } from '../../../core/library/vocabulary.js';
 import { SENDABLE_CATEGORIES } from '../../../core/submissions/vocabulary.js';
@@ -26,8 +26,7 @@ export default function LayoutSendForm({ base }) {
         if (error) throw new RuleError(error.code, { ...error.details, field: 'gameLink' });
         const file = fileOfScreenshot(form);
         if (!form.category) throw new RuleError('categoryMissing', { field: 'category' });
-        const title = form.title.trim() || suggestTitle(place.linkId);
-        return { file, title, gameLink: place.gameLink, category: form.category };
+        return { file, title: titleFor(form), gameLink: place.gameLink, category: form.category };
     }
     const start = { gameLink: base?.gameLink ?? '', title: base?.title ?? '' };
     const sending = useSending('layout', start, toFields);
@@ -64,7 +63,7 @@ export default function LayoutSendForm({ base }) {
                 />
                 <TextField
                     label={t('bases.title')}
-                    placeholder={link.value && suggestTitle(link.value.linkId)}
+                    placeholder={link.value && titleFor(link.value)}
                     maxLength={TITLE_LIMIT}
                     value={form.title}
                     onChangeText={(title) => change({ title })}

@@ -1,6 +1,7 @@
 // One submission before a curator. Mount it with a `key`, so that a double tap stops at this one.
 import { useState } from 'react';
 
+import { titleFor } from '../../../core/bases/titleFor.js';
 import { ITEM_TYPE_OF_KIND, REASONS_OF_KIND } from '../../../core/submissions/vocabulary.js';
 import { SHELF } from '../../constants/library';
 import { useLinkContents } from '../../hooks/useArmy';
@@ -18,18 +19,14 @@ function SentArmy({ army }) {
     return <ArmyContents contents={useLinkContents(army.gameLink)} hall={army.level} />;
 }
 
-/** A title or name that was emptied stays as the player wrote it. */
-function withoutBlankNames({ title, name, ...others }) {
-    return { ...others, ...(title?.trim() && { title }), ...(name?.trim() && { name }) };
-}
-
 /** `queue` is from `useReviewQueue`. */
 export default function Review({ queue: { entry, pending, skip, decide }, edits, onEdit }) {
     const { t } = useWords();
     const { kind, imageUrl, holder, isNeedless, replacedIn } = entry;
     // Nobody approves a picture that they have not seen.
     const [isSeen, setSeen] = useState(!imageUrl);
-    const changes = withoutBlankNames(edits);
+    const changes =
+        'title' in edits ? { ...edits, title: titleFor({ ...entry, ...edits }) } : edits;
     const name = SHELF[ITEM_TYPE_OF_KIND[kind]].titleOf({ ...entry, ...changes });
     const isPictureOnly = kind === 'screenshot';
 
@@ -55,7 +52,7 @@ export default function Review({ queue: { entry, pending, skip, decide }, edits,
                 icon="checkmark"
                 title={t('queue.approve')}
                 busy={pending?.action === 'approve'}
-                disabled={Boolean(pending) || isNeedless || !isSeen}
+                disabled={Boolean(pending) || isNeedless || !isSeen || !name.trim()}
                 onPress={() => decide('approve', { ...changes, replaces: holder?.id })}
             />
         </Row>

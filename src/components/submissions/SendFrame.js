@@ -27,8 +27,8 @@ export default function SendFrame({ itemType, sending, fields, children }) {
     const isAboutChildren = fields.includes(field);
 
     useEffect(() => {
-        if (field === 'agrees') scroller.current?.scrollToEnd();
-        else if (isAboutChildren) scroller.current?.scrollTo({ y: 0 });
+        if (field === 'agrees') scroller.current?.scrollToEnd({ animated: false });
+        else if (isAboutChildren) scroller.current?.scrollTo({ y: 0, animated: false });
     }, [error, field, isAboutChildren]);
 
     function actionFor({ code, details }) {

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { titleFor } from '../../../core/bases/titleFor.js';
 import { OWN_ARMIES } from '../../../core/records/ownArmyKind.js';
 import { saveRecord } from '../../actions/records';
 import { useSession } from '../../store/session';
 import { layoutOf } from '../../testing/fixtures';
 import { listOf, openApp, profileOf, refusal } from '../../testing/openApp';
-import { press } from '../../testing/player';
+import { press, type } from '../../testing/player';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('../../lib/fileOfAsset', () => ({ fileOfAsset: () => new Blob(['picture']) }));
@@ -88,10 +89,14 @@ test('the queue approves a seen picture with edits, undoes a decline, and yields
     fireEvent(picture, 'load', { nativeEvent: {} });
     await press('Edit');
     await press('Farming', 'radio');
+    await type('Title', ' ');
     await press('Approve');
     await screen.findByText('Base b');
     const [approval] = callsTo(calls, 'POST /console/submissions/a/approve');
-    expect(approval.body).toEqual({ category: 'farming' });
+    expect(approval.body).toEqual({
+        category: 'farming',
+        title: titleFor({ gameLink: layout.gameLink }),
+    });
 
     await press('Decline: Duplicate');
     await screen.findByText('This one has already been published.');
