@@ -6,6 +6,7 @@ import { CATEGORY_LOOK } from '../../constants/library';
 import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
 import ChoiceTile from '../ui/ChoiceTile';
+import SwitchPill from '../ui/SwitchPill';
 
 /** `filters` is `{difficulty, purpose, isRunnable}`, and `onChange` takes the part that changed. */
 export default function ArmyFilters({ filters, knowsVillage, countOf, onChange }) {
@@ -20,11 +21,9 @@ export default function ArmyFilters({ filters, knowsVillage, countOf, onChange }
             contentContainerStyle={styles.groups}
         >
             {knowsVillage && (
-                <ChoiceTile
-                    role="checkbox"
-                    option={{ title: t('myVillage.filter') }}
+                <SwitchPill
+                    option={{ title: t('myVillage.filter'), icon: 'home', tone: 'green' }}
                     isPicked={isRunnable}
-                    style={styles.chip}
                     onPress={() => onChange({ isRunnable: !isRunnable })}
                 />
             )}
@@ -44,16 +43,13 @@ export default function ArmyFilters({ filters, knowsVillage, countOf, onChange }
             </View>
             <View role="group" aria-label={t('armies.purpose')} style={styles.group}>
                 {PURPOSES.map((value) => (
-                    <ChoiceTile
+                    <SwitchPill
                         key={value}
-                        role="checkbox"
                         option={{
                             title: t(`layouts.categories.${value}`),
-                            count: countOf({ purpose: value }),
                             ...CATEGORY_LOOK[value],
                         }}
                         isPicked={value === purpose}
-                        style={styles.chip}
                         onPress={() => onChange({ purpose: value === purpose ? null : value })}
                     />
                 ))}
@@ -65,7 +61,7 @@ export default function ArmyFilters({ filters, knowsVillage, countOf, onChange }
 const styles = StyleSheet.create({
     // It runs to the screen's edges, past the padding of the column that it stands in.
     scroller: { flexGrow: 0, marginHorizontal: -GAP.medium },
-    groups: { gap: GAP.small + 2, paddingHorizontal: GAP.medium },
+    groups: { gap: 6, paddingHorizontal: GAP.medium },
     group: { flexDirection: 'row', gap: GAP.tiny },
     chip: { paddingHorizontal: GAP.small },
 });

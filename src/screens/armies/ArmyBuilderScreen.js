@@ -1,6 +1,6 @@
 // Opens empty, on one of My armies (`id`), or on any `link` with an optional `name` and `level`.
 // With `fit`, it opens on the link's army already fitted.
-import { useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
@@ -47,7 +47,9 @@ export default function ArmyBuilderScreen({ navigation, route }) {
 
     const gameLink = linkOf(army);
     const isMoved = Boolean(saved.record) && level !== saved.level;
-    useLeaveGuard(Boolean(gameLink) && (gameLink !== linkOf(saved.army) || isMoved));
+    const hasUnsaved = Boolean(gameLink) && (gameLink !== linkOf(saved.army) || isMoved);
+    // Arming the guard redraws the navigator, which the first tap should not wait for.
+    useLeaveGuard(useDeferredValue(hasUnsaved));
 
     const hallTitle = terms.level('main', level);
     useLayoutEffect(() => {

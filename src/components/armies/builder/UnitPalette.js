@@ -1,5 +1,5 @@
 // Every unit that a group can take, as tiles: a tap adds one, and a hold adds until it is full.
-import { memo, useMemo } from 'react';
+import { createContext, memo, use, useMemo } from 'react';
 
 import { makeOwnership } from '../../../../core/armies/againstVillage.js';
 import { problemInGroup } from '../../../../core/armies/checkArmy.js';
@@ -16,7 +16,9 @@ import Labelled from '../../ui/Labelled';
 import TileGrid from './TileGrid';
 import UnitTile from './UnitTile';
 
-// Memoised, so that a tap redraws one tile of the many.
+// The counts pass the grid by, so that a tap redraws one tile and none of the many around it.
+const Counts = createContext(null);
+
 const AddingTile = memo(function AddingTile({ offer, count, onStep }) {
     const { unit, lock, ...look } = offer;
     const holding = useHoldToRepeat(() => onStep(unit, 1, { stopsAtFull: true }));
@@ -25,6 +27,10 @@ const AddingTile = memo(function AddingTile({ offer, count, onStep }) {
         : { onPress: () => onStep(unit, 1), ...holding };
     return <UnitTile unit={unit} count={count} isPicked={count > 0} {...look} {...actions} />;
 });
+
+function CountedTile(props) {
+    return <AddingTile count={use(Counts).get(props.offer.unit.id) ?? 0} {...props} />;
+}
 
 /** What the hall has not unlocked cannot be added. What only the village lacks is marked, but can. */
 function useSections(group, capacity, levels) {
@@ -62,20 +68,22 @@ function useSections(group, capacity, levels) {
     }, [group, capacity, levels, tables, nameOf, titles, t, terms]);
 }
 
-export default function UnitPalette({ group, stacks, capacity, levels, onStep }) {
-    const counts = new Map(stacks.map(({ unit, count }) => [unit.id, count]));
+const Sections = memo(function Sections({ group, capacity, levels, onStep }) {
     return useSections(group, capacity, levels).map(([title, offers]) => (
         <Labelled key={title} label={title}>
             <TileGrid names={offers.map(({ name }) => name)}>
                 {offers.map((offer) => (
-                    <AddingTile
-                        key={offer.unit.id}
-                        offer={offer}
-                        count={counts.get(offer.unit.id) ?? 0}
-                        onStep={onStep}
-                    />
+                    <CountedTile key={offer.unit.id} offer={offer} onStep={onStep} />
                 ))}
             </TileGrid>
         </Labelled>
     ));
+});
+
+export default function UnitPalette({ stacks, ...sections }) {
+    return (
+        <Counts value={new Map(stacks.map(({ unit, count }) => [unit.id, count]))}>
+            <Sections {...sections} />
+        </Counts>
+    );
 }
