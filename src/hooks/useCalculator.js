@@ -15,12 +15,7 @@ import { useDraft, useOpenedPlan } from './useCalculatorInputs';
  * - `subjectOf(inputs)`, a text that says what a plan is of. Another subject is another plan.
  * - `perVillage`, to keep a draft for each village
  */
-export function useCalculator(tool, defaults, options = {}) {
-    const {
-        tabInput,
-        subjectOf = (some) => some[tabInput],
-        perVillage,
-    } = typeof options === 'string' ? { tabInput: options } : options;
+export function useCalculator(tool, defaults, { tabInput, subjectOf, perVillage } = {}) {
     const draft = useDraft(tool, perVillage);
     const openedPlan = useOpenedPlan(useRoute().params?.planId);
     const isOpenedPlan = openedPlan.opened?.tool === tool;
@@ -45,7 +40,7 @@ export function useCalculator(tool, defaults, options = {}) {
         openedPlan.onRenamed(saveRecord(PLANS, { id: plan.id, name: readPlanName(name) }));
 
     const saved = { ...defaults, ...source.savedInputs };
-    const isSameSubject = Boolean(plan) && subjectOf(saved) === subjectOf(inputs);
+    const isSameSubject = Boolean(plan) && subjectOf?.(saved) === subjectOf?.(inputs);
     const hasChanges = Object.keys(inputs).some(
         (name) => name !== tabInput && !isSame(saved[name], inputs[name]),
     );
