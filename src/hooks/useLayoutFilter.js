@@ -1,6 +1,6 @@
 // What the Layouts tab is narrowed to, and the list that results.
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { hallNamedIn, layoutMatcher, learnLayoutWords } from '../../core/library/layoutSearch.js';
 import { usePreferences } from '../store/preferences';
@@ -33,7 +33,7 @@ export function useLayoutFilter() {
     const [browsedLevel, browse] = useBrowsedHall(village);
     const { choice: category, search: q, chips, field, showAll } = useListFilter();
     const [refinement, setRefinement] = useState(UNREFINED);
-    const unrefine = () => setRefinement(UNREFINED);
+    const unrefine = useCallback(() => setRefinement(UNREFINED), []);
 
     // "TH17 anti-air" looks at that hall for as long as it is typed. A district has no hall to name.
     const words = useSearchWords();
@@ -52,7 +52,7 @@ export function useLayoutFilter() {
         search,
         list,
         field,
-        isNarrowed: Boolean(q || category || refinement.trait || refinement.confirmed),
+        isRefined: Boolean(refinement.trait || refinement.confirmed),
         showAll: { ...showAll, onPress: clear },
         chooseCategory: chips.onChange,
         refine: (change) => setRefinement((current) => ({ ...current, ...change })),

@@ -8,6 +8,8 @@ import { useCopies } from '../store/copies';
 
 // Side by side with the game, on a tablet or a desk, the app never leaves the foreground.
 const DUE_AFTER_MS = 3000;
+// The phone may still be turning upright from the game, which draws the cards anew.
+const SEEN_AFTER_MS = 3000;
 const SHOWN_MS = MINUTE_MS;
 // A phone often ends the app while the game runs, so the question outlives it, but not for long.
 const STALE_AFTER_MS = HOUR_MS;
@@ -43,7 +45,11 @@ export function useOpenQuestion() {
 
     useEffect(() => {
         if (!due) return undefined;
-        return () => useCopies.getState().question === due && dropQuestion();
+        const shownAt = Date.now();
+        return () => {
+            const wasSeen = Date.now() - shownAt > SEEN_AFTER_MS;
+            if (wasSeen && useCopies.getState().question === due) dropQuestion();
+        };
     }, [due]);
 
     return isDue ? question : null;

@@ -1,6 +1,6 @@
 // The frame of the Layouts and Armies tabs: the level as the title, the filters, and the cards.
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { useIsLow, useIsSideways } from '../../hooks/useIsLow';
 import { useWords } from '../../hooks/useWords';
@@ -13,18 +13,18 @@ import SearchAndSort from './SearchAndSort';
 
 /**
  * `strip` continues the header, `search` holds SearchAndSort's props, `note` stands under that row,
- * and the rest are PagedList's. A new `listKey` starts the list at its top.
+ * and the rest are PagedList's. A new `listKey` starts the list at its top. `finer` holds
+ * more filters, as `{chips, isSet, clear}`.
  *
  * What would push the first Copy out of view waits behind a header button: the search row and
- * `finerFilters` on a low screen, and sideways the strip and the filters too.
+ * the finer filters on a low screen, and sideways the strip and the filters too.
  */
 export default function ShelfFrame({
     itemType,
     title,
     strip,
     filters,
-    finerFilters,
-    onHideFinerFilters,
+    finer,
     search,
     note,
     listKey,
@@ -35,23 +35,20 @@ export default function ShelfFrame({
     const isLow = useIsLow();
     const isSideways = useIsSideways();
     const [isOpened, setOpened] = useState(false);
-    const showsSearch = !isLow || isOpened;
-    const showsFilters = !isSideways || isOpened;
+    // What narrows the list stays in view when the phone is turned on its side.
+    const isInUse = isOpened || Boolean(finer?.isSet);
+    const showsSearch = !isLow || isInUse;
+    const showsFilters = !isSideways || isInUse;
+    const { onChangeText } = search;
+    const clearFiner = finer?.clear;
     const scroller = useRef(null);
     useScrollToTop(scroller);
-
-    // What is hidden must not go on narrowing the list.
-    const clearHidden = useEffectEvent(() => {
-        search.onChangeText('');
-        onHideFinerFilters?.();
-    });
-    useEffect(() => {
-        if (!showsSearch) clearHidden();
-    }, [showsSearch]);
 
     useLayoutEffect(() => {
         function toggleSearch() {
             setOpened(!showsSearch);
+            onChangeText('');
+            clearFiner?.();
             scroller.current.scrollToOffset({ offset: 0 });
         }
         const [icon, label] = isSideways
@@ -70,13 +67,12 @@ export default function ShelfFrame({
                 ),
             headerRight: () => <FavouritesLink itemType={itemType} />,
         });
-    }, [navigation, title, itemType, isLow, isSideways, showsSearch, t]);
+    }, [navigation, title, itemType, isLow, isSideways, showsSearch, onChangeText, clearFiner, t]);
 
-    // Once it is typed into, the row stays when the phone is turned on its side.
     const header = showsFilters && (
         <>
             {filters}
-            {showsSearch && finerFilters}
+            {showsSearch && finer?.chips}
             {showsSearch && <SearchAndSort {...search} onFocus={() => setOpened(true)} />}
             {note}
         </>

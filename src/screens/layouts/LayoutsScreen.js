@@ -30,9 +30,9 @@ export default function LayoutsScreen() {
 
     const empty = {
         icon: q ? 'search' : 'grid',
-        title: t(q || search.trait || search.confirmed ? 'common.noMatches' : 'layouts.empty'),
+        title: t(q || filter.isRefined ? 'common.noMatches' : 'layouts.empty'),
         line: t(q ? 'layouts.noMatchesLine' : 'layouts.emptyLine'),
-        action: filter.isNarrowed ? filter.showAll : undefined,
+        action: q || category || filter.isRefined ? filter.showAll : undefined,
     };
     const realms = (
         <SectionTabs
@@ -42,6 +42,7 @@ export default function LayoutsScreen() {
             onChange={filter.chooseRealm}
         />
     );
+    const traits = <TraitChips search={search} countOf={countOf} onChange={filter.refine} />;
     const filters = (
         <>
             {asksHall ? (
@@ -69,8 +70,7 @@ export default function LayoutsScreen() {
             testID="layout-grid"
             list={list}
             filters={filters}
-            finerFilters={<TraitChips search={search} countOf={countOf} onChange={filter.refine} />}
-            onHideFinerFilters={filter.unrefine}
+            finer={{ chips: traits, isSet: filter.isRefined, clear: filter.unrefine }}
             search={{ label: t('layouts.search'), beside: <CardSizeButton />, ...filter.field }}
             empty={empty}
             minCardWidth={layoutCardWidth(large)}
