@@ -22,6 +22,23 @@ const openApp = await sharedBrowser();
 const LINK = madeUpLayoutLink('clan mate', { hall: 15 });
 const TITLE = 'Day 1 <b>&</b> 100% Größe';
 
+/** The taps are stamped 100 ms apart, however long a busy machine takes over `between`. */
+async function doubleTapAround(target, between) {
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    const session = await target.page().context().newCDPSession(target.page());
+    const place = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+    async function tapAt(timestamp) {
+        for (const type of ['mousePressed', 'mouseReleased']) {
+            await session.send('Input.dispatchMouseEvent', { ...place, type, timestamp });
+        }
+    }
+    const seconds = Date.now() / 1000;
+    await tapAt(seconds);
+    await between();
+    await tapAt(seconds + 0.1);
+}
+
 test('a pasted base is kept, synced, and shared in a set that a stranger copies from', async (t) => {
     const site = await startSite(t);
     const player = await site.signUp();
@@ -67,13 +84,20 @@ test('a pasted base is kept, synced, and shared in a set that a stranger copies 
 test('a layout is sent once despite a lost answer, and a double tap approves only it', async (t) => {
     const site = await startSite(t);
     const player = sendersFor(await site.signUp({ displayName: 'Mira' }));
-    const page = await openApp(t, site, { path: '/app/send', as: player });
+    const viewport = { width: 320, height: 568 };
+    const page = await openApp(t, site, { path: '/app/send', as: player, viewport });
     await fill(page, 'Layout link', LINK);
     const picture = await plainPicture(1280, 720).png().toBuffer();
     await chooseFile(page, 'Choose a screenshot', 'base.png', 'image/png', picture);
     await seePicture(page, 1280);
     await pick(page, 'War');
     await fill(page, 'Title', TITLE);
+    await tap(page, 'Send');
+    // On a small phone the refusal is below the fold, unless the form scrolls to it.
+    await eventually(async () => {
+        const { y } = await page.getByText('only if you agree').boundingBox();
+        assert.ok(y < viewport.height - 100);
+    });
     await tap(page, 'It may be shown to everyone', 'switch');
     await tap(page, 'Credit me as Mira', 'switch');
 
@@ -98,8 +122,7 @@ test('a layout is sent once despite a lost answer, and a double tap approves onl
     await seePicture(queue, 1280);
     await tap(queue, 'Open link');
     assert.deepEqual(await openedLinks(queue), [LINK]);
-    await control(queue, 'button', 'Approve').dblclick();
-    await see(queue, 'Dragon rush');
+    await doubleTapAround(control(queue, 'button', 'Approve'), () => see(queue, 'Dragon rush'));
     await tap(queue, 'Decline: Unsuitable');
     await see(queue, 'Nothing is waiting');
 

@@ -124,9 +124,11 @@ test('a full queue takes nothing more, from anyone', async (t) => {
 test('withdrawing erases the words and the picture, but not what is published', async (t) => {
     const { db, player, decide } = await startWithSender(t);
     const { body: sent } = await player.sendLayout();
-    for (const _tap of [1, 2]) {
-        assert.equal((await player.delete(`/submissions/${sent.id}`)).status, 204);
-    }
+    const answers = await times(2, () => player.delete(`/submissions/${sent.id}`));
+    assert.deepEqual(
+        answers.map(({ status }) => status),
+        [204, 204],
+    );
     const { submissions } = await readEveryTable(db);
     assert.doesNotMatch(JSON.stringify(submissions), /Ring of fire|Mira|TH12|Buffer/);
     assert.equal(refusalOf(await decide('approve', sent)), '404 submissionGone');

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { titleFor } from '../../../core/bases/titleFor.js';
 import { ITEM_TYPE_OF_KIND, REASONS_OF_KIND } from '../../../core/submissions/vocabulary.js';
 import { SHELF } from '../../constants/library';
-import { useLinkContents } from '../../hooks/useArmy';
+import { useLinkedArmy } from '../../hooks/useArmy';
 import { useWords } from '../../hooks/useWords';
 import ArmyContents from '../armies/ArmyContents';
 import ActionButton from '../ui/ActionButton';
@@ -16,7 +16,7 @@ import ReviewSummary from './ReviewSummary';
 import WaitingPicture from './WaitingPicture';
 
 function SentArmy({ army }) {
-    return <ArmyContents contents={useLinkContents(army.gameLink)} hall={army.level} />;
+    return <ArmyContents contents={useLinkedArmy(army.gameLink).contents} hall={army.level} />;
 }
 
 /** `queue` is from `useReviewQueue`. */

@@ -102,3 +102,19 @@ test('the queue approves a seen picture with edits, undoes a decline, and yields
     await screen.findByText('This one has already been published.');
     await screen.findByText('Nothing is waiting');
 });
+
+test('the queue shows what is in an army, and says when it would be a duplicate', async () => {
+    const army = { id: 'a', kind: 'army', name: 'Rush', level: 12, gameLink: ARMY_LINK };
+    const words = { difficulty: 'easy', purpose: 'war', sentAt: layout.publishedAt };
+    const holder = { id: 'b', title: 'Dragons', state: 'published' };
+    signIn('curator');
+    openApp('console/queue', {
+        'GET /console/submissions': {
+            items: [{ ...army, ...words, holder, isNeedless: true }],
+            count: 1,
+        },
+    });
+    await screen.findByText('Lightning Spell');
+    await screen.findByText('“Dragons” is published with this link already.');
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
