@@ -67,7 +67,8 @@ export async function offerPictures(app, publishers, closing) {
     printLine('Downloading. The cards fill in as their pictures arrive.');
     const downloader = downloaderOf(app);
     await downloader.start(publishers.map(({ host }) => host));
-    const { saved, failed, total } = await downloader.whenEnded();
+    const { saved, failed, total, failures } = await downloader.whenEnded();
     printLine(`Pictures: ${figure(saved)} saved, ${figure(failed)} failed.`);
+    if (failed > 0) printLine(`The first failure: ${failures[0].reason.message}`);
     if (saved < total) printLine(`To fetch the rest, open ${IN_CONSOLE}.`);
 }

@@ -9,9 +9,9 @@ import { LATE_MS, believedTime } from './visitors.js';
  * first of the day, signed in or not. Another account on the same device is another person.
  */
 async function recordCopy(db, copy, { name, userId, device }) {
-    const isFirst = await insertIfNew(db, 'copies', { ...copy, visitor: name, userId });
-    if (!userId || !device) return isFirst;
-    if (await insertIfNew(db, 'copies', { ...copy, visitor: device, userId })) return isFirst;
+    if (!(await insertIfNew(db, 'copies', { ...copy, visitor: name, userId }))) return false;
+    if (!userId || !device) return true;
+    if (await insertIfNew(db, 'copies', { ...copy, visitor: device, userId })) return true;
 
     const { numUpdatedRows: madeAsGuest } = await db
         .updateTable('copies')
@@ -19,7 +19,7 @@ async function recordCopy(db, copy, { name, userId, device }) {
         .where((eb) => eb.and({ ...copy, visitor: device }))
         .where('userId', 'is', null)
         .executeTakeFirst();
-    return isFirst && !madeAsGuest;
+    return !madeAsGuest;
 }
 
 /** Counts a copy once for each person, item and UTC day, within the day's allowances. */

@@ -23,11 +23,11 @@ export async function listPublishers(db) {
 }
 
 function describeFailure(layout, error) {
-    const { code, details } =
+    const reason =
         error instanceof RuleError
             ? error
             : new RuleError('pictureUnreachable', { host: publisherOf(layout) });
-    return { id: layout.id, title: layout.title, reason: { code, details } };
+    return { id: layout.id, title: layout.title, reason };
 }
 
 /** `onFinished(layout, error)` is called for each picture, with no error if it was saved. */

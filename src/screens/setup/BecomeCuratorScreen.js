@@ -1,5 +1,4 @@
 // Where the address that a new server prints leads. Each step has one button.
-import ActionButton from '../../components/ui/ActionButton';
 import Notice from '../../components/ui/Notice';
 import Placeholder from '../../components/ui/Placeholder';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
@@ -15,18 +14,13 @@ export default function BecomeCuratorScreen({ navigation, route }) {
     const { check, accept } = useCuratorInvitation(route.params.token);
 
     const step = (name, icon, action) => (
-        <ScreenFrame
-            footer={
-                <>
-                    {name === 'accept' && accept.error && <Notice error={accept.error} />}
-                    <ActionButton title={t(`becomeCurator.${name}.action`)} {...action} />
-                </>
-            }
-        >
+        <ScreenFrame>
+            {name === 'accept' && accept.error && <Notice error={accept.error} />}
             <Placeholder
                 icon={icon}
                 title={t(`becomeCurator.${name}.title`)}
                 line={t(`becomeCurator.${name}.line`, { email: profile?.email })}
+                action={{ title: t(`becomeCurator.${name}.action`), kind: 'primary', ...action }}
             />
         </ScreenFrame>
     );
