@@ -12,8 +12,9 @@ export default function PlayersOnly({ children }) {
     if (useProfile()) return children;
 
     const signIn = () => navigation.navigate(SCREEN.signIn);
+    // Without a key, a child's frame would reuse this one, and on web never get its scroll ref.
     return (
-        <ScreenFrame>
+        <ScreenFrame key="guest">
             <Placeholder
                 icon="cloud-upload"
                 title={t('submit.signIn')}
