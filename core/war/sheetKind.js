@@ -1,3 +1,4 @@
+import { RuleError } from '../RuleError.js';
 import {
     choiceField,
     listField,
@@ -29,11 +30,16 @@ export const LEAGUE_SHEETS = {
         warSize: optional(wholeField(1, 50)),
         rule: choiceField(BONUS_RULES, 'stars'),
         // Null while the rule chooses. With `givenAt`, these are the season's recipients.
-        bonusIds: optional(listField(100)),
+        bonusIds: optional({ ...listField(100), items: textField(TAG_TEXT_LIMIT) }),
         givenAt: optional(textField(40)),
         always: objectField({}),
         away: objectField({}),
         starsPerAttack: wholeField(1, STARS_PER_ATTACK, USUAL_STARS_PER_ATTACK),
+    },
+    check({ away }) {
+        if (!Object.values(away).every(Array.isArray)) {
+            throw new RuleError('recordInvalid', { field: 'away' });
+        }
     },
     idOf: ({ clanTag, seasonId }) => `${clanTag}_${seasonId}`.replace(/[^\w-]/g, '').slice(0, 64),
 };

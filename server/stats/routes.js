@@ -8,7 +8,7 @@ import { NO_CONTENT, pageOf } from '../http/answers.js';
 import { idParams, integer, object, oneOf, text } from '../http/schemas.js';
 import { CLAN, CURRENT_WAR, FOLLOW, PLAYER, SNAPSHOT } from './answers.js';
 import { readCurrentWar } from './currentWar.js';
-import { addFollow, listFollows, removeFollow } from './follows.js';
+import { addFollow, keepName, listFollows, removeFollow } from './follows.js';
 import { isMissing, settled, toProblem } from './outcomes.js';
 import { readProfile } from './profiles.js';
 import { deleteOldSnapshots, findLastProfile, listSnapshots } from './snapshots.js';
@@ -81,7 +81,10 @@ export default async function statsRoutes(app) {
     async function liveOrLast(request, subjectKind) {
         const subject = subjectOf({ ...request.params, kind: subjectKind });
         const { value, error } = await settled(readProfile(app, subject, askedBy(request)));
-        if (!error) return value;
+        if (!error) {
+            await keepName(db, value);
+            return value;
+        }
         const last = !isMissing(error) && (await findLastProfile(db, subject));
         if (!last) throw error;
         return { ...last, stale: toProblem(error) };
