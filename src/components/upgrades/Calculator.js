@@ -1,6 +1,4 @@
 // One way in, with its answer.
-import { useDeferredValue } from 'react';
-
 import { resultOf } from '../../../core/upgrades/inputs.js';
 import { momentIn } from '../../../core/upgrades/timeline.js';
 import CalculatorFrame from '../plans/CalculatorFrame';
@@ -14,17 +12,14 @@ import { useScheduleWords } from './useScheduleWords';
 export default function Calculator({ calculator, way, tabs, opensPins, onOpenBoard }) {
     const { t, names } = useScheduleWords();
     const planner = useSchedule(calculator, way);
-    const { schedule, error, now } = planner;
+    const { schedule, error, now, isUnfiled } = planner;
     const moment = schedule && momentIn(schedule, now);
-    // A first export brings a whole screen with it, so its answer is drawn alone before the rest.
-    const hadSchedule = useDeferredValue(Boolean(schedule));
-    const isAnswerAlone = way === 'export' && Boolean(schedule) && !hadSchedule;
 
     return (
         <CalculatorFrame
             calculator={planner.calculator}
             result={schedule && resultOf(schedule)}
-            hasInput={Boolean(schedule) && !isAnswerAlone}
+            hasInput={Boolean(schedule) && !isUnfiled}
             suggestedName={
                 schedule?.hall ? names.hall(schedule.base, schedule.hall) : t('upgrades.yourList')
             }
@@ -38,7 +33,7 @@ export default function Calculator({ calculator, way, tabs, opensPins, onOpenBoa
                     lines={[t(`upgrades.emptyLines.${way}`)]}
                 />
             )}
-            {!isAnswerAlone && (
+            {!isUnfiled && (
                 <CalculatorBody
                     planner={planner}
                     moment={moment}

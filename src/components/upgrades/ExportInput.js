@@ -1,35 +1,28 @@
 // The way in from the game's own export. It goes to its village, or into the plan that is open.
-import { useEffect } from 'react';
-
+import { attempt } from '../../../core/RuleError.js';
 import { withFreshExport } from '../../../core/upgrades/carryOn.js';
 import { lastingChoices } from '../../../core/upgrades/choices.js';
-import { planNewHall } from '../../../core/upgrades/plans.js';
 import { readExport } from '../../../core/upgrades/readExport.js';
 import { fileExport } from '../../actions/fileExport';
 import { changeVillageChoices } from '../../actions/planning';
 import { useTables } from '../../hooks/useTables';
-import { showToast } from '../../store/toasts';
+import { useVillages } from '../../hooks/useVillages';
+import { showFailure, showToast } from '../../store/toasts';
 import ListRow from '../ui/ListRow';
 import ExportField from './ExportField';
 import { startingAt } from './startingAt';
 import { useExportPaste } from './useExportPaste';
 import { useScheduleWords } from './useScheduleWords';
 
-const REHEARSAL_DELAY_MS = 400;
-const rehearse = () => planNewHall(15, { builders: 5, heroesAtOnce: 2, isLive: true });
+// Long enough for a frame to be drawn.
+const DRAWING_MS = 50;
 
 export default function ExportInput({ planner }) {
-    const { calculator, village, inputs, choices, schedule } = planner;
+    const { calculator, village, inputs, choices, schedule, setUnfiled } = planner;
     const { t, format, names } = useScheduleWords();
     const tables = useTables();
     const exported = inputs.village;
-
-    // A browser runs code slowly the first time. The player is off copying, so that time is now.
-    const isEmpty = !exported;
-    useEffect(() => {
-        const timer = isEmpty && setTimeout(rehearse, REHEARSAL_DELAY_MS);
-        return () => clearTimeout(timer);
-    }, [isEmpty]);
+    const isFirst = useVillages().every((some) => !some.exported) && !exported;
 
     function keepInVillage(text, how) {
         const filed = fileExport(text, how);
@@ -38,11 +31,21 @@ export default function ExportInput({ planner }) {
             changeVillageChoices(filed.id, lastingChoices(choices), tables);
     }
 
+    /** Filing a first village redraws every tab of the app, so its answer is drawn before that. */
+    function keepFirst(text) {
+        setUnfiled({ exported: readExport(text), planning: {} });
+        setTimeout(() => {
+            const { error } = attempt(() => fileExport(text));
+            setUnfiled(undefined);
+            if (error) showFailure(error);
+        }, DRAWING_MS);
+    }
+
     const paste = useExportPaste((text, how) => {
-        if (calculator.isOpenedPlan)
-            calculator.change(
-                withFreshExport(inputs, readExport(text), startingAt(Date.now()), how),
-            );
+        if (calculator.isOpenedPlan) {
+            const start = startingAt(Date.now());
+            calculator.change(withFreshExport(inputs, readExport(text), start, how));
+        } else if (isFirst) return keepFirst(text);
         else keepInVillage(text, how);
         showToast(t('upgrades.export.read'), 'green');
     });

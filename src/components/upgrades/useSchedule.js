@@ -2,7 +2,7 @@
 // - a village's are its export and journal, and it is planned afresh each minute
 // - a saved plan keeps its start, and is taken to be followed until it is changed
 // - anything else starts now
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
 import { NO_POTIONS, carryOn, isUnderWay } from '../../../core/upgrades/carryOn.js';
@@ -43,7 +43,10 @@ export function useSchedule(calculator, way) {
     const now = useNow();
     const active = useActiveVillage();
     const { plan, isOpenedPlan } = calculator;
-    const village = way === 'export' && !isOpenedPlan && active?.exported ? active : undefined;
+    // A first export stands in for its village until it is filed, a moment after the paste.
+    const [unfiled, setUnfiled] = useState();
+    const shown = active?.exported ? active : unfiled;
+    const village = way === 'export' && !isOpenedPlan ? shown : undefined;
 
     const own = useMemo(
         () => ({ ...calculator.inputs, ...switchWay(calculator.inputs, way) }),
@@ -99,6 +102,8 @@ export function useSchedule(calculator, way) {
     return {
         calculator: { ...calculator, inputs, isSameSubject, isEdited, onSaved },
         village,
+        isUnfiled: Boolean(unfiled),
+        setUnfiled,
         inputs,
         inputsNow,
         choices: shownChoices(inputs, village, now),
