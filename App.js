@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './src/api/queryClient';
 import LaunchGate from './src/components/app/LaunchGate';
+import ArmiesAhead from './src/components/armies/ArmiesAhead';
 import AppNavigator from './src/navigation/AppNavigator';
 import { preloadTabs } from './src/navigation/screenTable';
 
@@ -15,6 +16,7 @@ export default function App() {
                 <LaunchGate onSettled={preloadTabs}>
                     <StatusBar style="light" />
                     <AppNavigator />
+                    <ArmiesAhead />
                 </LaunchGate>
             </QueryClientProvider>
         </SafeAreaProvider>
