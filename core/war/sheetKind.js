@@ -19,7 +19,7 @@ export const LEAGUE_SHEETS = {
     name: 'leagueSheets',
     path: '/league-sheets',
     limit: 200,
-    sizeLimit: 5000,
+    sizeLimit: 4500,
     fullCode: 'leagueSheetsFull',
     fields: {
         clanTag: textField(TAG_TEXT_LIMIT),

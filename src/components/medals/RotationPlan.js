@@ -33,6 +33,7 @@ export default function RotationPlan({ squad, choices, result, onChoose, childre
             <NextLineUp plan={plan} preparedIds={squad.preparedIds} warSize={result.warSize} />
             <Panel>
                 <ChoiceTiles
+                    columns={STARS_PER_ATTACK}
                     label={t('week.plan.starsPerAttack')}
                     options={numbersFrom(1, STARS_PER_ATTACK).map((count) => ({
                         value: count,
