@@ -69,7 +69,7 @@ test("a chat message is checked, fitted to the player's hall and copied", async 
     assert.equal(await lastCopied(page), linkTo('u8x53-5x8-7x5-1x1s5x2-1x5'));
 
     await tap(page, 'Undo');
-    await seeMeter(page, 'Troops: 300 of 280');
+    await seeMeter(page, 'Troops: 300/280');
 });
 
 test('two whole cards of large armies fit on a phone', async (t) => {
@@ -97,7 +97,7 @@ test('an army is built on a small phone, kept across a restart, edited and delet
     });
     await control(page, 'button', 'Add Dragon').hover();
     await page.mouse.down();
-    await seeMeter(page, 'Troops: 300 of 300');
+    await seeMeter(page, 'Troops: 300/300');
     await page.mouse.up();
     await tap(page, 'Add Balloon');
     await see(page, 'The troops take 305 space');
@@ -106,7 +106,7 @@ test('an army is built on a small phone, kept across a restart, edited and delet
     await tap(page, 'Type the counts');
     await page.getByRole('textbox', { name: 'Archer' }).fill('');
     await tap(page, 'Done');
-    await seeMeter(page, 'Troops: 285 of 300');
+    await seeMeter(page, 'Troops: 285/300');
 
     await turnTo(page, 'Siege Machines');
     await tap(page, 'Add Battle Blimp');

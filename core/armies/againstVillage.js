@@ -34,7 +34,8 @@ function topLevelAt(hall, { gameId }, tables) {
 
 /**
  * What a village `{hall, levels}` makes of an army: the hall's `problems`, the units that it is
- * `missing`, and those that are `low`, each `{unit, level, top}`. Clan mates fill the castle. Without
+ * `missing`, and those that are `low`, each `{unit, level, top}`, lowest first.
+ * Clan mates fill the castle. Without
  * `levels`, only the hall is checked.
  */
 export function checkAgainstVillage(army, { hall, levels }, tables = bundledTables) {
@@ -52,5 +53,6 @@ export function checkAgainstVillage(army, { hall, levels }, tables = bundledTabl
         const top = topLevelAt(hall, trained, tables);
         if (level <= top * FAR_BELOW && top - level >= LEAST_GAP) low.push({ unit, level, top });
     }
+    low.sort((a, b) => a.level / a.top - b.level / b.top);
     return { problems, missing, low, canRun: problems.length === 0 && missing.length === 0 };
 }

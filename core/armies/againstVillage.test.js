@@ -33,7 +33,7 @@ test('a Super Troop needs its troop at the level that boosts it', () => {
 test('a low level is told, and does not stop the army', () => {
     assert.deepEqual(check('h0e1u5x8', { [DRAGON]: 4, [KING]: 30, [RAGE_VIAL]: 1 }), {
         missing: [],
-        low: ['Dragon 4/7', 'Barbarian King 30/65', 'Rage Vial 1/15'],
+        low: ['Rage Vial 1/15', 'Barbarian King 30/65', 'Dragon 4/7'],
         canRun: true,
     });
 });

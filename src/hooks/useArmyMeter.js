@@ -10,13 +10,11 @@ export function useMeterLook() {
     return ({ name, used, isUncertain, room }) => {
         const part = PART_MEASURED[name];
         const isDonated = GROUPS[name]?.isDonated;
+        const title = isDonated ? t('armies.inCastle', { name: titles[part] }) : titles[part];
+        const figures = `${used}${isUncertain ? '+' : ''}/${room}`;
         return {
-            label: t(isUncertain ? 'armies.meterUncertain' : 'armies.meter', {
-                name: isDonated ? t('armies.inCastle', { name: titles[part] }) : titles[part],
-                used,
-                room,
-            }),
-            figures: `${used}${isUncertain ? '+' : ''}/${room}`,
+            label: `${title}: ${figures}`,
+            figures,
             icon: PART_LOOK[part].icon,
             tone: used > room ? 'red' : PART_LOOK[isDonated ? 'castle' : part].tone,
             share: used / room,

@@ -45,5 +45,5 @@ const useStyles = themedStyles((theme) => ({
     // A flex child is otherwise as wide as its longest word, and a name may be one long word.
     name: { flex: 1, minWidth: 0 },
     foot: { justifyContent: 'flex-end', paddingHorizontal: INSET, paddingVertical: GAP.small },
-    marks: { flexGrow: 1, flexShrink: 1, flexBasis: 90, alignItems: 'flex-start', gap: 2 },
+    marks: { flexGrow: 1, flexShrink: 1, flexBasis: 70, alignItems: 'flex-start', gap: 2 },
 }));

@@ -1,5 +1,7 @@
 // Whether a hall can train an army, or with its `levels` a village: every problem, what it lacks or
 // has at a low level, and whatever could not be checked. Green is only for what is certain.
+import { useState } from 'react';
+
 import { checkAgainstVillage } from '../../../core/armies/againstVillage.js';
 import { checkArmy, doubtsAboutSize } from '../../../core/armies/checkArmy.js';
 import { findUnit } from '../../../core/armies/units.js';
@@ -7,14 +9,19 @@ import { useArmyWords } from '../../hooks/useArmy';
 import { useTables } from '../../hooks/useTables';
 import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
+import ActionButton from '../ui/ActionButton';
 import Labelled from '../ui/Labelled';
 import Notice from '../ui/Notice';
 import FindingList from './FindingList';
 import UnitList from './UnitList';
 
+// A rushed village has nearly everything low, which would bury the rest of the page.
+const LOWEST_SHOWN = 6;
+
 export default function ArmyVerdict({ army, hall, levels }) {
     const { t, terms } = useWords();
     const { nameOf } = useArmyWords();
+    const [showsAllLow, setShowsAllLow] = useState(false);
     const tables = useTables();
     const { problems, missing, low, canRun } = checkAgainstVillage(army, { hall, levels }, tables);
     const doubts = [
@@ -60,10 +67,20 @@ export default function ArmyVerdict({ army, hall, levels }) {
             )}
             {listOf(
                 t('myVillage.low', { hall }),
-                low.map(({ unit, level, top }) => ({
-                    unit,
-                    detail: t('myVillage.levelOf', { level, top }),
-                })),
+                low
+                    .slice(0, showsAllLow ? undefined : LOWEST_SHOWN)
+                    .map(({ unit, level, top }) => ({
+                        unit,
+                        detail: t('myVillage.levelOf', { level, top }),
+                    })),
+            )}
+            {!showsAllLow && low.length > LOWEST_SHOWN && (
+                <ActionButton
+                    compact
+                    kind="plain"
+                    title={`${t('common.showAll')} (${low.length})`}
+                    onPress={() => setShowsAllLow(true)}
+                />
             )}
         </>
     );

@@ -108,7 +108,7 @@ test('a link is checked offline, and a spell of unknown size is not vouched for'
 
     await type('Army link', 's5x2-1x153');
     await screen.findByText(/The space of Heroic Spell is not known/);
-    expect(screen.getByLabelText('Spells: more than 11 of 11')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spells: 11+/11')).toBeOnTheScreen();
     expect(screen.queryByText(/can train this army/)).toBeNull();
 
     await type('Army link', `${linkTo('u4x107')}…`);
@@ -129,7 +129,7 @@ test("the builder offers a curator's new hall and unit", async () => {
     openApp('armies/builder');
     fireEvent.press(await screen.findByLabelText('Add Newcomer'));
 
-    expect(screen.getByLabelText('Troops: 40 of 400')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Troops: 40/400')).toBeOnTheScreen();
     fireEvent.press(screen.getByLabelText('Copy this army'));
     expect(Linking.openURL).toHaveBeenCalledWith(linkTo('u1x107'));
 });
@@ -143,7 +143,7 @@ test('a held tile adds until the camp is full, and a locked one adds nothing', a
     await press('Root Rider, locked: Town Hall 15');
 
     await screen.findByText('Root Rider is locked until Town Hall 15.');
-    expect(screen.getByLabelText('Troops: 270 of 280')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Troops: 270/280')).toBeOnTheScreen();
 });
 
 test('a hero comes back with its pet, and a pet that changes hero is told', async () => {

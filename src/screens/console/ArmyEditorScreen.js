@@ -6,25 +6,18 @@ import { emptyArmy } from '../../../core/armies/armyShape.js';
 import { lowestHall } from '../../../core/armies/checkArmy.js';
 import { readPastedArmy } from '../../../core/armies/pastedArmy.js';
 import { VIDEO_ADDRESS_LIMIT, readVideoAddress } from '../../../core/armies/videoAddress.js';
-import {
-    DEFAULT_PURPOSE,
-    DIFFICULTIES,
-    NOTES_LIMIT,
-    PURPOSES,
-} from '../../../core/armies/vocabulary.js';
+import { DEFAULT_PURPOSE, DIFFICULTIES } from '../../../core/armies/vocabulary.js';
 import { libraryLevels } from '../../../core/library/levels.js';
-import { TITLE_LIMIT } from '../../../core/library/vocabulary.js';
 import { readArmyLink, writeArmyLink } from '../../../core/links/armyLink.js';
 import ArmyWorkbench from '../../components/armies/builder/ArmyWorkbench';
 import EditorActions from '../../components/console/EditorActions';
-import ChoiceTiles from '../../components/ui/ChoiceTiles';
+import ArmyWordsFields from '../../components/submissions/ArmyWordsFields';
 import Notice from '../../components/ui/Notice';
 import Panel from '../../components/ui/Panel';
 import PasteField from '../../components/ui/PasteField';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import TextField from '../../components/ui/TextField';
-import { CATEGORY_LOOK } from '../../constants/library';
 import { useArmyHall } from '../../hooks/useArmy';
 import { useItemEditor } from '../../hooks/useItemEditor';
 import { useTables } from '../../hooks/useTables';
@@ -97,40 +90,7 @@ export default function ArmyEditorScreen() {
                     onChangeText={paste}
                 />
                 {pasted.mayBeCut && <Notice tone="amber" text={t('armyCheck.mayBeCut')} />}
-                <TextField
-                    label={t('armyBuilder.name')}
-                    error={editor.errorOf('name')}
-                    maxLength={TITLE_LIMIT}
-                    value={form.name}
-                    onChangeText={(name) => change({ name })}
-                />
-                <ChoiceTiles
-                    label={t('armies.difficulty')}
-                    options={DIFFICULTIES.map((value) => ({
-                        value,
-                        title: t(`armies.difficulties.${value}`),
-                    }))}
-                    value={form.difficulty}
-                    onChange={(difficulty) => change({ difficulty })}
-                />
-                <ChoiceTiles
-                    label={t('armies.purpose')}
-                    options={PURPOSES.map((value) => ({
-                        value,
-                        title: t(`layouts.categories.${value}`),
-                        ...CATEGORY_LOOK[value],
-                    }))}
-                    value={form.purpose}
-                    onChange={(purpose) => change({ purpose })}
-                />
-                <TextField
-                    multiline
-                    label={t('armies.notes')}
-                    hint={t('armyEditor.notesHint')}
-                    maxLength={NOTES_LIMIT}
-                    value={form.notes}
-                    onChangeText={(notes) => change({ notes })}
-                />
+                <ArmyWordsFields {...editor} notesHint={t('armyEditor.notesHint')} />
                 <TextField
                     exact
                     inputMode="url"

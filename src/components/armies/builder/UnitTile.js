@@ -43,12 +43,12 @@ export default function UnitTile({
             {isLocked ? (
                 <Glyph name="lock-closed" size={13} style={styles.note} />
             ) : (
-                <AppText size="caption" tone="soft" style={styles.note}>
+                <AppText aria-hidden size="caption" tone="soft" style={styles.note}>
                     {note}
                 </AppText>
             )}
             {count > 0 && (
-                <View style={styles.count}>
+                <View aria-hidden style={styles.count}>
                     <AppText size="caption" bold center tone="onFill">
                         {count}
                     </AppText>
