@@ -35,8 +35,7 @@ function topLevelAt(hall, { gameId }, tables) {
 /**
  * What a village `{hall, levels}` makes of an army: the hall's `problems`, the units that it is
  * `missing`, and those that are `low`, each `{unit, level, top}`, lowest first.
- * Clan mates fill the castle. Without
- * `levels`, only the hall is checked.
+ * Clan mates fill the castle. Without `levels`, only the hall is checked.
  */
 export function checkAgainstVillage(army, { hall, levels }, tables = bundledTables) {
     const { problems } = checkArmy(army, hall, tables);

@@ -1,4 +1,5 @@
 // A unit to choose: its glyph over its name, a `note` in one corner and its `count` in the other.
+// The corners lie over the button, not in it, so that its spoken name holds all of its text.
 import { View } from 'react-native';
 
 import { themedStyles } from '../../../hooks/useTheme';
@@ -22,24 +23,26 @@ export default function UnitTile({
 }) {
     const styles = useStyles();
     return (
-        <Tappable
-            style={[styles.tile, isLocked && styles.locked, isPicked && styles.picked]}
-            {...props}
-        >
-            <UnitGlyph id={unit.gameId} kind={unit.kind} size={36} isMuted={isLocked} />
-            <AppText
-                size="caption"
-                center
-                tone={isLocked ? 'soft' : undefined}
-                style={[styles.name, { fontSize: tileFontSizeOf(name) }]}
+        <View style={styles.frame}>
+            <Tappable
+                style={[styles.tile, isLocked && styles.locked, isPicked && styles.picked]}
+                {...props}
             >
-                {name}
-            </AppText>
-            {Boolean(detail) && (
-                <AppText size="caption" center tone="soft" style={styles.name}>
-                    {detail}
+                <UnitGlyph id={unit.gameId} kind={unit.kind} size={36} isMuted={isLocked} />
+                <AppText
+                    size="caption"
+                    center
+                    tone={isLocked ? 'soft' : undefined}
+                    style={[styles.name, { fontSize: tileFontSizeOf(name) }]}
+                >
+                    {name}
                 </AppText>
-            )}
+                {Boolean(detail) && (
+                    <AppText size="caption" center tone="soft" style={styles.name}>
+                        {detail}
+                    </AppText>
+                )}
+            </Tappable>
             {isLocked ? (
                 <Glyph name="lock-closed" size={13} style={styles.note} />
             ) : (
@@ -54,11 +57,12 @@ export default function UnitTile({
                     </AppText>
                 </View>
             )}
-        </Tappable>
+        </View>
     );
 }
 
 const useStyles = themedStyles((theme) => ({
+    frame: { flexGrow: 1, userSelect: 'none' },
     tile: {
         flexGrow: 1,
         alignItems: 'center',
@@ -69,16 +73,16 @@ const useStyles = themedStyles((theme) => ({
         borderColor: theme.line,
         borderRadius: CORNER.small,
         backgroundColor: theme.card,
-        userSelect: 'none',
     },
     locked: { borderStyle: 'dashed', backgroundColor: 'transparent' },
     picked: { borderColor: theme.tones.violet.ink },
     name: { maxWidth: '100%', lineHeight: 14 },
-    note: { position: 'absolute', top: 1, left: 2 },
+    note: { position: 'absolute', top: 3, left: 4, pointerEvents: 'none' },
     count: {
         position: 'absolute',
-        top: -2,
-        right: -2,
+        top: 0,
+        right: 0,
+        pointerEvents: 'none',
         minWidth: 22,
         paddingHorizontal: GAP.tiny,
         paddingVertical: 1,
