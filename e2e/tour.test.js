@@ -2,7 +2,7 @@
 // to see. TOUR=armies runs one of them; SHOTS=<folder> saves a picture of every stop and view.
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { sharedBrowser } from './support/browser.js';
 import { accessFaults, fitFaults, switchLanguage } from './support/inspect.js';
@@ -38,24 +38,30 @@ async function inspect(page, name) {
 const tours = await modulesIn(new URL('./tour/', import.meta.url));
 const openApp = await sharedBrowser();
 
-for (const [area, walk] of tours.filter(([name]) => !TOUR || name === TOUR)) {
-    test(`the ${area} screens are accessible, fit, and ask no host but ours`, async (t) => {
-        const faults = [];
-        async function open(site, options) {
-            const page = await openApp(t, site, { ...options, path: 'about:blank' });
-            page.on('request', (request) => {
-                const url = request.url();
-                if (/^http/.test(url) && !url.startsWith(site.address)) faults.push(`asked ${url}`);
-            });
-            page.on('console', (message) => {
-                if (message.text().includes('Content Security Policy')) faults.push(message.text());
-            });
-            await page.goto(options?.path ?? '/');
-            return page;
-        }
-        const stop = async (page, name) => faults.push(...(await inspect(page, `${area}-${name}`)));
+// A tour mostly waits for each view to settle, so several run together.
+describe('the tour', { concurrency: 3 }, () => {
+    for (const [area, walk] of tours.filter(([name]) => !TOUR || name === TOUR)) {
+        test(`the ${area} screens are accessible, fit, and ask no host but ours`, async (t) => {
+            const faults = [];
+            async function open(site, options) {
+                const page = await openApp(t, site, { ...options, path: 'about:blank' });
+                page.on('request', (request) => {
+                    const url = request.url();
+                    if (/^http/.test(url) && !url.startsWith(site.address))
+                        faults.push(`asked ${url}`);
+                });
+                page.on('console', (message) => {
+                    if (message.text().includes('Content Security Policy'))
+                        faults.push(message.text());
+                });
+                await page.goto(options?.path ?? '/');
+                return page;
+            }
+            const stop = async (page, name) =>
+                faults.push(...(await inspect(page, `${area}-${name}`)));
 
-        await walk({ t, open, stop });
-        assert.deepEqual(faults, []);
-    });
-}
+            await walk({ t, open, stop });
+            assert.deepEqual(faults, []);
+        });
+    }
+});

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 
+import { RECORD_KINDS } from '../core/records/kinds.js';
 import { startMockGame } from './testing/mockGame.js';
 import { listRoutes } from './testing/routeList.js';
 import { sampleRequest } from './testing/sampleRequest.js';
@@ -46,7 +47,7 @@ test('with everything failing, the log holds no token, password, key or chat tex
     async function walk(nextClient) {
         for (const route of routes) {
             const { method, url, body } = sampleRequest(route, {
-                body: { ...typed, target: 'es' },
+                body: { ...typed, source: 'en', target: 'es' },
             });
             const client = await nextClient();
             secrets.push(client.token);
@@ -74,7 +75,8 @@ test('200 players behind one address open the app within a minute, pictures incl
     const { thumbUrl } = (await curator.post('/pictures', picture)).body;
     const launch = [
         ...['/health', '/tables', '/layouts', '/layouts/counts'],
-        ...['/account', '/favourites', '/plans', '/reminders'],
+        ...['/armies', '/account', '/favourites', '/reminders'],
+        ...RECORD_KINDS.map(({ path }) => path),
         ...Array(30).fill(thumbUrl),
     ];
 
