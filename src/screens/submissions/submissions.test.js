@@ -114,7 +114,7 @@ test('the queue shows what is in an army, and says when it would be a duplicate'
             count: 1,
         },
     });
-    await screen.findByText('Lightning Spell', { includeHiddenElements: true });
+    await screen.findByText(/Lightning Spell/);
     await screen.findByText('“Dragons” is published with this link already.');
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
