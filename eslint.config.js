@@ -22,6 +22,7 @@ const zones = [
         target,
         from: APP_LAYERS.slice(0, index + 1),
     })),
+    { target: ['./src/screens', './src/components'], from: './src/api' },
     { target: './core', from: ['./src', './server'] },
     { target: './server', from: './src' },
     { target: './src', from: './server' },
@@ -45,6 +46,8 @@ export default [
         languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
         rules: {
             'import/no-restricted-paths': ['error', { zones }],
+            // With no type checker, this is what finds an import of a name that has gone.
+            'import/named': 'error',
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
             'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
@@ -54,7 +57,10 @@ export default [
         files: ['{server,scripts,e2e,bench,plugins}/**', 'core/**/*.test.js', '*.cjs'],
         languageOptions: { globals: globals.node },
     },
-    { files: ['src/**/*.test.js', 'src/testing/**'], languageOptions: { globals: globals.jest } },
+    {
+        files: ['src/**/*.test.js', 'src/testing/**'],
+        languageOptions: { globals: globals.jest },
+    },
     {
         files: ['src/**/*.js'],
         ignores: NOT_SHIPPED,
