@@ -17,6 +17,7 @@ async function afterOneVisit(t, options) {
     const layout = await site.addLayout({ title: 'Ring road', imageUrl: await addPicture(site) });
     const page = await openApp(t, site, options);
     await untilStored(page, 'Ring road');
+    await untilStored(page, 'counts');
     return { site, layout, page };
 }
 

@@ -1,5 +1,4 @@
 // What the Layouts tab is narrowed to, and the list that results.
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { hallNamedIn, layoutMatcher, learnLayoutWords } from '../../core/library/layoutSearch.js';
@@ -42,7 +41,7 @@ export function useLayoutFilter() {
     const matches = useMemo(() => layoutMatcher(q, words), [q, words]);
 
     const search = { village, level, category, ...refinement, sort, q };
-    const list = useShelfList('layout', search, { matches, isWatched: useIsFocused() });
+    const list = useShelfList('layout', search, { matches });
 
     function clear() {
         showAll.onPress();

@@ -1,7 +1,10 @@
 // The shelves as screens read them. A query says which items a list has, and in what order; what
 // each item is comes from the device's one truth, in store/seenItems.js.
+import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { isConfirmed } from '../../core/library/freshness.js';
 import { compareItems } from '../../core/library/order.js';
@@ -65,55 +68,58 @@ function selectSeen(itemType, search, matches, byId) {
         .sort(compareItems(sort));
 }
 
-/**
- * Checks all that the device holds of a level, on each return. While pictures may be arriving it
- * also does so by itself, less often for as long as nothing changes.
- */
-function useRecheck(itemType, place, awaitsPictures) {
-    const waitMs = useRef(PICTURE_WAIT_MS.least);
-    useEffect(() => {
-        waitMs.current = PICTURE_WAIT_MS.least;
-    }, [place, awaitsPictures]);
-
-    useQuery({
-        queryKey: [itemType, 'held', place],
-        async queryFn() {
-            const { least, most } = PICTURE_WAIT_MS;
-            waitMs.current = Math.min(most, 1.5 * waitMs.current);
-            const hasNews = await recheckPlace(itemType, place);
-            if (hasNews) waitMs.current = least;
-            return hasNews;
-        },
-        refetchInterval: () => awaitsPictures && waitMs.current,
-    });
+/** While covers are in view, asks for their pictures: less often for as long as none arrives. */
+function useArrivingPictures(itemType, place, hasCovers) {
+    const watch = useCallback(() => {
+        if (!hasCovers) return undefined;
+        const { least, most } = PICTURE_WAIT_MS;
+        let timer;
+        let isWatching = true;
+        function askAfter(waitMs) {
+            timer = setTimeout(async () => {
+                const isInView = AppState.currentState !== 'background';
+                const hasNews =
+                    isInView && (await recheckPlace(itemType, place).catch(() => false));
+                if (isWatching) askAfter(hasNews ? least : Math.min(most, 1.5 * waitMs));
+            }, waitMs);
+        }
+        askAfter(least);
+        return () => {
+            isWatching = false;
+            clearTimeout(timer);
+        };
+    }, [itemType, place, hasCovers]);
+    useFocusEffect(watch);
 }
 
 /**
  * One level of a shelf. Until the server answers, and when it cannot, the list is made from what the
  * device has seen there, under any filter or order. `matches(item)` then stands in for `search.q`.
- * While it `isWatched`, covers give way to pictures as the server gets them.
  */
-export function useShelfList(itemType, search, { matches, isWatched } = {}) {
+export function useShelfList(itemType, search, { matches } = {}) {
     const { query, items: listed } = usePagedList([itemType, 'list', search], (cursor) =>
         fetchShelfPage(itemType, { ...search, cursor }),
     );
-    const byId = useSeenItems((seen) => seen.byId);
     // A second try is pending again, and must not shorten the list meanwhile.
-    const isError = query.isError || (query.isPending && query.isFetched);
-    const isPending = query.isPending && !isError;
-    const searchText = JSON.stringify(search);
+    const hasFailed = query.isError || (query.isPending && query.isFetched);
 
-    const items = useMemo(() => {
-        const asked = JSON.parse(searchText);
-        const current = listed.map((item) => latestOf(item, asked, byId)).filter(Boolean);
-        if (!isPending && !isError) return current;
+    function selectItems({ byId }) {
+        const current = listed.map((item) => latestOf(item, search, byId)).filter(Boolean);
+        if (!query.isPending && !hasFailed) return current;
 
-        const seen = selectSeen(itemType, asked, matches, byId);
-        return isPending ? seen.slice(0, PAGE_SIZE) : [...new Set([...current, ...seen])];
-    }, [itemType, searchText, matches, listed, byId, isPending, isError]);
+        const seen = selectSeen(itemType, search, matches, byId);
+        return hasFailed ? [...new Set([...current, ...seen])] : seen.slice(0, PAGE_SIZE);
+    }
+    const items = useSeenItems(useShallow(selectItems));
 
-    const awaitsPictures = Boolean(isWatched) && items.some(({ thumbUrl }) => thumbUrl === null);
-    useRecheck(itemType, placeOf(itemType, search), awaitsPictures);
+    // As a query, the check runs on each return to the app and after a curator's save.
+    const place = placeOf(itemType, search);
+    useQuery({ queryKey: [itemType, 'held', place], queryFn: () => recheckPlace(itemType, place) });
+    useArrivingPictures(
+        itemType,
+        place,
+        items.some(({ thumbUrl }) => thumbUrl === null),
+    );
     return { query, items };
 }
 

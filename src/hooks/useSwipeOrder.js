@@ -1,5 +1,5 @@
 // The order of the list that a detail was opened from, so that it can lead on to the next layout.
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
@@ -10,11 +10,13 @@ const useOrder = create(() => ({ source: null, items: [], loadMore: null }));
 /** For a list. It stays the source while a detail lies over it. A paged one passes its query. */
 export function useOfferSwipeOrder(items, { hasNextPage, fetchNextPage } = {}) {
     const source = useId();
-    const isFocused = useIsFocused();
+    const navigation = useNavigation();
     useEffect(() => {
-        if (!isFocused && useOrder.getState().source !== source) return;
-        useOrder.setState({ source, items, loadMore: hasNextPage ? fetchNextPage : null });
-    }, [source, isFocused, items, hasNextPage, fetchNextPage]);
+        const loadMore = hasNextPage ? fetchNextPage : null;
+        const offer = () => useOrder.setState({ source, items, loadMore });
+        if (navigation.isFocused() || useOrder.getState().source === source) offer();
+        return navigation.addListener('focus', offer);
+    }, [navigation, source, items, hasNextPage, fetchNextPage]);
 }
 
 /** For a detail: its `place` among `count`, and `toPrevious` and `toNext` where there is one. */
