@@ -45,6 +45,9 @@ export const recorded = ({ exported, planning }, key, entry, now) => ({
     journal: withEntry(exported, planning?.journal, key, entry, now),
 });
 
+export const hasRecordedIn = ({ planning }, realm) =>
+    Object.values(planning.journal ?? {}).some((entry) => entry.realm === realm);
+
 export const unrecorded = ({ planning }, key) => ({
     ...planning,
     journal: withoutEntry(planning?.journal, key),

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 
 import { attempt } from '../../../core/RuleError.js';
-import { villageChoices } from '../../../core/upgrades/planning.js';
+import { hasRecordedIn, villageChoices } from '../../../core/upgrades/planning.js';
 import { VILLAGES } from '../../../core/villages/villageKind.js';
-import { recordFinish, recordStart, takeBack } from '../../actions/planning';
+import { changeVillageChoices, recordFinish, recordStart, takeBack } from '../../actions/planning';
 import { useFreshRecords } from '../../hooks/useRecords';
 import { useTables } from '../../hooks/useTables';
 import { useVillageName } from '../../hooks/useVillages';
@@ -65,20 +65,45 @@ export default function Board({ villages, tabs, onOpenVillage }) {
             .filter(Boolean)
             .join(' · ');
 
+    function hideBuilderBase({ id }) {
+        const show = (showsBuilderBase) => changeVillageChoices(id, { showsBuilderBase }, tables);
+        act(t('upgrades.board.hidden'), () => {
+            show(false);
+            return () => show(true);
+        });
+    }
+
+    function offerOf(worker) {
+        const { village, realm, queue } = worker;
+        if (realm === 'builder') {
+            // Many players leave the Builder Base alone, and its idle workers would head the board.
+            const isFirst =
+                worker === workers.find((one) => one.village === village && one.realm === realm);
+            if (!isFirst || hasRecordedIn(village, realm)) return undefined;
+            const title = t('upgrades.board.hideRealm', { name: names.realm(realm) });
+            return {
+                icon: 'eye-off-outline',
+                title,
+                trailing: null,
+                onPress: () => hideBuilderBase(village),
+            };
+        }
+        // With no pins the laboratory takes whatever has most time left, which few players want.
+        if (queue !== 'laboratory' || villageChoices(village).pinnedItems.length > 0)
+            return undefined;
+        const onPress = () => onOpenVillage(village, { toPin: true });
+        return { icon: 'pin', title: t('upgrades.board.pinArmy'), onPress };
+    }
+
     function renderWorker(worker) {
         const shared = { worker, title: titleOf(worker), onOpen: () => setOpened({ worker }) };
         if (worker.current) return <BusyWorker {...shared} />;
         if (!worker.isDue) return <WaitingWorker {...shared} />;
-
-        // With no pins the laboratory takes whatever has most time left, which few players want.
-        const { village, realm, queue } = worker;
-        const hasPins = villageChoices(village).pinnedItems.length > 0;
-        const needsPins = realm === 'home' && queue === 'laboratory' && !hasPins;
         return (
             <FreeWorker
                 {...shared}
+                offer={offerOf(worker)}
                 onStart={() => start(worker, worker.next)}
-                onPin={needsPins ? () => onOpenVillage(village, { toPin: true }) : undefined}
             />
         );
     }

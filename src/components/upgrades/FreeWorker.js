@@ -8,8 +8,8 @@ import JobFacts from './JobFacts';
 import { useScheduleWords } from './useScheduleWords';
 import WorkerLine from './WorkerLine';
 
-/** With `onPin`, it offers the way to better advice. */
-export default function FreeWorker({ worker: { next }, title, onStart, onOpen, onPin }) {
+/** `offer`, a ListRow's props, leads to better advice. */
+export default function FreeWorker({ worker: { next }, title, onStart, onOpen, offer }) {
     const { t, names } = useScheduleWords();
     const job = names.job(next);
     const badge = <Badge tone="green" text={t('upgrades.board.idle')} />;
@@ -35,14 +35,7 @@ export default function FreeWorker({ worker: { next }, title, onStart, onOpen, o
                     onPress={onStart}
                 />
             </Row>
-            {onPin && (
-                <ListRow
-                    icon="pin"
-                    tone="violet"
-                    title={t('upgrades.board.pinArmy')}
-                    onPress={onPin}
-                />
-            )}
+            {offer && <ListRow tone="violet" {...offer} />}
         </Panel>
     );
 }

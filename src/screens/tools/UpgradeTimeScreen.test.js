@@ -111,3 +111,12 @@ test("one tap pins an army, and a village's options leave My list alone", async 
     await press('My list', 'tab');
     await screen.findByText('Boosts, sleep and more');
 });
+
+test("the Builder Base's idle workers can be hidden from the board", async () => {
+    fileExport(
+        exportOf({ ...kingAt({ lvl: 38 }), ...newHallLists(5, undefined, 'builder') }, Date.now()),
+    );
+    openApp('tools/upgrades');
+    await press('Hide the Builder Base');
+    await screen.findByText('1 worker is free');
+});
