@@ -11,22 +11,22 @@ export default function HallInput({ planner }) {
     const { inputs, change } = planner;
     const { t, terms, names } = useScheduleWords();
     const tables = useTables();
-    const { base } = inputs.options;
+    const { base: realm } = inputs.options;
     const hall = chosenHall(inputs, tables);
     return (
         <>
             <NumberStepper
-                label={terms.word(base === 'home' ? 'townHall' : 'builderHall')}
+                label={terms.word(realm === 'home' ? 'townHall' : 'builderHall')}
                 min={1}
-                max={topHallOf(base, tables)}
+                max={topHallOf(realm, tables)}
                 value={hall}
                 onChange={(level) =>
-                    change((some) => ({ ...some, halls: { ...some.halls, [base]: level } }))
+                    change((some) => ({ ...some, halls: { ...some.halls, [realm]: level } }))
                 }
             />
             <BuilderStepper planner={planner} />
             <AppText size="caption" tone="soft">
-                {t('upgrades.hall.line', { hall: names.hall(base, hall) })}
+                {t('upgrades.hall.line', { hall: names.hall(realm, hall) })}
             </AppText>
         </>
     );

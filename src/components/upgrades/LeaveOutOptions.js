@@ -13,8 +13,8 @@ import { useScheduleWords } from './useScheduleWords';
 export default function LeaveOutOptions({ choices, schedule, onChange }) {
     const { t, names } = useScheduleWords();
     const [isPicking, setPicking] = useState(false);
-    const { base, leftOutGroups, leftOutItems } = choices;
-    const items = itemsOf(base, useTables());
+    const { base: realm, leftOutGroups, leftOutItems } = choices;
+    const items = itemsOf(realm, useTables());
     const groups = GROUPS.filter((group) => items.some((item) => groupOf(item) === group));
     const planned = items.filter(
         ({ id }) => schedule?.itemIds.includes(id) && !leftOutItems.includes(id),

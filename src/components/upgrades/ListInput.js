@@ -19,10 +19,10 @@ export default function ListInput({ planner }) {
     const tables = useTables();
     const [isPicking, setPicking] = useState(false);
     const [picked, setPicked] = useState(null);
-    const { base } = inputs.options;
-    const entries = inputs.lists[base];
+    const { base: realm } = inputs.options;
+    const entries = inputs.lists[realm];
     const changeEntries = (edit) =>
-        change((some) => ({ ...some, lists: { ...some.lists, [base]: edit(some.lists[base]) } }));
+        change((some) => ({ ...some, lists: { ...some.lists, [realm]: edit(some.lists[realm]) } }));
 
     /** Gives the error that stopped it, if any. */
     const add = (readEntries) =>
@@ -57,7 +57,7 @@ export default function ListInput({ planner }) {
             {isPicking && (
                 <ItemPicker
                     title={t('upgrades.list.item')}
-                    items={itemsOf(base, tables).filter(takesAnything)}
+                    items={itemsOf(realm, tables).filter(takesAnything)}
                     onPick={(id) => setPicked(tables.upgradeDurations[id])}
                     onClose={() => setPicking(false)}
                 />

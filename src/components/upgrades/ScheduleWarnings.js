@@ -5,12 +5,12 @@ import Notice from '../ui/Notice';
 import { useScheduleWords } from './useScheduleWords';
 
 export default function ScheduleWarnings({ schedule }) {
-    const { base, hall, unknownIds, blockedIds, gearUpWaits } = schedule;
+    const { base: realm, hall, unknownIds, blockedIds, gearUpWaits } = schedule;
     const { t, format, names } = useScheduleWords();
-    const top = topHallOf(base, useTables());
+    const top = topHallOf(realm, useTables());
     const warnings = [
         schedule.isHallOutdated && t('upgrades.hallOutdated'),
-        hall > top && t('upgrades.newerHall', { hall: names.hall(base, top) }),
+        hall > top && t('upgrades.newerHall', { hall: names.hall(realm, top) }),
         unknownIds.length > 0 && t('upgrades.unknown', { ids: unknownIds.join(', ') }),
         blockedIds.length > 0 &&
             t('upgrades.blocked', { names: blockedIds.map(names.item).join(', ') }),
