@@ -9,7 +9,7 @@ if (process.argv.includes('export:embed') && !process.env.EXPO_PUBLIC_API_URL?.t
 const config = getDefaultConfig(__dirname);
 
 // The web build sets this to a folder that holds only the icons in use.
-const { CUT_ICONS } = process.env;
+const CUT_ICONS = process.env.CUT_ICONS;
 if (CUT_ICONS) {
     config.resolver.resolveRequest = (context, name, platform) => {
         const isIconFile = /\/Ionicons\.(ttf|json)$/.test(name);
