@@ -60,5 +60,5 @@ const useStyles = themedStyles(() => ({
         borderRadius: CORNER.small,
     },
     compact: { minHeight: TOUCH_SIZE, paddingHorizontal: GAP.small + GAP.tiny, gap: 6 },
-    title: { flexShrink: 1 },
+    title: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -98,5 +98,5 @@ const useStyles = themedStyles((theme) => ({
     scroller: { marginHorizontal: -GAP.tiny },
     form: { gap: GAP.small + GAP.tiny, paddingHorizontal: GAP.tiny },
     tall: { height: '88%' },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
 }));
