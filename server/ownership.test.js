@@ -16,6 +16,7 @@ const NOBODYS_TABLES = [
     'armiesTallies',
     'clocks',
     'curatorInvitations',
+    'erasures',
     'kysely_migration',
     'kysely_migration_lock',
     'layouts',

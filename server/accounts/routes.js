@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
     DISPLAY_NAME_LIMIT,
     EMAIL_LIMIT,
@@ -5,8 +7,8 @@ import {
     readEmail,
 } from '../../core/accounts/credentials.js';
 import { LANGUAGE_CHOICES, THEMES } from '../../core/accounts/preferences.js';
-import { DAY_MS, HOUR_MS } from '../../core/time.js';
-import { eraseDeleted } from '../db/erase.js';
+import { DAY_MS, MINUTE_MS } from '../../core/time.js';
+import { createEraser } from '../db/erase.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { bearerToken } from '../http/access.js';
 import { NO_CONTENT, TEXT, shape } from '../http/answers.js';
@@ -25,6 +27,8 @@ import {
     toProfile,
     updateUser,
 } from './users.js';
+
+const ERASING_WAIT_MS = 5000;
 
 const password = text(200);
 const credentials = { email: text(EMAIL_LIMIT), password };
@@ -84,6 +88,7 @@ const wrongPassword = (code) => new HttpProblem(401, code, { field: 'password' }
 export default async function accountRoutes(app) {
     const { db, now } = app;
     const doorkeeper = createDoorkeeper(app);
+    const erase = createEraser(db);
 
     async function signIn(user, network) {
         await rememberPlace(db, user.id, network, now());
@@ -148,6 +153,8 @@ export default async function accountRoutes(app) {
         await deleteUser(db, user.id);
         // Cached lists may credit the player by name.
         app.answers.clear();
+        // The account is gone whatever comes of this, and the timer tries again.
+        await Promise.race([erase().catch(() => {}), sleep(ERASING_WAIT_MS, null, { ref: false })]);
         return reply.code(204).send();
     });
 
@@ -157,6 +164,6 @@ export default async function accountRoutes(app) {
             everyMs: DAY_MS,
             run: () => deleteExpiredSessions(db, app.settledNow()),
         },
-        { name: 'erasing', everyMs: HOUR_MS, run: () => eraseDeleted(db) },
+        { name: 'erasing', everyMs: MINUTE_MS, run: erase },
     );
 }

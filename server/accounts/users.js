@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DISPLAY_NAME_LIMIT, readEmail } from '../../core/accounts/credentials.js';
-import { eraseDeleted } from '../db/erase.js';
+import { noteErasure } from '../db/erase.js';
 import { insertIfNew } from '../db/helpers.js';
 import { HttpProblem } from '../http/HttpProblem.js';
 import { FLAG, TEXT, TIME, shape } from '../http/answers.js';
@@ -96,13 +96,12 @@ export const withUserLock = (db, id, work) =>
     db.transaction().execute(async (trx) => work(trx, await updateUser(trx, id, {})));
 
 /** Everything of the user's goes too: each table that names a user cascades. */
-export async function deleteUser(db, id) {
-    await db.transaction().execute(async (trx) => {
+export const deleteUser = (db, id) =>
+    db.transaction().execute(async (trx) => {
         await orphanSessionsOf(trx, id);
         await trx.deleteFrom('users').where('id', '=', id).execute();
+        await noteErasure(trx);
     });
-    await eraseDeleted(db);
-}
 
 export const hasCurator = async (db) =>
     Boolean(

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, Migrator, sql } from 'kysely';
+import { Kysely, Migrator } from 'kysely';
 
 import { migrations } from './migrations/index.js';
 
@@ -15,11 +15,10 @@ const places = new WeakMap();
 /** What another process gives `openDatabase` to reach `db`. One in memory has no place. */
 export const placeOf = (db) => places.get(db);
 
-/** Gives the names of the migrations that ran. */
 async function migrate(db) {
     const provider = { getMigrations: async () => migrations };
-    const { error, results } = await new Migrator({ db, provider }).migrateToLatest();
-    if (!error) return results.map(({ migrationName }) => migrationName);
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (!error) return;
     await db.destroy();
     throw /previously executed migration/.test(error.message) ? new Error(TOO_NEW) : error;
 }
@@ -30,11 +29,7 @@ async function openSqlite(dataDir) {
     const db = new Kysely({
         dialect: new PatientSqliteDialect(dataDir ? sqliteFileIn(dataDir) : ':memory:'),
     });
-    const ran = await migrate(db);
-    // Before this migration, deleted text stayed in the file's free pages.
-    if (ran.includes('015-accounts-and-clock') && !ran.includes('001-accounts')) {
-        await sql`vacuum`.execute(db);
-    }
+    await migrate(db);
     return db;
 }
 

@@ -36,6 +36,8 @@ export async function up(db) {
         .addColumn('retries', 'integer', startsAt(0))
         .execute();
 
+    await db.schema.createTable('erasures').addColumn('id', 'text', primary).execute();
+
     // The machine's clock may be wrong on this very start, so the data says when it was last in use.
     const lastUsed = Math.max(
         await latest(db, 'snapshots', 'takenAt'),
@@ -45,5 +47,7 @@ export async function up(db) {
     if (lastUsed > 0) {
         const time = new Date(lastUsed).toISOString();
         await db.insertInto('clocks').values({ name: 'settled', time }).execute();
+        // Until now, deleted text stayed in SQLite's file.
+        await db.insertInto('erasures').values({ id: 'earlier deletions' }).execute();
     }
 }
