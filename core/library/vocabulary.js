@@ -1,4 +1,5 @@
-export const VILLAGES = ['main', 'second', 'capital'];
+/** The values of a layout's field `village`. */
+export const LAYOUT_REALMS = ['main', 'second', 'capital'];
 
 export const CATEGORIES = [
     'farming',

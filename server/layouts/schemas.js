@@ -7,14 +7,18 @@ import {
     NOTE_LIMIT,
     TITLE_LIMIT,
     TRAITS,
-    VILLAGES,
+    LAYOUT_REALMS,
 } from '../../core/library/vocabulary.js';
 import { NUMBER, TEXT, TIME, byKey, many, maybe } from '../http/answers.js';
 import { filledText, integer, listOf, oneOf, orNull, text } from '../http/schemas.js';
 
 const ADDRESS_LIMIT = 2000;
 
-const filters = { village: oneOf(VILLAGES), level: integer(0, 99), category: oneOf(CATEGORIES) };
+const filters = {
+    village: oneOf(LAYOUT_REALMS),
+    level: integer(0, 99),
+    category: oneOf(CATEGORIES),
+};
 const traits = listOf(oneOf(TRAITS), TRAITS.length);
 const address = (description) => text(ADDRESS_LIMIT, { description });
 

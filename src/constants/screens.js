@@ -33,13 +33,10 @@ export const SCREEN = {
     translate: 'Translate',
     plans: 'Plans',
     villages: 'Villages',
-    leagueWeek: 'LeagueWeek',
-    upgradePlan: 'UpgradePlan',
 
     signIn: 'SignIn',
     changePassword: 'ChangePassword',
     privacy: 'Privacy',
-    credits: 'Credits',
     becomeCurator: 'BecomeCurator',
 
     console: 'Console',

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { VILLAGES } from '../../core/library/vocabulary.js';
+import { LAYOUT_REALMS } from '../../core/library/vocabulary.js';
 import { useWords } from './useWords';
 
 // An army has only a level, which is a Town Hall.
 const keyOf = ({ village = 'main', level }) => `${village} ${level}`;
-const rankOf = ({ village = 'main' }) => VILLAGES.indexOf(village);
+const rankOf = ({ village = 'main' }) => LAYOUT_REALMS.indexOf(village);
 
 /**
  * Narrows a list that mixes halls. `places` holds a `{village, level}` for each of its entries. Gives

@@ -11,7 +11,7 @@ import {
     ITEM_STATES,
     LACKS,
     SEARCH_LIMIT,
-    VILLAGES,
+    LAYOUT_REALMS,
 } from '../../core/library/vocabulary.js';
 import { readLayoutLink } from '../../core/links/layoutLink.js';
 import { useSettledValue } from './useSettledValue';
@@ -19,10 +19,16 @@ import { useTables } from './useTables';
 
 /** For each filter of a shelf, the values that it can take. */
 function choicesOf(itemType, params, tables) {
-    const village = VILLAGES.includes(params.village) ? params.village : 'main';
+    const village = LAYOUT_REALMS.includes(params.village) ? params.village : 'main';
     const level = libraryLevels(village, tables);
     if (itemType === 'army') return { state: ITEM_STATES, level, difficulty: DIFFICULTIES };
-    return { state: ITEM_STATES, village: VILLAGES, level, category: CATEGORIES, lacks: LACKS };
+    return {
+        state: ITEM_STATES,
+        village: LAYOUT_REALMS,
+        level,
+        category: CATEGORIES,
+        lacks: LACKS,
+    };
 }
 
 export function useShelfFilters(itemType) {

@@ -20,9 +20,9 @@ export function makeTerms(t) {
         resource: (key) => t(`terms.resources.${key}`),
         capitalHall: (level) => word(level === 0 ? 'capitalHall' : 'districtHall'),
         /** A library level as a heading: Town Hall 12, Builder Hall 5 or a district. */
-        level: (village, level) =>
-            village === 'capital'
+        level: (realm, level) =>
+            realm === 'capital'
                 ? district(level)
-                : `${word(village === 'main' ? 'townHall' : 'builderHall')} ${level}`,
+                : `${word(realm === 'main' ? 'townHall' : 'builderHall')} ${level}`,
     };
 }

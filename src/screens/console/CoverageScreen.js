@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { THIN_BELOW } from '../../../core/curation/coverage.js';
 import { CONFIRMED_DAYS } from '../../../core/library/freshness.js';
 import { libraryLevels } from '../../../core/library/levels.js';
-import { CATEGORIES, LACKS, VILLAGES } from '../../../core/library/vocabulary.js';
+import { CATEGORIES, LACKS, LAYOUT_REALMS } from '../../../core/library/vocabulary.js';
 import CoverageCell from '../../components/console/CoverageCell';
 import AppText from '../../components/ui/AppText';
 import Badge from '../../components/ui/Badge';
@@ -23,7 +23,7 @@ import { GAP } from '../../theme';
 
 export default function CoverageScreen() {
     const { t, terms } = useWords();
-    const [village, setVillage] = useState(VILLAGES[0]);
+    const [village, setVillage] = useState(LAYOUT_REALMS[0]);
     const [lacks, setLacks] = useState(null);
     const coverage = useCoverage();
     const levels = libraryLevels(village, useTables());
@@ -56,7 +56,10 @@ export default function CoverageScreen() {
     const villages = (
         <SectionTabs
             label={t('layouts.village')}
-            options={VILLAGES.map((value) => ({ value, title: t(`layouts.villages.${value}`) }))}
+            options={LAYOUT_REALMS.map((value) => ({
+                value,
+                title: t(`layouts.villages.${value}`),
+            }))}
             value={village}
             onChange={setVillage}
         />

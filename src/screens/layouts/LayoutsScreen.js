@@ -1,5 +1,5 @@
 // The core job: it opens on the player's hall, or the last one looked at, one tap from the game.
-import { VILLAGES } from '../../../core/library/vocabulary.js';
+import { LAYOUT_REALMS } from '../../../core/library/vocabulary.js';
 import CardSizeButton from '../../components/layouts/CardSizeButton';
 import CategoryChips from '../../components/layouts/CategoryChips';
 import HallQuestion from '../../components/layouts/HallQuestion';
@@ -37,7 +37,10 @@ export default function LayoutsScreen() {
     const realms = (
         <SectionTabs
             label={t('layouts.village')}
-            options={VILLAGES.map((value) => ({ value, title: t(`layouts.villages.${value}`) }))}
+            options={LAYOUT_REALMS.map((value) => ({
+                value,
+                title: t(`layouts.villages.${value}`),
+            }))}
             value={village}
             onChange={filter.chooseRealm}
         />
