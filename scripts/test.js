@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { SAMPLES_DIR } from '../core/testing/samples.js';
+import { prepareCluster } from '../server/testing/database.js';
 import { startPostgres } from '../server/testing/postgres.js';
 import { findChromium, findPostgres, hasApertiumPairs } from '../server/testing/programs.js';
 import { ROOT } from './shell.js';
@@ -38,8 +39,9 @@ function nodeTests(folders, { ending = '.test.js', env } = {}) {
 }
 
 async function onPostgres() {
-    const cluster = await startPostgres();
+    const cluster = await startPostgres({ waitsForDisk: false });
     try {
+        await prepareCluster(cluster.url);
         return nodeTests(['server'], { env: { TEST_POSTGRES_URL: cluster.url } });
     } finally {
         cluster.stop();

@@ -137,5 +137,6 @@ test('the demo says that it is one, has a curator, and leaves the real data alon
         (await demo.call('POST', '/auth/login', { body: { email, password } })).body.profile.role,
         'curator',
     );
-    assert.match((await runCli(['password', email], env)).stderr, /no database/);
+    const absence = env.DATABASE_URL ? /No account/ : /no database/;
+    assert.match((await runCli(['password', email], env)).stderr, absence);
 });

@@ -23,7 +23,7 @@ function serverUser() {
 }
 
 /** Starts a throwaway cluster on loopback, and gives its `url` and `stop`. */
-export async function startPostgres() {
+export async function startPostgres({ waitsForDisk = true } = {}) {
     const folder = mkdtempSync(join(tmpdir(), 'companion-postgres-'));
     const user = serverUser();
     if (user.uid) chownSync(folder, user.uid, user.gid);
@@ -36,7 +36,8 @@ export async function startPostgres() {
 
     const port = await freePort();
     run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-    run('pg_ctl', '-w', '-l', 'log', '-o', `-p ${port} -h 127.0.0.1 -k "" -N 300`, 'start');
+    const options = `-p ${port} -h 127.0.0.1 -k "" -N 300 -c fsync=${waitsForDisk}`;
+    run('pg_ctl', '-w', '-l', 'log', '-o', options, 'start');
     return {
         url: `postgres://postgres@127.0.0.1:${port}/postgres`,
         stop() {

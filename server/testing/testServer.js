@@ -7,7 +7,7 @@ import { buildApp } from '../app.js';
 import { openDatabase } from '../db/open.js';
 import { readSettings } from '../settings.js';
 import { seedStarters } from '../start.js';
-import { POSTGRES_URL, newPostgresDatabase } from './database.js';
+import { POSTGRES_URL, newMigratedDatabase } from './database.js';
 
 /** Calls the API as one visitor. Each call resolves to `{status, body, headers}`. */
 function clientWith(app, ownHeaders) {
@@ -37,7 +37,7 @@ function clientWith(app, ownHeaders) {
  */
 export async function startTestServer(t, { env = {}, starters = false, at, logger } = {}) {
     const settings = readSettings({ RATE_LIMIT: '0', ...env });
-    const databaseUrl = settings.databaseUrl ?? (POSTGRES_URL && (await newPostgresDatabase()));
+    const databaseUrl = settings.databaseUrl ?? (POSTGRES_URL && (await newMigratedDatabase()));
     const db = await openDatabase({ databaseUrl, dataDir: env.DATA_DIR });
 
     let skippedMs = 0;
