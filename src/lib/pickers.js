@@ -11,8 +11,13 @@ const chosenFile = (picking, failureCode, toChoice = fileOfAsset) =>
         () => Promise.reject(new RuleError(failureCode)),
     );
 
-// "Compatible" makes an iPhone hand over JPEG for its HEIC pictures, which the server cannot read.
-const PICTURES = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
+// The server cannot read HEIC. "Compatible" makes an iPhone hand over JPEG for it. Android does so
+// only below full quality, at which it copies the file as it is and names it .jpeg.
+const PICTURES = {
+    mediaTypes: ['images'],
+    preferredAssetRepresentationMode: 'compatible',
+    quality: 0.95,
+};
 
 export const pickPicture = () => chosenFile(launchImageLibraryAsync(PICTURES), 'pictureUnreadable');
 

@@ -7,6 +7,10 @@ import { CORNER, GAP, TOUCH_SIZE, TYPE_SIZE } from '../../theme';
 import Glyph from './Glyph';
 import Labelled from './Labelled';
 
+// With no limit of its own, Android silently cuts a single line at 5,000 characters. This one is
+// past every rule's, so a text that is too long is refused whole, with the reason.
+const UNCUT = 100_000_000;
+
 /** `bare` hides the label from the eye only. `exact` turns off autocorrection, for links and tags. */
 export default function TextField({
     label,
@@ -31,6 +35,7 @@ export default function TextField({
                 <TextInput
                     aria-label={label}
                     aria-invalid={Boolean(error)}
+                    maxLength={UNCUT}
                     placeholderTextColor={theme.inkSoft}
                     style={[styles.input, props.multiline && styles.tall]}
                     onFocus={() => {

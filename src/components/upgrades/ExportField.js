@@ -1,5 +1,4 @@
 // A good export is read as it is pasted; a bad one stays in view.
-import { EXPORT_TEXT_LIMIT } from '../../../core/upgrades/readExport.js';
 import { useWords } from '../../hooks/useWords';
 import PasteField from '../ui/PasteField';
 
@@ -12,9 +11,6 @@ export default function ExportField({ paste: { take, refused }, isFresh }) {
     return (
         <PasteField
             multiline={false}
-            // Android cuts a line at 5,000 characters unless told otherwise. One more than our
-            // limit lets a longer text be refused as too long.
-            maxLength={EXPORT_TEXT_LIMIT + 1}
             label={t(isFresh ? 'upgrades.export.fresh' : 'upgrades.export.field')}
             placeholder={t('upgrades.export.placeholder')}
             hint={t('upgrades.export.where', menu)}
