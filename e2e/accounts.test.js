@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sharedBrowser, startSite } from './support/browser.js';
-import { control, eventually, fill, openTab, pick, see, seeNo, tap } from './support/page.js';
+import {
+    control,
+    downloaded,
+    eventually,
+    fill,
+    openTab,
+    pick,
+    see,
+    seeNo,
+    tap,
+} from './support/page.js';
 
 const openApp = await sharedBrowser();
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
@@ -75,6 +85,25 @@ test('the theme is kept in the profile, and follows it to another device', async
     const tablet = await openApp(t, site);
     await enter(tablet, 'Sign in', ADA);
     await eventually(async () => assert.ok(await control(tablet, 'radio', 'Dark').isChecked()));
+});
+
+test('a player downloads their data, and a new password ends their other sessions', async (t) => {
+    const site = await startSite(t);
+    const elsewhere = await registered(site);
+    const page = await openApp(t, site);
+    await enter(page, 'Sign in', ADA);
+    const { text } = await downloaded(page, 'Download my data');
+    assert.equal(JSON.parse(text).profile.email, ADA.email);
+
+    await tap(page, 'Change password');
+    await fill(page, 'Current password', ADA.password);
+    await fill(page, 'New password', 'battery staple');
+    await page.keyboard.press('Enter');
+    await see(page, 'Your password is changed.');
+    await see(page, 'Sign out');
+    assert.equal((await elsewhere.get('/account')).status, 401);
+    const login = await site.guest.post('/auth/login', { ...ADA, password: 'battery staple' });
+    assert.equal(login.status, 200);
 });
 
 test('Delete account asks first, and leaves no draft of a plan on the device', async (t) => {

@@ -1,4 +1,5 @@
 // Ways to use the app as a player does. Screens under the top one stay in the page, hidden.
+import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 export const control = (page, role, name) =>
@@ -48,4 +49,10 @@ export async function eventually(check) {
             await sleep(100);
         }
     }
+}
+
+/** Taps a button that saves a file, and gives the file's `name` and `text`. */
+export async function downloaded(page, button) {
+    const [file] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
+    return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
 }

@@ -1,4 +1,5 @@
 import { RuleError } from '../../core/RuleError.js';
+import { checkNewPassword } from '../../core/accounts/credentials.js';
 import { accountCalls } from '../api/account';
 import { usePreferences } from '../store/preferences';
 import { endLocalSession, isSignedIn, useSession } from '../store/session';
@@ -44,6 +45,14 @@ export async function register(details) {
 export function signOut() {
     accountCalls.signOut().catch(() => {});
     endLocalSession();
+}
+
+/** The server takes the same change again, so a retry is safe. */
+export async function changePassword({ password, newPassword }) {
+    checkNewPassword(newPassword, 'newPassword');
+    await accountCalls.changePassword({ password, newPassword }).catch((error) => {
+        throw error.isOffline ? new RuleError('passwordUnanswered') : error;
+    });
 }
 
 const isGone = (error) => error.details?.reason === 'accountDeleted';

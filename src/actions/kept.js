@@ -3,6 +3,7 @@
 //   resend()   every 20 seconds; it returns at once when nothing waits
 //   forget({userId, isDeleted})   when an account leaves the device; it may be async
 import { queryClient } from '../api/queryClient';
+import { discardSavedFiles } from '../lib/saveFile';
 import { forgetDrafts } from '../store/drafts';
 import { syncProfile } from './account';
 import { forgetCopies, sendCopies, syncCopies } from './copying';
@@ -24,6 +25,7 @@ export const KEPT = [
     { sync: syncTables },
     { sync: reportSetAside, forget: ({ isDeleted }) => isDeleted && discardSetAside() },
     { forget: forgetDrafts },
+    { forget: discardSavedFiles },
     { forget: () => chooseVillage(null) },
     { forget: () => queryClient.removeQueries({ queryKey: ['account'] }) },
 ];

@@ -7,6 +7,7 @@ import AccountPanel from '../../components/settings/AccountPanel';
 import DeleteAccountButton from '../../components/settings/DeleteAccountButton';
 import NotificationsPanel from '../../components/settings/NotificationsPanel';
 import RemoveAdsPanel from '../../components/settings/RemoveAdsPanel';
+import YourDataPanel from '../../components/settings/YourDataPanel';
 import AppText from '../../components/ui/AppText';
 import ChoiceTiles from '../../components/ui/ChoiceTiles';
 import ListRow from '../../components/ui/ListRow';
@@ -66,6 +67,7 @@ export default function SettingsScreen({ navigation }) {
             </Panel>
             <NotificationsPanel />
             <RemoveAdsPanel />
+            <YourDataPanel />
             <Panel title={t('settings.unofficial')}>
                 <AppText size="small">{t('settings.unofficialLine')}</AppText>
                 <ListRow

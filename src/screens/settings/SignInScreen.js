@@ -4,16 +4,16 @@ import { useRef, useState } from 'react';
 import {
     DISPLAY_NAME_LIMIT,
     EMAIL_LIMIT,
-    PASSWORD_MINIMUM,
     checkNewPassword,
     readEmail,
 } from '../../../core/accounts/credentials.js';
 import { register, signIn } from '../../actions/account';
+import { usePrivacyLink } from '../../components/settings/usePrivacyLink';
 import ActionButton from '../../components/ui/ActionButton';
 import AppText from '../../components/ui/AppText';
-import IconAction from '../../components/ui/IconAction';
 import Notice from '../../components/ui/Notice';
 import Panel from '../../components/ui/Panel';
+import PasswordField from '../../components/ui/PasswordField';
 import ScreenFrame from '../../components/ui/ScreenFrame';
 import SectionTabs from '../../components/ui/SectionTabs';
 import TextField from '../../components/ui/TextField';
@@ -32,7 +32,7 @@ export default function SignInScreen({ navigation, route }) {
     const { t } = useWords();
     const mode = route.params?.mode === 'register' ? 'register' : 'signIn';
     const [form, setForm] = useState({ mode, email: '', password: '', displayName: '' });
-    const [showsPassword, setShowsPassword] = useState(false);
+    const privacy = usePrivacyLink();
     const passwordInput = useRef(null);
     const entry = useMutation({ mutationFn: submit });
     const isNew = form.mode === 'register';
@@ -60,13 +60,6 @@ export default function SignInScreen({ navigation, route }) {
             onChange={change('mode')}
         />
     );
-    const eye = (
-        <IconAction
-            icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
-            label={t(showsPassword ? 'account.hideTyping' : 'account.showTyping')}
-            onPress={() => setShowsPassword(!showsPassword)}
-        />
-    );
 
     return (
         <ScreenFrame header={modes}>
@@ -81,15 +74,7 @@ export default function SignInScreen({ navigation, route }) {
                     {...field('email')}
                     onSubmitEditing={() => passwordInput.current.focus()}
                 />
-                <TextField
-                    exact
-                    ref={passwordInput}
-                    secureTextEntry={!showsPassword}
-                    autoComplete={isNew ? 'new-password' : 'current-password'}
-                    hint={isNew && t('account.passwordHint', { limit: PASSWORD_MINIMUM })}
-                    trailing={eye}
-                    {...field('password')}
-                />
+                <PasswordField ref={passwordInput} isNew={isNew} {...field('password')} />
                 {isNew && <TextField maxLength={DISPLAY_NAME_LIMIT} {...field('displayName')} />}
                 {entry.error && !faultyField && <Notice error={entry.error} />}
                 <ActionButton
@@ -101,6 +86,7 @@ export default function SignInScreen({ navigation, route }) {
             <AppText size="small" tone="soft" center>
                 {t(isNew ? 'account.notSupercell' : 'account.forgot')}
             </AppText>
+            {isNew && <ActionButton compact kind="plain" {...privacy} />}
         </ScreenFrame>
     );
 }
