@@ -5,7 +5,7 @@ import { HOUR_MS, isoAfter } from '../core/time.js';
 import { GAME_PATHS, inventClan, inventPlayer } from '../server/testing/mockGame.js';
 import { CLAN_TAG } from '../server/testing/statsWorld.js';
 import { sharedBrowser, startSite } from './support/browser.js';
-import { control, eventually, pick, see, seeNo, tap } from './support/page.js';
+import { control, downloaded, eventually, pick, see, seeNo, tap } from './support/page.js';
 import { searchFor, startStatsSite } from './support/stats.js';
 
 const openApp = await sharedBrowser();
@@ -106,6 +106,16 @@ test("a guest's war reminder survives a restart, and is cancelled when the war c
     await page.goto('/app/reminders');
     await see(page, 'Scheduled');
     await see(page, 'Notifications off');
+
+    const { name, text } = await downloaded(page, 'Add to calendar');
+    assert.equal(name, 'clash-reminders.ics');
+    assert.match(text, /^SUMMARY:War against Stone Ravens: 1 h left\r$/m);
+    assert.match(text, /^BEGIN:VALARM\r\n[^]*^TRIGGER:-PT1M\r$/m);
+    const [, start] = /^DTSTART:(\d{8}T\d{4})\d\dZ/m.exec(text);
+    const fireAt = await page.evaluate(
+        () => JSON.parse(localStorage['companion.reminders']).state.reminders[0].fireAt,
+    );
+    assert.equal(start, fireAt.replace(/[-:]/g, '').slice(0, 13));
 
     site.setWar(40, 'preparation');
     await page.reload();

@@ -85,9 +85,9 @@ export default async function statsTour({ t, open, stop }) {
 
     await tap(page, /Night Lanterns/, 'link');
     await see(page, 'League round 2');
-    await stop(page, 'clan');
-    await tap(page, 'Remind me', 'switch');
+    await tap(page, 'Every remaining round', 'switch');
     await see(page, '1 h before the end');
+    await stop(page, 'clan');
 
     game.fail('throttled');
     await tap(page, new RegExp(`^${player.name}`), 'link');
@@ -110,6 +110,10 @@ export default async function statsTour({ t, open, stop }) {
     await openTab(page, 'Settings');
     await see(page, 'Ends in');
     await stop(page, 'alert');
+    await tap(page, 'Dismiss');
+    await tap(page, 'Change password');
+    await see(page, 'Current password');
+    await stop(page, 'password');
 
     await tourTroubles({ open, stop }, { game, site });
 }

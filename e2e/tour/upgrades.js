@@ -59,6 +59,7 @@ export default async function upgradesTour({ t, open, stop }) {
 
     await tap(page, 'Board', 'tab');
     await tap(page, /^Started: /);
+    await tap(page, 'Remind me when a builder is free', 'switch');
     await stop(page, 'board');
     await tap(page, /^Something else/);
     await see(page, 'What did you start?');

@@ -1,7 +1,9 @@
 import {
-    checkRoomForReminder,
+    areTwins,
+    checkRoomForReminders,
     isScheduled,
     listReminders,
+    readFireAt,
     startReminder,
 } from '../../core/reminders/reminderRules.js';
 import { withUserLock } from '../accounts/users.js';
@@ -16,11 +18,13 @@ export const findReminders = async (db, userId) => ({
 });
 
 /** A reminder leaves `scheduled` once, so of two devices that would fire it, one is refused. */
-async function changeState(trx, known, state = known.state) {
+async function changeReminder(trx, known, fields, now) {
     if (!isScheduled(known)) throw new HttpProblem(409, 'reminderSettled');
+    const { state, fireAt, opponentName } = { ...known, ...fields };
+    const moved = known.type === 'round' && { fireAt: readFireAt(fireAt, now), opponentName };
     return trx
         .updateTable('reminders')
-        .set({ state })
+        .set({ state, ...moved })
         .where('userId', '=', known.userId)
         .where('id', '=', known.id)
         .returningAll()
@@ -28,7 +32,12 @@ async function changeState(trx, known, state = known.state) {
 }
 
 async function addReminder(trx, reminder, others) {
-    checkRoomForReminder(reminder, others);
+    const twin = others.find(
+        (other) => areTwins(reminder, other) && other.leadMinutes === reminder.leadMinutes,
+    );
+    if (twin) return twin;
+
+    checkRoomForReminders([reminder], others);
     const kept = listReminders(others);
     const oldIds = others.filter((other) => !kept.includes(other)).map(({ id }) => id);
     if (oldIds.length > 0) {
@@ -47,6 +56,6 @@ export const saveReminder = (db, userId, fields, now) =>
         const all = await allOf(trx, userId);
         const known = all.find(({ id }) => id === fields.id);
         return known
-            ? changeState(trx, known, fields.state)
+            ? changeReminder(trx, known, fields, now)
             : addReminder(trx, startReminder({ ...fields, userId }, now), all);
     });

@@ -49,6 +49,8 @@ test('bad input is refused by name', async (t) => {
         [shield({ fireAt: inHours(31 * 24) }), 'reminderTimeInvalid'],
         [shield({ leadMinutes: -1 }), 'badRequest'],
         [shield({ type: 'war' }), 'tagInvalid'],
+        [shield({ type: 'round', clanTag: CLAN_TAG }), 'roundMissing'],
+        [{ type: 'round', clanTag: CLAN_TAG, round: 2 }, 'reminderTimeInvalid'],
     ];
     for (const [body, code] of refusals)
         assert.equal((await user.post('/reminders', body)).body.code, code);
@@ -64,6 +66,41 @@ test('of devices that race to fire a reminder, one may', async (t) => {
     assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 409, 409]);
     assert.equal((await user.post('/reminders', body)).status, 409);
     assert.deepEqual(await remindersOf(user), [{ ...body, state: 'sent' }]);
+});
+
+test('a war that devices race to set gets one reminder, which is cancelled without its time', async (t) => {
+    const { user, setWar } = await startWorld(t);
+    setWar(3);
+    const war = { type: 'war', clanTag: CLAN_TAG };
+    const answers = await Promise.all([1, 2, 3].map(() => user.post('/reminders', war)));
+    const [only] = await remindersOf(user);
+    assert.deepEqual(
+        answers.map(({ body }) => body),
+        [only, only, only],
+    );
+
+    await user.post('/reminders', { ...war, leadMinutes: 15 });
+    await user.post('/reminders', { ...war, id: only.id, state: 'cancelled' });
+    assert.deepEqual(
+        (await remindersOf(user)).map(({ leadMinutes, state }) => [leadMinutes, state]),
+        [
+            [15, 'scheduled'],
+            [60, 'cancelled'],
+        ],
+    );
+});
+
+test("a round's time moves, and no other reminder's does", async (t) => {
+    const { user } = await startWorld(t);
+    const save = async (fields) => (await user.post('/reminders', fields)).body;
+    const round = await save({ type: 'round', clanTag: CLAN_TAG, round: 4, fireAt: inHours(26) });
+    const moved = { ...round, fireAt: inHours(27), opponentName: 'Ravens' };
+    assert.deepEqual(await save(moved), moved);
+    assert.deepEqual(await save({ ...round, id: randomUUID() }), moved);
+    assert.equal((await save({ ...round, fireAt: inHours(999) })).code, 'reminderTimeInvalid');
+
+    const fixed = await save(shield());
+    assert.deepEqual(await save({ ...fixed, fireAt: inHours(9) }), fixed);
 });
 
 test('the limit on scheduled reminders holds when requests race, and old ones make way', async (t) => {

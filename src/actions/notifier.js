@@ -1,15 +1,15 @@
-// The local Notifier: it keeps reminders in the device's storage and fires them in the foreground.
-// One that reaches a closed app would take its place behind `schedule`, `cancel` and `permissionStatus`.
+// The local Notifier. It keeps reminders in the device's storage and fires them in the foreground.
+// On a phone it also keeps them in the calendar, whose alarms ring while the app is closed.
 import { isDue, isScheduled } from '../../core/reminders/reminderRules.js';
 import { MINUTE_MS } from '../../core/time.js';
 import { alertLine, reminderTitle } from '../i18n/describeReminder';
 import { askPermission, raiseAlert, readPermission } from '../lib/systemAlerts';
 import { changeReminders, patchReminder, storedReminders, useReminders } from '../store/reminders';
-
-const lastKnown = () => useReminders.getState().permission;
+import { followInCalendar, syncCalendar } from './calendar';
 
 function remember(permission) {
-    if (permission !== lastKnown()) useReminders.setState({ permission });
+    if (permission !== useReminders.getState().permission) useReminders.setState({ permission });
+    syncCalendar();
     return permission;
 }
 
@@ -26,23 +26,31 @@ function watch(onDue) {
     }
     wait();
     const stopListening = useReminders.subscribe(wait);
+    const stopFollowing = followInCalendar();
     return () => {
+        stopFollowing();
         stopListening();
         clearTimeout(timer);
     };
 }
 
 export const Notifier = {
-    schedule: (reminder) => changeReminders((reminders) => [...reminders, reminder]),
+    schedule: (reminder) =>
+        changeReminders((all) => [...all.filter(({ id }) => id !== reminder.id), reminder]),
     cancel: (id) => patchReminder(id, { state: 'cancelled' }),
-    permissionStatus: async () => remember(await readPermission(lastKnown)),
+    permissionStatus: async () => remember(await readPermission()),
     requestPermission: async () => remember(await askPermission()),
     watch,
 
+    /** Asks unless it has before. Call it within the tap, as browsers require. */
+    askOnce() {
+        if (useReminders.getState().permission !== 'undetermined') return;
+        Notifier.requestPermission().catch(console.warn);
+    },
+
     /** The system's part of firing. The alert inside the app shows whatever the permission. */
-    async announce(reminder) {
-        if ((await Notifier.permissionStatus()) === 'denied') return;
+    announce(reminder) {
         const [title, line] = [reminderTitle(reminder), alertLine(reminder, new Date())];
-        await raiseAlert({ id: reminder.id, title, line });
+        return raiseAlert({ id: reminder.id, title, line });
     },
 };

@@ -1,112 +1,98 @@
 import {
-    checkRoomForReminder,
+    areTwins,
+    checkRoomForReminders,
     isDue,
+    isForBuilder,
     isScheduled,
+    roundChanges,
     stateNow,
 } from '../../core/reminders/reminderRules.js';
+import { VILLAGES } from '../../core/villages/villageKind.js';
 import { reminderCalls } from '../api/reminders';
 import { newId } from '../lib/ids';
+import { storeOf, storedRecords } from '../store/records';
 import { changeReminders, patchReminder, storedReminders, useReminders } from '../store/reminders';
 import { isSignedIn } from '../store/session';
 import { forThisPlayer } from './forThisPlayer';
 import { makeQueue } from './inTurn';
 import { Notifier } from './notifier';
+import { addToAccount, exchangeWithAccount, tellAccount } from './reminderAccount';
 
 const inTurn = makeQueue();
 
-const synced = (reminder) => ({ ...reminder, isInAccount: true, isSynced: true });
-const wasSettledElsewhere = (error) => error.code === 'reminderSettled';
+/** The stored reminder, unless it has been settled or has left the device. */
+const stillScheduled = ({ id }) =>
+    storedReminders().find((kept) => kept.id === id && isScheduled(kept));
 
-/** Saves to the account, or for a guest to the device, and resolves to the saved reminder. */
-export function addReminder(fields) {
-    // Asked within the tap, as browsers require. The reminder is saved whatever the answer.
-    if (useReminders.getState().permission === 'undetermined') Notifier.requestPermission();
+/** Resolves to the saved reminders. A war that has one already gets no second. */
+export function addReminders(wanted) {
+    // They are saved whatever the answer.
+    Notifier.askOnce();
     return inTurn(
         forThisPlayer(async (own) => {
-            const reminder = { ...fields, id: newId() };
-            checkRoomForReminder(reminder, storedReminders());
-            const saved = isSignedIn() ? synced(await own(reminderCalls.save(reminder))) : reminder;
-            Notifier.schedule(saved);
-            return saved;
+            const added = wanted
+                .filter((fields) => !storedReminders().some((kept) => areTwins(kept, fields)))
+                .map((fields) => ({ ...fields, id: newId() }));
+            checkRoomForReminders(added, storedReminders());
+
+            async function save(reminder) {
+                const saved = isSignedIn() ? await own(addToAccount(reminder)) : reminder;
+                Notifier.schedule(saved);
+                return saved;
+            }
+            return Promise.all(added.map(save));
         }),
     );
 }
 
-export const cancelReminder = (reminder) =>
-    inTurn(
-        forThisPlayer(async () => {
-            if (reminder.isInAccount) {
-                await reminderCalls.save({ ...reminder, state: 'cancelled' }).catch((error) => {
-                    if (!wasSettledElsewhere(error)) throw error;
-                });
-            }
-            Notifier.cancel(reminder.id);
-        }),
-    );
+async function cancel(reminder) {
+    const { isSynced, isSettled } = await tellAccount({ ...reminder, state: 'cancelled' });
+    Notifier.cancel(reminder.id);
+    patchReminder(reminder.id, { isSynced });
+    return { ...reminder, isSynced: isSynced || isSettled };
+}
+
+/** Resolves to those that were cancelled. */
+export const cancelReminders = (reminders) =>
+    inTurn(() => Promise.all(reminders.map(stillScheduled).filter(Boolean).map(cancel)));
 
 /** Moves a reminder on and tells the player, unless another device or tab has done so. */
-async function settle(reminder, state) {
-    const isStillOurs = () =>
-        storedReminders().some((kept) => kept.id === reminder.id && isScheduled(kept));
-    if (!isStillOurs()) return;
+async function review(reminder, war) {
+    const moved = roundChanges(reminder, war);
+    const state = stateNow({ ...reminder, ...moved }, war, new Date());
+    if ((state === 'scheduled' && !moved) || !stillScheduled(reminder)) return;
 
-    let [isSynced, isUnseen] = [false, true];
-    if (reminder.isInAccount) {
-        try {
-            await reminderCalls.save({ ...reminder, state });
-            isSynced = true;
-        } catch (error) {
-            // With the server out of reach, a reminder shown twice is better than one never shown.
-            isUnseen = !wasSettledElsewhere(error);
-        }
-    }
-    patchReminder(reminder.id, { state, isSynced, isUnseen });
-    if (isUnseen && state === 'sent') Notifier.announce(reminder).catch(console.warn);
+    const changed = { ...reminder, ...moved, state };
+    const { isSynced, isSettled } = await tellAccount(changed);
+    // With the server out of reach, a reminder shown twice is better than one never shown.
+    const isUnseen = state !== 'scheduled' && !isSettled;
+    patchReminder(reminder.id, { ...moved, state, isSynced, isUnseen });
+    if (isUnseen && state === 'sent') Notifier.announce(changed).catch(console.warn);
 }
 
-/** A reminder's war: null if there is none, undefined if that cannot be told now. */
-const readWarOf = async ({ type, clanTag }) =>
-    type === 'war'
-        ? reminderCalls.war(clanTag).then(
-              // A search looks the same as a league that the game is slow to show.
-              ({ war, isSearching }) => (isSearching ? undefined : war),
-              () => undefined,
-          )
-        : undefined;
+/** A clan's war: null if there is none, undefined if that cannot be told now. */
+const readWar = (clanTag) =>
+    reminderCalls.war(clanTag).then(
+        // A search looks the same as a league that the game is slow to show.
+        ({ war, isSearching }) => (isSearching ? undefined : war),
+        () => undefined,
+    );
 
-async function review(reminder) {
-    const war = await readWarOf(reminder);
-    const state = stateNow(reminder, war, new Date());
-    if (state !== 'scheduled') await settle(reminder, state);
+function reviewAll(isWanted) {
+    const reminders = storedReminders().filter(isWanted);
+    const clanTags = new Set(reminders.flatMap(({ clanTag }) => clanTag ?? []));
+    const wars = new Map([...clanTags].map((clanTag) => [clanTag, readWar(clanTag)]));
+    return Promise.all(
+        reminders.map(async (reminder) => review(reminder, await wars.get(reminder.clanTag))),
+    );
 }
 
-const reviewAll = (isWanted) => Promise.all(storedReminders().filter(isWanted).map(review));
-
-export const fireDueReminders = () =>
-    inTurn(() => reviewAll((reminder) => isDue(reminder, new Date())));
-
-/** Sends up what the account lacks. A reminder that it has no room for stays on the device. */
-async function exchangeWithAccount(own) {
-    const refused = [];
-    for (const reminder of storedReminders().filter(({ isSynced }) => !isSynced)) {
-        await own(reminderCalls.save(reminder)).catch((error) => {
-            if (error.isPassing) throw error;
-            if (!reminder.isInAccount && !wasSettledElsewhere(error)) refused.push(reminder);
-        });
-    }
-    const { items } = await own(reminderCalls.list());
-    changeReminders((known) => {
-        const isUnseen = ({ id }) => known.some((kept) => kept.id === id && kept.isUnseen);
-        return [
-            ...refused,
-            ...items.map((item) => ({ ...synced(item), isUnseen: isUnseen(item) })),
-        ];
-    });
-}
+const fireDueReminders = () => inTurn(() => reviewAll((reminder) => isDue(reminder, new Date())));
 
 /** On opening and on each return: fires what came due, syncs, and checks the wars again. */
 export async function syncReminders() {
-    await Notifier.permissionStatus();
+    // A calendar that cannot be read must not keep the app's own alert back.
+    await Notifier.permissionStatus().catch(console.warn);
     // First, or the server would save as expired a reminder that the player has yet to see.
     await fireDueReminders();
     await inTurn(
@@ -117,8 +103,24 @@ export async function syncReminders() {
     );
 }
 
+/** A builder's reminder goes with its village, be that deleted or signed out. */
+function dropOrphans() {
+    const villageIds = storedRecords(VILLAGES).map(({ id }) => id);
+    const isOrphan = (kept) => isForBuilder(kept) && !villageIds.includes(kept.villageId);
+    if (!storedReminders().some(isOrphan)) return;
+    changeReminders((reminders) => reminders.filter((kept) => !isOrphan(kept)));
+}
+
+/** Fires reminders for as long as the app is open. Gives the function that stops it. */
+export function watchReminders() {
+    const stops = [Notifier.watch(fireDueReminders), storeOf(VILLAGES).subscribe(dropOrphans)];
+    return () => stops.forEach((stop) => stop());
+}
+
 export const dismissAlerts = () =>
     changeReminders((reminders) => reminders.map((kept) => ({ ...kept, isUnseen: false })));
 
-export const forgetAccountReminders = () =>
-    changeReminders((reminders) => reminders.filter(({ isInAccount }) => !isInAccount));
+export function forgetAccountReminders() {
+    useReminders.setState({ remindsOfBuilders: false });
+    changeReminders((all) => all.filter((kept) => !kept.isInAccount && !isForBuilder(kept)));
+}

@@ -11,7 +11,7 @@ import { listOf, profileOf, stubServer } from '../testing/openApp';
 import { signOut } from './account';
 import { syncFavourites, toggleFavourite } from './favourites';
 import { saveRecord, syncKind } from './records';
-import { addReminder } from './reminders';
+import { addReminders } from './reminders';
 import { keepInSync } from './sync';
 
 const signInAs = (token) => useSession.setState({ token, profile: profileOf({ id: token }) });
@@ -47,7 +47,7 @@ test('saves that are answered after a sign-out leave nothing on the device', asy
     const saving = Promise.allSettled([
         heart('a'),
         saveRecord(PLANS, planOf('plan')),
-        addReminder({ type: 'shield', state: 'expired', fireAt: '2026-01-01', leadMinutes: 0 }),
+        addReminders([{ type: 'shield', state: 'expired', fireAt: '2026-01-01', leadMinutes: 0 }]),
     ]);
     await Promise.all(saves.map(({ asked }) => asked));
     signOut();

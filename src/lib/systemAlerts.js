@@ -1,25 +1,13 @@
-// What a phone offers without a notification module: Android's permission, and a vibration.
-// A permission is 'granted', 'denied', 'undetermined' or, where none can be read, 'unavailable'.
+// A phone has no notification module. What reaches it while the app is closed is a calendar's alarm,
+// so the calendar's permission is the one that matters: 'granted', 'denied', 'undetermined' or, with
+// no calendar to write to, 'unavailable'.
 import { openSettings } from 'expo-linking';
-import { PermissionsAndroid, Platform, Vibration } from 'react-native';
+import { Vibration } from 'react-native';
 
-const POST_NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
-const ANDROID_13 = 33;
-
-const hasPermissionToRead = () => Platform.OS === 'android' && Platform.Version >= ANDROID_13;
-
-/** Android does not say whether it has asked yet, so that comes from the `lastKnown()` permission. */
-export async function readPermission(lastKnown) {
-    if (!hasPermissionToRead()) return 'unavailable';
-    if (await PermissionsAndroid.check(POST_NOTIFICATIONS)) return 'granted';
-    return ['granted', 'denied'].includes(lastKnown()) ? 'denied' : 'undetermined';
-}
-
-export async function askPermission() {
-    if (!hasPermissionToRead()) return 'unavailable';
-    const answer = await PermissionsAndroid.request(POST_NOTIFICATIONS);
-    return answer === PermissionsAndroid.RESULTS.GRANTED ? 'granted' : 'denied';
-}
+export {
+    askCalendarPermission as askPermission,
+    readCalendarPermission as readPermission,
+} from './calendarAccess';
 
 export const openSystemSettings = () => openSettings();
 

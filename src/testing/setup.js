@@ -28,6 +28,11 @@ jest.mock('expo-linking', () => ({
     canOpenURL: jest.fn(async () => true),
     openSettings: jest.fn(async () => {}),
 }));
+jest.mock('../../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
+    __esModule: true,
+    default: require('./phoneCalendar').nativeCalendar,
+}));
+beforeEach(() => void require('./phoneCalendar').resetPhoneCalendar());
 
 // The preset's window is a tablet's, with text at double size.
 require('react-native').Dimensions.set({

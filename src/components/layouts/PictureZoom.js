@@ -10,6 +10,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { useZoom } from '../../hooks/useZoom';
 import { CORNER, GAP } from '../../theme';
+import ModalLayers from '../app/ModalLayers';
 import HeaderAction from '../ui/HeaderAction';
 import Row from '../ui/Row';
 import LayoutPicture from './LayoutPicture';
@@ -63,6 +64,7 @@ export default function PictureZoom({ layout, onClose }) {
                     <HeaderAction icon="close" label={t('common.close')} onPress={onClose} />
                 </Row>
             </GestureHandlerRootView>
+            <ModalLayers />
         </Modal>
     );
 }

@@ -2,7 +2,6 @@
 import { useState } from 'react';
 
 import { isWarOn } from '../../../core/war/rules.js';
-import { useFreshReminders } from '../../hooks/useFreshReminders';
 import { useWords } from '../../hooks/useWords';
 import ChipRow from '../ui/ChipRow';
 import LineUpsPanel from '../war/LineUpsPanel';
@@ -14,7 +13,6 @@ import SeasonStandings from './SeasonStandings';
 
 function Today({ reading }) {
     const { clan, war, season } = reading;
-    useFreshReminders();
     return (
         <>
             <WarPanel clan={{ ...reading, tag: clan.tag }} />

@@ -1,34 +1,78 @@
-// What to expect of a reminder: it needs the app open, and notifications may be off.
+// What to expect of a reminder on this device, and what the player can do to make it reach them.
+import { useMutation } from '@tanstack/react-query';
+
 import { useWords } from '../../hooks/useWords';
+import { calendarEntryOf } from '../../i18n/describeReminder';
+import { saveCalendarFile } from '../../lib/calendar';
 import { openSystemSettings } from '../../lib/systemAlerts';
-import { useReminders } from '../../store/reminders';
+import { useCalendarFailed, useReminders } from '../../store/reminders';
+import { showFailure } from '../../store/toasts';
+import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 
-/** A denied permission is only worth its room once a reminder `isSet`. */
-export default function DeliveryNote({ isSet }) {
+const Caption = ({ children }) => (
+    <AppText size="caption" tone="soft">
+        {children}
+    </AppText>
+);
+
+function OnPhone({ reminders, permission }) {
     const { t } = useWords();
-    const isDenied = useReminders(({ permission }) => permission === 'denied');
+    const hasFailed = useCalendarFailed();
+    const isSet = reminders.length > 0;
+
+    if (permission === 'unavailable') return <Caption>{t('notifications.noCalendar')}</Caption>;
+    if (permission === 'denied') {
+        if (!isSet) return <Caption>{t('notifications.offLine')}</Caption>;
+        return (
+            <Notice
+                tone="amber"
+                icon="notifications-off"
+                text={t('notifications.offLine')}
+                action={{ title: t('notifications.openSettings'), onPress: openSystemSettings }}
+            />
+        );
+    }
+    if (isSet && hasFailed) return <Notice tone="amber" text={t('notifications.calendarFailed')} />;
+    return <Caption>{t('reminders.inCalendar')}</Caption>;
+}
+
+function InBrowser({ reminders, permission }) {
+    const { t } = useWords();
+    const file = useMutation({
+        mutationFn: () => saveCalendarFile(reminders.map(calendarEntryOf)),
+        onError: showFailure,
+    });
+    const isSet = reminders.length > 0;
+
     return (
         <>
-            <AppText size="caption" tone="soft">
-                {t('reminders.onlyWhileOpen')}
-            </AppText>
-            {isSet && isDenied && (
+            <Caption>{t('reminders.onlyWhileOpen')}</Caption>
+            {isSet && (
+                <ActionButton
+                    compact
+                    kind="secondary"
+                    icon="calendar-outline"
+                    title={t('reminders.addToCalendar')}
+                    busy={file.isPending}
+                    onPress={file.mutate}
+                />
+            )}
+            {isSet && permission === 'denied' && (
                 <Notice
                     tone="amber"
                     icon="notifications-off"
-                    text={t(
-                        openSystemSettings ? 'notifications.offLine' : 'notifications.offInBrowser',
-                    )}
-                    action={
-                        openSystemSettings && {
-                            title: t('notifications.openSettings'),
-                            onPress: openSystemSettings,
-                        }
-                    }
+                    text={t('notifications.offInBrowser')}
                 />
             )}
         </>
     );
+}
+
+/** Warnings and buttons are only worth their room once there are scheduled `reminders`. */
+export default function DeliveryNote({ reminders = [] }) {
+    const permission = useReminders((stored) => stored.permission);
+    const Note = saveCalendarFile ? InBrowser : OnPhone;
+    return <Note reminders={reminders} permission={permission} />;
 }

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { isScheduled } from '../../../core/reminders/reminderRules.js';
-import { cancelReminder } from '../../actions/reminders';
+import { useCancelReminders } from '../../hooks/useReminderChanges';
 import { useWords } from '../../hooks/useWords';
 import { fireLine, reminderTitle } from '../../i18n/describeReminder';
 import { useReminders } from '../../store/reminders';
@@ -15,13 +14,18 @@ import Notice from '../ui/Notice';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
 
-const TYPE_LOOK = { war: { icon: 'flag', tone: 'red' }, shield: { icon: 'shield', tone: 'blue' } };
+const TYPE_LOOK = {
+    war: { icon: 'flag', tone: 'red' },
+    round: { icon: 'medal', tone: 'red' },
+    shield: { icon: 'shield', tone: 'blue' },
+    builder: { icon: 'hammer', tone: 'violet' },
+};
 const STATE_TONES = { scheduled: 'green', sent: 'blue', cancelled: 'slate', expired: 'amber' };
 
 export default function ReminderCard({ reminder }) {
     const { t } = useWords();
     const isDenied = useReminders(({ permission }) => permission === 'denied');
-    const cancel = useMutation({ mutationFn: cancelReminder });
+    const cancel = useCancelReminders();
     const title = reminderTitle(reminder);
 
     const cancelButton = isScheduled(reminder) && (
@@ -30,7 +34,7 @@ export default function ReminderCard({ reminder }) {
             label={t('reminders.cancelNamed', { name: title })}
             disabled={cancel.isPending}
             style={styles.cancel}
-            onPress={() => cancel.mutate(reminder)}
+            onPress={() => cancel.mutate([reminder])}
         />
     );
 
@@ -41,7 +45,9 @@ export default function ReminderCard({ reminder }) {
                 <View style={styles.words}>
                     <AppText bold>{title}</AppText>
                     <AppText size="small" tone="soft">
-                        {[reminder.clanName, fireLine(reminder)].filter(Boolean).join('\n')}
+                        {[reminder.clanName, reminder.jobName, fireLine(reminder)]
+                            .filter(Boolean)
+                            .join('\n')}
                     </AppText>
                     <Row wrap gap={GAP.tiny}>
                         <Badge

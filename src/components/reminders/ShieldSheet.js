@@ -5,7 +5,7 @@ import {
     FURTHEST_DAYS,
     shieldReminder,
 } from '../../../core/reminders/reminderRules.js';
-import { useAddReminder } from '../../hooks/useAddReminder';
+import { useAddReminders } from '../../hooks/useReminderChanges';
 import { useWords } from '../../hooks/useWords';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
@@ -17,7 +17,7 @@ import LeadChoice from './LeadChoice';
 
 export default function ShieldSheet({ onClose }) {
     const { t } = useWords();
-    const add = useAddReminder(shieldReminder);
+    const add = useAddReminders((input, now) => [shieldReminder(input, now)]);
     const [input, setInput] = useState({ hours: 0, minutes: 0, leadMinutes: DEFAULT_LEAD_MINUTES });
     const bind = (name) => ({
         value: input[name],

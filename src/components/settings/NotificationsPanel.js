@@ -1,5 +1,8 @@
+// The permission that reminders depend on: a phone's for its calendar, a browser's for notifications.
 import { Notifier } from '../../actions/notifier';
 import { useWords } from '../../hooks/useWords';
+import { saveCalendarFile } from '../../lib/calendar';
+import { openSystemSettings } from '../../lib/systemAlerts';
 import { useReminders } from '../../store/reminders';
 import DeliveryNote from '../reminders/DeliveryNote';
 import ActionButton from '../ui/ActionButton';
@@ -25,8 +28,17 @@ export default function NotificationsPanel() {
             {permission === 'undetermined' && (
                 <ActionButton
                     kind="secondary"
-                    title={t('notifications.allow')}
-                    onPress={Notifier.requestPermission}
+                    title={t(
+                        saveCalendarFile ? 'notifications.allow' : 'notifications.allowCalendar',
+                    )}
+                    onPress={Notifier.askOnce}
+                />
+            )}
+            {permission === 'denied' && openSystemSettings && (
+                <ActionButton
+                    kind="secondary"
+                    title={t('notifications.openSettings')}
+                    onPress={openSystemSettings}
                 />
             )}
         </Panel>

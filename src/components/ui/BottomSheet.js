@@ -1,5 +1,4 @@
 // A panel over the screen, for one short task: at the foot of a phone, in the middle of a tablet.
-import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,9 +6,8 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useOwnPress } from '../../hooks/useOwnPress';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
-import { raiseToastsTo } from '../../store/toasts';
 import { CORNER, GAP, READING_COLUMN } from '../../theme';
-import ToastLayer from '../app/ToastLayer';
+import ModalLayers from '../app/ModalLayers';
 import AppText from './AppText';
 import IconAction from './IconAction';
 import Row from './Row';
@@ -25,8 +23,6 @@ export default function BottomSheet({ title, tall, scroll, footer, onClose, chil
     const insets = useSafeAreaInsets();
     const paddingBottom = GAP.medium + insets.bottom;
     const closeFromBackdrop = useOwnPress(onClose);
-    const id = useId();
-    useEffect(() => raiseToastsTo(id), [id]);
 
     return (
         <Modal
@@ -75,7 +71,7 @@ export default function BottomSheet({ title, tall, scroll, footer, onClose, chil
                     {footer}
                 </View>
             </KeyboardAvoidingView>
-            <ToastLayer sheet={id} />
+            <ModalLayers />
         </Modal>
     );
 }

@@ -10,6 +10,7 @@ import { useFreshRecords } from '../../hooks/useRecords';
 import { useTables } from '../../hooks/useTables';
 import { useVillageName } from '../../hooks/useVillages';
 import { offerUndo, showFailure, showToast } from '../../store/toasts';
+import BuilderReminders from '../reminders/BuilderReminders';
 import CardList from '../ui/CardList';
 import ScreenFrame from '../ui/ScreenFrame';
 import BoardHeader from './BoardHeader';
@@ -139,7 +140,12 @@ export default function Board({ villages, tabs, onOpenVillage }) {
                 renderCard={renderWorker}
                 initialNumToRender={12}
                 header={<BoardHeader boards={boards} workers={workers} />}
-                footer={<BoardVillages boards={boards} onOpen={onOpenVillage} />}
+                footer={
+                    <>
+                        <BuilderReminders workers={workers} />
+                        <BoardVillages boards={boards} onOpen={onOpenVillage} />
+                    </>
+                }
             />
             {opened && renderSheet(opened)}
         </ScreenFrame>

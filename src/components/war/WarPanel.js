@@ -1,5 +1,6 @@
 // A clan's current war, ordinary or league: its score, who is still to attack, and its reminder.
 import { isWarOn } from '../../../core/war/rules.js';
+import { useFreshReminders } from '../../hooks/useFreshReminders';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import WarReminderToggle from '../reminders/WarReminderToggle';
@@ -15,6 +16,7 @@ import WarScore from './WarScore';
 export default function WarPanel({ clan: { tag, war, warProblem, isSearching }, children }) {
     const { t, terms, format } = useWords();
     const now = useNow();
+    useFreshReminders(war);
     const searching = isSearching && <Notice icon="search" text={t('war.searching')} />;
 
     if (!war) {

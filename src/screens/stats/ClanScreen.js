@@ -5,12 +5,10 @@ import ProfileHead from '../../components/stats/ProfileHead';
 import ActionButton from '../../components/ui/ActionButton';
 import WarPanel from '../../components/war/WarPanel';
 import { SCREEN } from '../../constants/screens';
-import { useFreshReminders } from '../../hooks/useFreshReminders';
 import { useWords } from '../../hooks/useWords';
 
 export default function ClanScreen({ route, navigation }) {
     const { t, terms } = useWords();
-    useFreshReminders();
     const factsOf = ({ memberCount, warLeague }) => [
         t('stats.members', { count: memberCount }),
         warLeague && terms.warLeague(warLeague.id, warLeague.name),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isScheduled } from '../../../core/reminders/reminderRules.js';
 import DeliveryNote from '../../components/reminders/DeliveryNote';
 import ReminderCard from '../../components/reminders/ReminderCard';
 import ShieldSheet from '../../components/reminders/ShieldSheet';
@@ -29,7 +30,11 @@ export default function RemindersScreen() {
             <CardList
                 items={reminders}
                 renderCard={(reminder) => <ReminderCard reminder={reminder} />}
-                header={reminders.length > 0 ? <DeliveryNote isSet /> : null}
+                header={
+                    reminders.length > 0 ? (
+                        <DeliveryNote reminders={reminders.filter(isScheduled)} />
+                    ) : null
+                }
                 empty={
                     <Placeholder
                         icon="notifications"

@@ -1,14 +1,30 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+// Reminders wherever they are set, and the phone's calendar behind them.
+import {
+    act,
+    cleanupAsync,
+    fireEvent,
+    screen,
+    waitFor,
+    within,
+} from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { PermissionsAndroid, Platform, Vibration } from 'react-native';
+import { Modal, PermissionsAndroid, Vibration } from 'react-native';
 
+import { exportOf, kingAt } from '../../../core/testing/villages.js';
 import { HOUR_MS, isoAfter } from '../../../core/time.js';
+import { VILLAGES } from '../../../core/villages/villageKind.js';
+import { fileExport } from '../../actions/fileExport';
+import { deleteRecord } from '../../actions/records';
 import { storedReminders, useReminders } from '../../store/reminders';
 import { endLocalSession, useSession } from '../../store/session';
 import { listOf, openApp, profileOf } from '../../testing/openApp';
-import { press } from '../../testing/player';
+import { phoneCalendar } from '../../testing/phoneCalendar';
+import { moveApp, press } from '../../testing/player';
 
-const inHours = (hours) => isoAfter(Date.now(), hours * HOUR_MS);
+jest.useFakeTimers();
+
+let startedAt;
+const inHours = (hours) => isoAfter(startedAt, hours * HOUR_MS);
 const reminderOf = (changes) => ({
     id: 'one',
     type: 'shield',
@@ -22,6 +38,27 @@ const warOf = (changes) =>
 
 const keep = (...reminders) => useReminders.setState({ reminders });
 const signIn = () => useSession.setState({ token: 'token', profile: profileOf() });
+const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+async function comeBack() {
+    await moveApp('active');
+    await settle();
+}
+
+const eventOf = (id, notes) => ({ id, notes, startDate: inHours(2), endDate: inHours(3) });
+const hoursInCalendar = () =>
+    phoneCalendar.events.map(({ startDate }) =>
+        Math.round((Date.parse(startDate) - startedAt) / HOUR_MS),
+    );
+const expectInCalendar = (hours) => waitFor(() => expect(hoursInCalendar()).toEqual(hours));
+
+/** The routes of an account that holds `kept`. */
+const accountWith = (kept) => ({
+    'GET /reminders': () => listOf(kept),
+    'POST /reminders'({ body }) {
+        const known = kept.find(({ id }) => id === body.id);
+        return known ? Object.assign(known, body) : kept[kept.push(body) - 1];
+    },
+});
 
 async function addShield(minutes) {
     await press('Add shield reminder');
@@ -31,85 +68,260 @@ async function addShield(minutes) {
 }
 
 beforeEach(() => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
-    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+    startedAt = Date.now();
     jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
 });
+afterEach(settle);
 
-test('a guest adds a shield reminder and cancels it', async () => {
-    openApp('reminders');
-    await addShield(0);
-    await screen.findByText('Enter the time left on the shield.');
-    await addShield(150);
-    await screen.findByText('Scheduled');
-    expect(Date.parse(storedReminders()[0].fireAt)).toBeCloseTo(Date.parse(inHours(1.5)), -6);
-
-    await press('Cancel the reminder: Shield');
-    await screen.findByText('Cancelled');
-});
-
-test('a time already past is saved as expired', async () => {
-    openApp('reminders');
-    await addShield(20);
-    await screen.findByText('Expired');
-    expect(screen.getByText(/That time has passed/)).toBeOnTheScreen();
-});
-
-if (Platform.OS === 'android') {
-    test('with permission denied, the reminder is saved, marked, and links to settings', async () => {
+describe('the calendar', () => {
+    test('is asked for once, gets an entry with an alarm, and loses it on cancel', async () => {
+        const askedOfAndroid = jest.spyOn(PermissionsAndroid, 'request');
         openApp('reminders');
-        await addShield(150);
+        await addShield(0);
+        await screen.findByText('Enter the time left on the shield.');
+        await addShield(180);
+        await expectInCalendar([2]);
+        expect(phoneCalendar.events[0]).toMatchObject({
+            calendarId: 'personal',
+            title: 'Shield: 1 h left',
+            availability: 'free',
+            alarms: [{ relativeOffset: 0, method: 'alert' }],
+        });
+
+        await addShield(20);
+        await screen.findByText('Expired');
+        expect(screen.getByText(/That time has passed/)).toBeOnTheScreen();
+        await press('Cancel the reminder: Shield');
+        await screen.findByText('Cancelled');
+        await expectInCalendar([]);
+        expect(phoneCalendar.timesAsked).toBe(1);
+        expect(askedOfAndroid).not.toHaveBeenCalled();
+    });
+
+    test('refused, it is not asked for again, and catches up once allowed in settings', async () => {
+        phoneCalendar.answer = 'denied';
+        openApp('reminders');
+        await addShield(180);
         await screen.findByText('Notifications off');
+        await addShield(300);
+        await press('Open system settings');
+        expect([phoneCalendar.timesAsked, openSettings.mock.calls.length]).toEqual([1, 1]);
+
+        phoneCalendar.status = 'granted';
+        await comeBack();
+        await expectInCalendar([2, 4]);
+        expect(screen.queryByText('Notifications off')).toBeNull();
+    });
+
+    test('revoked, the app says so, and tidies up once it may again', async () => {
+        phoneCalendar.status = 'granted';
+        keep(reminderOf());
+        openApp('reminders');
+        await expectInCalendar([2]);
+
+        phoneCalendar.status = 'denied';
+        await comeBack();
+        await screen.findByText('Notifications off');
+        await press('Cancel the reminder: Shield');
+        await screen.findByText('Cancelled');
+        expect(hoursInCalendar()).toEqual([2]);
+
+        phoneCalendar.status = 'granted';
+        await comeBack();
+        await expectInCalendar([]);
+    });
+
+    test('is what Settings reports', async () => {
+        openApp('settings');
+        await press('Allow calendar access');
+        await screen.findByText('Allowed');
+
+        phoneCalendar.calendars = phoneCalendar.calendars.filter(({ id }) => id !== 'personal');
+        await comeBack();
+        await screen.findByText('In the app only');
+
+        phoneCalendar.status = 'denied';
+        await comeBack();
         await press('Open system settings');
         expect(openSettings).toHaveBeenCalled();
     });
-} else {
-    test('Settings claims no permission where none can be read', async () => {
-        openApp('settings');
-        expect(await screen.findByText('In the app only')).toBeOnTheScreen();
+
+    test('gets no twin from a lost write or a restart, and keeps what is not ours', async () => {
+        const others = [eventOf('dentist'), eventOf('tablet', 'clash-companion:0badcafe:theirs')];
+        Object.assign(phoneCalendar, {
+            status: 'granted',
+            losesAnswers: true,
+            events: [...others],
+        });
+        openApp('reminders');
+        await addShield(360);
+        await screen.findByText(/^Your calendar could not be updated/);
+
+        await cleanupAsync();
+        openApp('reminders');
+        await screen.findByText(/^Reminders go into your calendar/);
+        expect(hoursInCalendar()).toEqual([2, 2, 5]);
+
+        // As if the store's own write had been lost.
+        await act(async () => keep());
+        await waitFor(() => expect(phoneCalendar.events).toEqual(others));
     });
-}
-
-test('signed in and offline, saving says so and keeps the input', async () => {
-    signIn();
-    openApp('reminders');
-    await addShield(150);
-    await screen.findByText("You're offline.");
-    expect(screen.getByLabelText('Minutes').props.value).toBe('30');
-    expect(storedReminders()).toEqual([]);
 });
 
-test('on return it shows what came due, and fires only what still matters', async () => {
-    keep(warOf({ fireAt: inHours(-0.5) }), reminderOf({ id: 'two', fireAt: inHours(-5) }));
-    openApp('reminders');
+describe('an account', () => {
+    test.each([false, true])(
+        "takes a guest's reminders but no war twice, and leaves with them (deleted: %s)",
+        async (isDeleted) => {
+            const account = [warOf({ id: 'earlier', fireAt: inHours(6), leadMinutes: 180 })];
+            phoneCalendar.status = 'granted';
+            keep(reminderOf(), warOf({ id: 'twin', fireAt: inHours(8) }));
+            openApp('reminders', accountWith(account));
+            await expectInCalendar([2, 8]);
 
-    await screen.findByText(/^Ends in (29|30) min/);
-    await screen.findByText(/^It ended on/);
-    expect(storedReminders().map(({ state }) => state)).toEqual(['sent', 'expired']);
-    expect(screen.getAllByText('League round 3 against Ravens')).toHaveLength(2);
-    await waitFor(() => expect(Vibration.vibrate).toHaveBeenCalledTimes(1));
-});
+            await act(async () => signIn());
+            await expectInCalendar([2, 6]);
+            expect(account.map(({ id }) => id)).toEqual(['earlier', 'one']);
 
-test('the war is checked before firing', async () => {
-    keep(warOf({ fireAt: inHours(-0.1) }));
-    openApp('reminders', { 'GET /clans/#2PP/war': { war: null } });
-    await screen.findByText(/This war has ended or changed/);
-    expect(Vibration.vibrate).not.toHaveBeenCalled();
-});
+            await act(async () => endLocalSession({ isDeleted }));
+            await screen.findByText('No reminders');
+            await expectInCalendar([]);
+        },
+    );
 
-test("a guest's reminders join the account at sign-in, and leave with it", async () => {
-    const account = [reminderOf({ id: 'elsewhere', fireAt: inHours(9) })];
-    keep(reminderOf());
-    openApp('reminders', {
-        'POST /reminders': ({ body }) => account.push(body),
-        'GET /reminders': () => listOf(account),
+    test('hears later of what was set or cancelled offline', async () => {
+        const [routes, account] = [{}, []];
+        const online = accountWith(account);
+        signIn();
+        openApp('reminders', routes);
+        await addShield(180);
+        await screen.findByText(/^You're offline\. The change is made on this device/);
+        await expectInCalendar([2]);
+
+        Object.assign(routes, online);
+        await comeBack();
+        delete routes['POST /reminders'];
+        await press('Cancel the reminder: Shield');
+        await expectInCalendar([]);
+        expect(account).toMatchObject([{ state: 'scheduled' }]);
+
+        Object.assign(routes, online);
+        await comeBack();
+        expect(account).toMatchObject([{ state: 'cancelled' }]);
     });
-    await screen.findByText('Scheduled');
+});
 
-    await act(async () => signIn());
-    await waitFor(() => expect(screen.getAllByText('Scheduled')).toHaveLength(2));
-    expect(account.map(({ id }) => id)).toEqual(['elsewhere', 'one']);
-    await act(async () => endLocalSession());
-    await screen.findByText('No reminders');
+describe('firing', () => {
+    test('on return it shows what came due, and fires only what still matters', async () => {
+        keep(warOf({ fireAt: inHours(-0.5) }), reminderOf({ id: 'two', fireAt: inHours(-5) }));
+        openApp('reminders');
+
+        await screen.findByText(/^Ends in (29|30) min/);
+        await screen.findByText(/^It ended on/);
+        expect(storedReminders().map(({ state }) => state)).toEqual(['sent', 'expired']);
+        expect(screen.getAllByText('League round 3 against Ravens')).toHaveLength(2);
+        await waitFor(() => expect(Vibration.vibrate).toHaveBeenCalledTimes(1));
+    });
+
+    test('the war is checked first', async () => {
+        keep(warOf({ fireAt: inHours(-0.1) }));
+        openApp('reminders', { 'GET /clans/#2PP/war': { war: null } });
+        await screen.findByText(/This war has ended or changed/);
+        expect(Vibration.vibrate).not.toHaveBeenCalled();
+    });
+
+    test('the alert stands above an open sheet, and its entry stays until it is seen', async () => {
+        phoneCalendar.status = 'granted';
+        keep(reminderOf());
+        openApp('reminders');
+        await press('Add shield reminder');
+        await expectInCalendar([2]);
+        jest.setSystemTime(Date.parse(inHours(2)));
+        await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+        const alert = await screen.findByText(/^Ends in/);
+        expect(within(screen.UNSAFE_getByType(Modal)).getByText(/^Ends in/)).toBe(alert);
+        expect(hoursInCalendar()).toEqual([2]);
+        await press('Dismiss');
+        await expectInCalendar([]);
+    });
+});
+
+describe('on a clan', () => {
+    const side = { tag: '#2PP', name: 'Lanterns', stars: 3, destruction: 50, members: [] };
+    const endingIn = (...hours) => ({
+        state: 'inWar',
+        round: 5,
+        endTime: inHours(hours[0]),
+        clan: side,
+        opponent: { ...side, tag: '#2YY', name: 'Ravens' },
+        remainingRounds: hours.map((end, index) => ({ round: 5 + index, endTime: inHours(end) })),
+    });
+    function openClan(game, routes) {
+        const profile = { ...side, kind: 'clan', level: 9, memberCount: 0, takenAt: inHours(0) };
+        return openApp('clans/2PP', {
+            'GET /clans/#2PP': () => ({ ...profile, ...game }),
+            'GET /clans/#2PP/war': () => game,
+            ...routes,
+        });
+    }
+
+    test("a refresh that shows another war cancels the old one's reminder", async () => {
+        const game = { war: endingIn(3) };
+        openClan(game);
+        await press('Remind me', 'switch');
+        await expectInCalendar([2]);
+        expect(screen.queryByText('Every remaining round')).toBeNull();
+
+        game.war = { ...endingIn(40), round: null, remainingRounds: [] };
+        await press('Refresh');
+        await screen.findByText(/This war has ended or changed/);
+        await expectInCalendar([]);
+    });
+
+    test('one switch covers the remaining rounds, whose entries move with their ends', async () => {
+        const [game, account] = [{ war: endingIn(3, 27, 51) }, []];
+        signIn();
+        openClan(game, accountWith(account));
+        await press('Remind me', 'switch');
+        await press('Every remaining round', 'switch');
+        await expectInCalendar([2, 26, 50]);
+
+        game.war = endingIn(3, 27, 53);
+        await comeBack();
+        await expectInCalendar([2, 26, 52]);
+        expect(account.at(-1)).toMatchObject({ round: 7, fireAt: inHours(52), state: 'scheduled' });
+        expect(screen.queryByText('Dismiss')).toBeNull();
+
+        await press('Every remaining round', 'switch');
+        await expectInCalendar([2]);
+    });
+});
+
+test("the board's switch follows the builders' jobs, and their village", async () => {
+    const village = fileExport(exportOf(kingAt({ lvl: 38, timer: 5 * 3600 }), Date.now() - 1000));
+    const toggle = () => press('Remind me when a builder is free', 'switch');
+    openApp('tools/upgrades');
+    await toggle();
+    await expectInCalendar([5]);
+    expect(phoneCalendar.events[0]).toMatchObject({
+        title: 'Builder free: #2PP',
+        notes: expect.stringContaining('Barbarian King to level 39'),
+    });
+
+    await press(/Next: Barbarian King to level 40/);
+    await press('It has finished');
+    await expectInCalendar([]);
+    await press('Started: Barbarian King to level 40');
+    await expectInCalendar([60]);
+    await toggle();
+    await expectInCalendar([]);
+    await toggle();
+
+    await press('Game export', 'tab');
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    const fresh = exportOf(kingAt({ lvl: 39, timer: 9 * 3600 }), Date.now());
+    await act(async () => void fileExport(fresh));
+    await expectInCalendar([9]);
+    await act(async () => void deleteRecord(VILLAGES, village.id));
+    await expectInCalendar([]);
 });

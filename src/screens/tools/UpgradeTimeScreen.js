@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { WAYS, switchWay } from '../../../core/upgrades/inputs.js';
 import { chooseVillage } from '../../actions/villages';
+import BuilderWatch from '../../components/reminders/BuilderWatch';
 import SectionTabs from '../../components/ui/SectionTabs';
 import Board from '../../components/upgrades/Board';
 import Calculator from '../../components/upgrades/Calculator';
@@ -45,13 +46,17 @@ export default function UpgradeTimeScreen() {
 
     if (tab !== BOARD) {
         return (
-            <Calculator
-                calculator={calculator}
-                way={tab}
-                tabs={tabs}
-                opensPins={opensPins}
-                onOpenBoard={() => open(BOARD)}
-            />
+            <>
+                {' '}
+                <Calculator
+                    calculator={calculator}
+                    way={tab}
+                    tabs={tabs}
+                    opensPins={opensPins}
+                    onOpenBoard={() => open(BOARD)}
+                />
+                <BuilderWatch villages={villages} />
+            </>
         );
     }
 
