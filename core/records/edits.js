@@ -4,6 +4,7 @@
 // (0 if none). Until the account has it, it also has `pending`:
 //   run, count   name each edit, so that one whose answer was lost is known again in the account
 //   base         its fields as the account had them, for kinds that are merged
+//   baseAt       when the account's was saved, for one from the first release, which had no versions
 //   isDeletion   the record is deleted here
 //   refusal      the code with which the account refused it
 import { hasSameFields, resolveConflict } from './merge.js';
@@ -26,6 +27,7 @@ export const newPending = (kind, from, newId) => ({
     run: newId(),
     count: 1,
     ...(kind.idOf && { base: from ? fieldsOf(kind, from) : {} }),
+    ...(from?.version === 0 && { baseAt: from.updatedAt }),
 });
 
 function nextPending(kind, stored, newId) {

@@ -20,11 +20,12 @@ function settleNew(kind, mine, items, device) {
 }
 
 function settleChanged(kind, mine, theirs, device) {
-    const { run, base } = mine.pending;
+    const { run, base, baseAt } = mine.pending;
     const isOwn = (editId) => editId?.startsWith(`${run}.`);
     if (theirs.version === mine.version) return [mine];
     if (theirs.edits.includes(editIdOf(mine.pending))) return [asKept(theirs)];
-    if (isOwn(theirs.edits.at(-1))) return [rebased(kind, mine, theirs, device)];
+    const isUntouched = theirs.edits.length === 0 && baseAt && baseAt === theirs.updatedAt;
+    if (isUntouched || isOwn(theirs.edits.at(-1))) return [rebased(kind, mine, theirs, device)];
     if (isDeleted(mine)) return [asKept(theirs)];
 
     // Once one of these edits has landed unseen, `base` is no longer what both sides grew from.

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { PLANS } from '../plans/planKind.js';
 import { VILLAGES } from '../villages/villageKind.js';
-import { editIdOf, putRecord, withVersionsSwapped } from './edits.js';
+import { editIdOf, putRecord, removeRecord, withVersionsSwapped } from './edits.js';
 import { RECORD_KINDS } from './kinds.js';
 import { resolveConflict } from './merge.js';
 import { reconcile } from './reconcile.js';
@@ -79,6 +79,23 @@ test('an edit whose answer was lost is known again, even after another device bu
     const theirs = { ...sent, name: 'King', version: 2, edits: [editIdOf(pending), 'other.1'] };
     const settled = reconcile(PLANS, records, [theirs], DEVICE);
     assert.deepEqual(settled, [{ ...sent, name: 'King', version: 2 }]);
+});
+
+test('a plan from the first release, changed before the first sync, clashes only with a later save', () => {
+    const plan = { id: 'plan', tool: 'potion', name: 'Queen', inputs: {}, updatedAt: 'Monday' };
+    const migrated = [{ ...plan, version: 0 }];
+    const renamed = put(PLANS, migrated, { id: 'plan', name: 'King' }).records;
+    const deleted = removeRecord(PLANS, migrated, 'plan', DEVICE);
+    const settle = (records, theirs) =>
+        reconcile(PLANS, records, [inAccount(theirs)], DEVICE).map(
+            ({ name, version, pending }) => `${pending?.isDeletion ? 'delete' : name} ${version}`,
+        );
+
+    assert.deepEqual(settle(renamed, plan), ['King 1']);
+    assert.deepEqual(settle(deleted, plan), ['delete 1']);
+    const later = { ...plan, name: 'Warden', updatedAt: 'Tuesday' };
+    assert.deepEqual(settle(renamed, later), ['King 0', 'Warden 1']);
+    assert.deepEqual(settle(deleted, later), ['Warden 1']);
 });
 
 test('a save that changes nothing leaves nothing to send', () => {
