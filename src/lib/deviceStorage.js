@@ -68,6 +68,15 @@ async function writeRecord(key, text) {
 
 const SET_ASIDE = '.unreadable';
 
+async function appendRecord(key, text) {
+    const earlier = await AsyncStorage.getItem(key);
+    if (earlier?.includes(text)) return;
+    await writeRecord(key, earlier ? `${earlier}\n${text}` : text);
+}
+
+const keysEndingIn = async (ending) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(ending));
+
 /** Storage for what cannot be fetched again. It is written as JSON, and read as text. */
 export const recordStorage = {
     read: (key) => AsyncStorage.getItem(key),
@@ -75,13 +84,17 @@ export const recordStorage = {
     remove: (keys) => AsyncStorage.multiRemove(keys),
 
     /** Keeps damaged text beside its key, after any that is there already. */
-    async setAside(key, text) {
-        const earlier = await AsyncStorage.getItem(key + SET_ASIDE);
-        if (earlier?.includes(text)) return;
-        await writeRecord(key + SET_ASIDE, earlier ? `${earlier}\n${text}` : text);
+    setAside: (key, text) => appendRecord(key + SET_ASIDE, text),
+
+    /** The keys of the damaged text that is the device's, or else reserved for this account. */
+    keysSetAside: (userId) => keysEndingIn(userId ? `${SET_ASIDE}.${userId}` : SET_ASIDE),
+
+    async reserveSetAside(userId) {
+        for (const key of await keysEndingIn(SET_ASIDE)) {
+            await appendRecord(`${key}.${userId}`, await AsyncStorage.getItem(key));
+            await AsyncStorage.removeItem(key);
+        }
     },
-    keysSetAside: async () =>
-        (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(SET_ASIDE)),
 
     /** On web, another tab may write a record; without this, the next write here would undo it. */
     onOutsideChange(key, listener) {
