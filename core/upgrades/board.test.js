@@ -204,3 +204,16 @@ test('one tap for each free worker leaves the advice for the others as it was', 
     }
     forAll([fc.integer({ min: 9, max: 19 }), anyDice], check, 15);
 });
+
+test('the laboratory goes on with the unit nearest its top, unless another is pinned', () => {
+    const [WIZARD, GOLEM] = [4000006, 4000013];
+    const levels = { [WIZARD]: 6, [GOLEM]: 1 };
+    const village = villageOf(
+        maxedLists(10, (row) => ({ ...row, lvl: levels[row.data] ?? row.lvl })),
+    );
+    const advice = (one) => firstAt(one, EXPORTED_AT).next.id;
+    const pinned = choose(village, { pinnedItems: [GOLEM] }, EXPORTED_AT);
+
+    assert.deepEqual([advice(village), advice(pinned)], [WIZARD, GOLEM]);
+    assert.equal(hoursLeft(village, EXPORTED_AT), hoursLeft(pinned, EXPORTED_AT));
+});

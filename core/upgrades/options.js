@@ -43,7 +43,7 @@ export const DEFAULT_OPTIONS = {
     heroesUp: [],
     /** Ids to do first, in this order, with what they need. */
     pinnedItems: [],
-    /** For a schedule that is made afresh each minute: its player is awake, and its order steady. */
+    /** For the board: its player is awake, its order steady, and their best units researched first. */
     isLive: false,
 };
 
@@ -56,7 +56,9 @@ const listOf =
 const isHour = within(0, 23);
 const isOffset = within(-14 * 60, 14 * 60);
 const isTime = within(0, LAST_TIME);
-const isWindow = (window) => isTime(window?.from) && isTime(window.to) && window.from <= window.to;
+// A caller's arithmetic on days may leave a part of a millisecond.
+const isEdge = (time) => typeof time === 'number' && isTime(Math.floor(time));
+const isWindow = (window) => isEdge(window?.from) && isEdge(window.to) && window.from <= window.to;
 const isPotionCount = within(0, PLAN_POTION_LIMIT);
 
 const CHECKS = {

@@ -194,6 +194,10 @@ test('the next job moves on as time passes', () => {
 test('a thousand jobs draw as a few bars that cover the lane', () => {
     const [lane] = planList(typed(...Array(1000).fill(1)), { builders: 1 }).builders.lanes;
     const bars = laneBars(lane, 0, 1000 * HOUR, 1 / 50);
-    assert.ok(bars.length <= 50);
+    assert.ok(bars.slice(0, -1).every(({ width }) => width > 1 / 26));
+    assert.equal(
+        bars.reduce((sum, { others }) => sum + others + 1, 0),
+        lane.jobs.length,
+    );
     assert.ok(Math.abs(bars.reduce((sum, { width }) => sum + width, 0) - 1) < 1e-9);
 });

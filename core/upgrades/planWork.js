@@ -3,7 +3,7 @@ import { jobsBehindGates, orderJobs, rankJobs, workIn } from './jobGraph.js';
 import { limitFinder } from './limits.js';
 import { applyDiscounts } from './options.js';
 import { makePace } from './pace.js';
-import { heroRanks, setTiers } from './priorities.js';
+import { favourUsedUnits, heroRanks, setTiers } from './priorities.js';
 import { lastEnd, scheduleJobs } from './scheduler.js';
 import { tighten } from './tighten.js';
 import { totalCost, totalsByGroup } from './totals.js';
@@ -36,6 +36,7 @@ export function arrangeWork(work, options, tables) {
     );
     applyDiscounts(jobs, options);
     setTiers(jobs, options.pinnedItems);
+    if (options.isLive) favourUsedUnits(jobs, options.pinnedItems);
 
     const crews = { builders: options.builders ?? work.builders, laboratory: 1, pets: 1 };
     const pace = makePace(options, work, tables);

@@ -13,6 +13,21 @@ export function setTiers(jobs, pinnedItems) {
     }
 }
 
+/**
+ * Within the laboratory's unpinned jobs, puts first the units that are nearest their top level, since
+ * those are the ones that the player uses. It has one queue, so their order moves no finish.
+ */
+export function favourUsedUnits(jobs, pinnedItems) {
+    const research = jobs.filter(({ queue }) => queue === 'laboratory');
+    // A unit's last job is that of its top level.
+    const tops = new Map(research.map(({ id, level }) => [id, level]));
+    for (const job of research) {
+        if (job.tier < pinnedItems.length) continue;
+        const top = tops.get(job.id);
+        job.tier += (top - job.level + 1) / Math.max(1, top - 1);
+    }
+}
+
 /** The share of the coming year in which heroes may be down. */
 function openShare({ start, heroesUp }) {
     const year = 365 * DAY_SECONDS;

@@ -31,20 +31,28 @@ export function nextOnLane(lane, moment) {
 }
 
 /**
- * A lane's jobs between two times as bars `{job, left, width}`, in shares of that stretch. Neighbours
- * thinner than `thinnest` join one bar, so that a thousand jobs draw no more than a hundred do.
+ * A lane's jobs between two times as bars `{job, others, left, width}`, in shares of that stretch.
+ * Neighbours thinner than `thinnest` join, until their bar is twice that wide and so has room for a
+ * label. Its `job` is then the longest, and `others` counts the rest.
  */
 export function laneBars(lane, from, to, thinnest) {
     const shareAt = (time) => Math.min(1, Math.max(0, (time - from) / (to - from)));
+    const lengthOf = ({ start, end }) => end - start;
     const bars = [];
+    let open;
     for (const job of lane.jobs) {
         if (job.end <= from || job.start >= to) continue;
         const left = shareAt(job.start);
         const right = shareAt(job.end);
-        const last = bars.at(-1);
-        const joins = last && left - last.left < thinnest && right - left < thinnest;
-        if (joins) last.width = right - last.left;
-        else bars.push({ job, left, width: right - left });
+        const isThin = right - left < thinnest;
+        if (open && isThin && left - open.left < 2 * thinnest) {
+            if (lengthOf(job) > lengthOf(open.job)) open.job = job;
+            open.others += 1;
+            open.width = right - open.left;
+        } else {
+            bars.push({ job, others: 0, left, width: right - left });
+            open = isThin ? bars.at(-1) : undefined;
+        }
     }
     return bars;
 }

@@ -1,4 +1,4 @@
-// One job on a lane. It shows its name only where that fits whole, and else its item's glyph.
+// One job on a lane, or several short ones. It shows a name that fits whole, or else a glyph.
 import { View } from 'react-native';
 
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -13,8 +13,9 @@ const LETTER_WIDTH = 0.62 * TYPE_SIZE.caption;
 const GLYPH_SIZE = 20;
 const SMALLEST_GLYPH = 12;
 const MARGIN = 3;
+export const LABEL_WIDTH = SMALLEST_GLYPH + MARGIN;
 
-export default function TimelineBar({ bar: { job, left, width }, trackWidth }) {
+export default function TimelineBar({ bar: { job, others, left, width }, trackWidth }) {
     const { format, names } = useScheduleWords();
     const theme = useTheme();
     const styles = useStyles();
@@ -41,11 +42,12 @@ export default function TimelineBar({ bar: { job, left, width }, trackWidth }) {
     }
 
     const name = renderName();
+    const detail = others > 0 ? `+${others}` : job.level;
     const place = { left: `${100 * left}%`, width: `${100 * width}%` };
     return (
         <View style={[styles.bar, place, { backgroundColor: isPale ? soft : fill }]}>
             {name}
-            {name && job.level > 0 && fits(job.level) && renderText(job.level)}
+            {Boolean(detail) && fits(detail) && renderText(detail)}
         </View>
     );
 }

@@ -5,10 +5,8 @@ import { jobsLeft, laneBars } from '../../../core/upgrades/timeline.js';
 import { themedStyles } from '../../hooks/useTheme';
 import { CORNER, GAP, TOUCH_SIZE } from '../../theme';
 import LaneMark from './LaneMark';
-import TimelineBar from './TimelineBar';
+import TimelineBar, { LABEL_WIDTH } from './TimelineBar';
 import { useScheduleWords } from './useScheduleWords';
-
-const THINNEST_SHARE = 1 / 50;
 
 export default function TimelineLane({ realm, lane, moment, from, to, trackWidth, onPress }) {
     const { t, names } = useScheduleWords();
@@ -19,7 +17,7 @@ export default function TimelineLane({ realm, lane, moment, from, to, trackWidth
         <View style={styles.lane}>
             <LaneMark lane={lane} />
             <View aria-hidden style={styles.track}>
-                {laneBars(lane, from, to, THINNEST_SHARE).map((bar) => (
+                {laneBars(lane, from, to, LABEL_WIDTH / trackWidth).map((bar) => (
                     <TimelineBar key={bar.job.start} bar={bar} trackWidth={trackWidth} />
                 ))}
             </View>
