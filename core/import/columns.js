@@ -6,11 +6,12 @@ const NAMES = {
     link: 'gamelink layoutlink baselink copylink sharelink link links url enlace lien ссылка',
     title: `title layouttitle basetitle layoutname basename name
         titel titulo titre titolo nombre nom nome isim название`,
-    category: `category categories basetype layouttype type kind purpose
+    category: `category categories basetype layouttype type kind purpose style
         kategorie categoria categorie kategori категория typ tipo тип`,
     level: 'townhall townhalllevel th thlevel builderhall bh hall level',
     credit: 'credit builder author creator publisher designer source autor auteur autore автор',
-    picture: 'imageurl pictureurl imagelink picturelink image picture screenshot img thumbnail',
+    picture: `imageurl pictureurl imagelink picturelink image picture screenshot img photo pic
+        thumbnail bild imagen imagem immagine foto`,
     tags: 'traits tags',
     note: `description desc note notes
         beschreibung descripcion descricao descrizione описание`,
@@ -21,6 +22,15 @@ const NAMES = {
     published: 'published ispublished',
     alive: 'active isactive alive works working valid linkworks stillworks',
     gone: 'dead isdead expired isexpired archived isarchived retired broken deleted',
+};
+
+// People name a sheet's columns freely, as in "Name of base" or "Upload a screenshot".
+const LOOSE_NAMES = {
+    link: /\b(link|url)s?\b/,
+    title: /^(base|layout|design)$|\b(name|title) of (\w+ )?(base|layout)|(base|layout)('s)? (name|title)/,
+    category: /^use$|\b(category|style|purpose)\b|\b(type|kind) of (base|layout)/,
+    picture: /^preview$|\b(image|picture|screenshot|photo)s?\b/,
+    date: /^timestamp$/,
 };
 
 const GONE_ALONE = /^\W{0,5}(dead|expired|archived)( link)?\W{0,5}$/i;
@@ -44,6 +54,22 @@ export function findColumns(names) {
         .filter(({ field }) => field)
         .sort((a, b) => b.rank - a.rank || b.index - a.index);
     return Object.fromEntries(found.map(({ field, index }) => [field, index]));
+}
+
+/** As `findColumns`, for a line that may be a table's header. Too few loose names are only prose. */
+export function findHeaderColumns(names) {
+    const exact = findColumns(names);
+    const columns = { ...exact };
+    const folded = names.map(foldForSearch);
+    for (const [field, pattern] of Object.entries(LOOSE_NAMES)) {
+        const taken = Object.values(columns);
+        const index = folded.findIndex((name, at) => !taken.includes(at) && pattern.test(name));
+        if (index >= 0) columns[field] ??= index;
+    }
+    if (Object.keys(columns).length < ('title' in columns ? 2 : 3)) return exact;
+    // A loose link column only shows that this is a header: the link may stand in another.
+    if (!('link' in exact)) delete columns.link;
+    return columns;
 }
 
 /** One row's texts by field. A link is known by its look, so it may stand in any column. */

@@ -1,6 +1,6 @@
 // Other people's categories, tags and states, in our vocabulary.
 import { RuleError } from '../RuleError.js';
-import { CATEGORIES, TRAITS } from '../library/vocabulary.js';
+import { CATEGORIES, TITLE_LIMIT, TRAITS } from '../library/vocabulary.js';
 import { foldForSearch } from '../text.js';
 
 /** For rows whose category is none of ours, unless the curator chooses another. */
@@ -111,3 +111,31 @@ export function stateOfHeading(heading) {
     const words = wordsOf(heading);
     return FORMER_LINK.test(words) ? 'retired' : firstNamed(HEADING_STATES, words);
 }
+
+const FILLER = `bases?|layouts?|links?|urls?|copy|open|click|here|this|my|our|the|for|and|clan|best|home|main|village|builder|town|hall|level|th|bh|\\d+`;
+const LABEL_WORDS = new RegExp(
+    [
+        ...Object.values(CATEGORY_WORDS),
+        ...Object.values(FAINT_CATEGORY_WORDS),
+        anyOf(`${GONE}|drafts?|${LIVE}|${FILLER}`),
+    ]
+        .map(({ source }) => source)
+        .join('|'),
+    'g',
+);
+const MOST_WORDS_IN_NAME = 8;
+const MARKUP = /[=<>{}]|&#?\w+$/;
+
+/** Whether a text only files a link, as "TH12 war bases" and "Copy link" do. */
+export const isLabel = (text) => wordsOf(text).replace(LABEL_WORDS, '').trim() === '';
+
+/** Whether words that stand beside a link can be its title. */
+export const isName = (text) =>
+    text.length <= TITLE_LIMIT &&
+    text.split(' ').length <= MOST_WORDS_IN_NAME &&
+    !MARKUP.test(text) &&
+    !isLabel(text);
+
+/** Whether a line of its own, such as "Farming" or "Dead links", speaks for the links below it. */
+export const isSectionHeading = (text) =>
+    isLabel(text) && Boolean(categoryNamed(text) ?? firstNamed(STATE_WORDS, wordsOf(text)));

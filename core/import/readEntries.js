@@ -1,6 +1,7 @@
 // A file of any form as its rows' links and texts.
 import { RuleError } from '../RuleError.js';
 import { IMPORT_ROW_LIMIT } from '../curation/limits.js';
+import { isName } from './labels.js';
 import { codesIn, distinctLinks, withoutLinks } from './links.js';
 import { findJson, parseJson } from './parseJson.js';
 import { readJson } from './readJson.js';
@@ -12,6 +13,7 @@ const BLANK = /^(|[-–—?]|#?n\/?a|null|none)$/i;
 const INVISIBLE = /(?![\u200c\u200d])\p{Cf}/gu;
 const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
 const CODE_FENCE = /^```\w*/gm;
+const PROGRAMS_KEY = /^[a-z]\S*$|^[\w-]{15,}$|[Ll]ink\b|URL|Url|_/;
 const NO_LINK = { link: '', headings: [] };
 
 /** A cell as one line of plain text. */
@@ -49,6 +51,19 @@ function findPassedOver(text, entries) {
     return passedOver;
 }
 
+/** Titles what JSON files under a name, as in `{"Ring road": link}`. A key that recurs is no name. */
+function nameByKeys(entries) {
+    const uses = new Map();
+    for (const key of entries.flatMap(({ headings }) => headings)) {
+        uses.set(key, (uses.get(key) ?? 0) + 1);
+    }
+    const isOwnName = (key) => uses.get(key) === 1 && !PROGRAMS_KEY.test(key) && isName(key);
+    for (const entry of entries) {
+        const key = !entry.texts.title && entry.headings.slice(0, 2).find(isOwnName);
+        if (key) entry.texts = { ...entry.texts, title: tidy(key) };
+    }
+}
+
 function checkCount({ length }) {
     if (length > IMPORT_ROW_LIMIT)
         throw new RuleError('importTooManyRows', { limit: IMPORT_ROW_LIMIT });
@@ -76,6 +91,7 @@ export function readEntries(text) {
             tidied = { ...tidied, level: '' };
         }
     }
+    if (json) nameByKeys(read);
     const entries = read.concat(findPassedOver(content, read));
     checkCount(entries);
     if (!entries.some(({ link }) => link)) throw new RuleError('importEmpty');

@@ -58,7 +58,7 @@ test('bare links take the chosen category and a title that stays the same', () =
     const lists = [
         `${RING}\n\n${LOOT}\n`,
         `Links\n1. ${RING}\n2. <${LOOT}>`,
-        `[one](${RING})\n[two](${LOOT})`,
+        `[Copy](${RING})\n[Open link](${LOOT})`,
         `${RING}, ${LOOT}`,
         JSON.stringify([RING, LOOT]),
     ].map((text) => fieldsOf(text, { category: 'trophy' }));

@@ -1,16 +1,15 @@
 // Files that hold a layout on each line: a table under a header, or bare links.
 import Papa from 'papaparse';
 
-import { cellsByField, findColumns } from './columns.js';
+import { cellsByField, findColumns, findHeaderColumns } from './columns.js';
+import { isSectionHeading } from './labels.js';
 import { linksIn, mentionsLink } from './links.js';
+import { isFilled, readList } from './readList.js';
 
 export const LINE_END = /\r{0,2}\n|\r/;
 const SEPARATORS = [',', ';', '\t', '|'];
-// As in "<link> (dead)" or "Expired: <link>".
-const BETWEEN_REMARKS = /[,;\t|()[\]]|[:–-] |https?:\/\/\S+/;
 const HEADER_WITHIN_LINES = 50;
 
-const isFilled = (text) => /[\p{L}\p{N}]/u.test(text);
 const fieldCount = ({ columns }) => Object.keys(columns).length;
 const asHeader = (names) => ({ names, columns: findColumns(names) });
 
@@ -26,7 +25,8 @@ function findHeader(lines) {
             continue;
         }
         for (const delimiter of SEPARATORS) {
-            const header = asHeader(parseCells(line, delimiter)[0] ?? []);
+            const [names = []] = parseCells(line, delimiter);
+            const header = { names, columns: findHeaderColumns(names) };
             if (fieldCount(header) >= leastFields) readings.push({ ...header, index, delimiter });
         }
     }
@@ -60,10 +60,14 @@ function isShifted(cells, { names, columns }) {
 export function readRows(rows, firstRow, firstHeader = asHeader([])) {
     const entries = [];
     let header = firstHeader;
+    let section = '';
     for (const [offset, cells] of rows.entries()) {
         if (!cells.some(isFilled)) continue;
         const links = cells.flatMap((cell, column) =>
-            linksIn(cell).map((link) => ({ link, headings: [header.names[column] ?? ''] })),
+            linksIn(cell).map((link) => ({
+                link,
+                headings: [header.names[column] ?? '', section],
+            })),
         );
         if (links.length === 0) {
             const named = asHeader(cells);
@@ -71,6 +75,11 @@ export function readRows(rows, firstRow, firstHeader = asHeader([])) {
             const isHeader = fieldCount(named) >= 2 && (link ?? title) !== undefined;
             if (isHeader || cells.join() === header.names.join()) {
                 header = named;
+                continue;
+            }
+            const [first, ...others] = cells.filter(isFilled);
+            if (others.length === 0 && isSectionHeading(first)) {
+                section = first;
                 continue;
             }
         }
@@ -83,17 +92,6 @@ export function readRows(rows, firstRow, firstHeader = asHeader([])) {
     }
     return entries;
 }
-
-const readList = (lines, firstRow) =>
-    lines.flatMap((line, offset) => {
-        if (!isFilled(line)) return [];
-        const links = linksIn(line).map((link) => ({ link, headings: [] }));
-        return {
-            row: firstRow + offset,
-            texts: cellsByField(line.split(BETWEEN_REMARKS), {}),
-            links,
-        };
-    });
 
 /** Gives `{row, texts, links, isShifted?}` for each row, where a link is `{link, headings}`. */
 export function readLines(text) {

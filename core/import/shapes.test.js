@@ -80,7 +80,37 @@ const SHAPES = {
     ],
     'dead links with no status column': [
         `Dead zone ${A}\n${B} (dead)\nExpired: ${C}`,
-        ['A - popular', 'B - popular retired', 'C - popular retired'],
+        ['A Dead zone popular', 'B - popular retired', 'C - popular retired'],
+    ],
+    'names as keys': [
+        { 'Ring road': A, farming: { Box: { url: B } }, 'War link': C },
+        ['A Ring road popular', 'C - war', 'B Box farming'],
+    ],
+    'names beside links, under headings': [
+        `## War bases\n- [Ring](${A})\n## Others\n1. **Box** - <${B}>\nDead links:\n${C} Old`,
+        ['A Ring war', 'layoutLinkMissing', 'B Box popular', 'C Old popular retired'],
+    ],
+    'names above links': [`Ring\n${A}\n\nFARMING\nBox\n${B}`, ['A Ring popular', 'B Box farming']],
+    'names that may stand below links': [
+        `Phoenix\n${A}\nRing`,
+        ['layoutLinkMissing', 'A - popular', 'layoutLinkMissing'],
+    ],
+    'a chat, whose words are no titles': [`[12/01/26, 10:11] Kai: mine ${A}`, ['A - popular']],
+    'a value on each line': [
+        `- name: Ring\n  link: ${A}\n  status: dead\n- name: Box\n  type: Farm\n  link: ${B}`,
+        ['A Ring popular retired', 'B Box farming'],
+    ],
+    'a table without a header': [
+        `Ring,12,Farming,${A}\nOld,12,War,${B},,Expired`,
+        ['A Ring farming', 'B Old war retired'],
+    ],
+    'a table in sections': [
+        `Name,Link\nFARMING,\nRing,${A}\nDEAD,\nOld,${B}`,
+        ['A Ring farming', 'B Old popular retired'],
+    ],
+    "a form's questions as the header": [
+        `Your name,Name of base,Base style,Paste the link here\nKai,Ring,Farming,${A}`,
+        ['A Ring farming'],
     ],
     'a status under any name': [
         `name,link,condition\nDead,${A},fine\nBox,${B},DEAD`,
