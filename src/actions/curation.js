@@ -53,11 +53,16 @@ export const changeStates = (itemType, { ids, ...change }) =>
 
 export const markChecked = (id) => sendInParts('layout', [id], curationCalls.markChecked);
 
-/** Takes back an editor's Retire. `retired` is the item as that save left it. */
-export const publishAgain = (itemType, retired) =>
-    libraryCalls
-        .change(itemType, retired.id, { state: 'published', version: retired.version })
-        .finally(() => refreshShelf(itemType));
+/** An editor's Retire. It retires as a list does, so that Undo brings the reports back too. */
+export async function saveAndRetire(itemType, { id, version }, fields) {
+    const isEdited = Object.keys(fields).length > 0;
+    const saved = isEdited
+        ? await libraryCalls.change(itemType, id, { ...fields, version })
+        : { version };
+    const state = 'retired';
+    const { undo } = await changeStates(itemType, { ids: [id], state, version: saved.version });
+    return { state, undo };
+}
 
 /**
  * Gives a layout another link for the same level. If someone else saved first, the refusal's

@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { publishAgain } from '../actions/curation';
+import { saveAndRetire } from '../actions/curation';
 import { libraryCalls } from '../api/library';
 import { newId } from '../lib/ids';
 import { offerUndo, showFailure, showToast } from '../store/toasts';
@@ -51,12 +51,15 @@ export function useItemEditor(itemType, { toForm, toFields }) {
             if (!item)
                 return libraryCalls.create(itemType, { ...toFields(form), state, newId: id });
             const fields = isEdited ? toFields(form) : {};
+            if (state === 'retired' && item.state === 'published') {
+                return saveAndRetire(itemType, item, fields);
+            }
             return libraryCalls.change(itemType, id, { ...fields, state, version: item.version });
         },
         onSuccess(answer) {
             const outcome = answer.state === item?.state ? 'same' : answer.state;
             const text = t(`console.saved.${outcome}`);
-            if (outcome === 'retired') offerUndo(text, () => publishAgain(itemType, answer));
+            if (answer.undo) offerUndo(text, answer.undo);
             else showToast(text, 'green');
         },
     });

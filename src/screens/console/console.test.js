@@ -73,8 +73,8 @@ test("a screen reader is told of a field's error and of a refused save", async (
     expect(spoken).toHaveBeenLastCalledWith(expect.stringMatching(/^The server had a problem/));
 });
 
-test('retiring an unedited layout sends only its state and version', async () => {
-    const route = `PATCH /layouts/${layout.id}`;
+test('an editor retires as a list does, under the version that it shows', async () => {
+    const route = 'POST /console/layouts/state';
     const calls = openAsCurator(`layout/${layout.id}`, {
         [`GET /layouts/${layout.id}`]: layout,
         [route]: refusal(409, 'staleEdit'),
@@ -82,7 +82,7 @@ test('retiring an unedited layout sends only its state and version', async () =>
     await press('Retire');
 
     await screen.findByText('Load newer version');
-    expect(sent(calls, route)[0].body).toEqual({ state: 'retired', version: 1 });
+    expect(sent(calls, route)[0].body).toEqual({ ids: [layout.id], state: 'retired', version: 1 });
 });
 
 test('Publish after a lost answer sends the same id', async () => {
