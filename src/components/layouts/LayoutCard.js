@@ -6,9 +6,12 @@ import { View, useWindowDimensions } from 'react-native';
 import { SCREEN } from '../../constants/screens';
 import { useIsAskedAbout } from '../../hooks/useOpenQuestion';
 import { themedStyles } from '../../hooks/useTheme';
+import { useWords } from '../../hooks/useWords';
+import { useSession } from '../../store/session';
 import { CARD_LIFT, CORNER, GAP } from '../../theme';
 import CopyButton from '../library/CopyButton';
 import HeartButton from '../library/HeartButton';
+import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import LayoutCardWords from './LayoutCardWords';
@@ -24,9 +27,12 @@ const ROOMY_PHONE_WIDTH = 350;
 
 /** `showsLevel` is for lists that mix levels, and `copiedAt` for the list of copies. */
 export default memo(function LayoutCard({ layout, large, showsLevel, copiedAt }) {
+    const { t } = useWords();
     const styles = useStyles();
     const navigation = useNavigation();
     const isAsked = useIsAskedAbout(layout);
+    // A guest cannot send one, and finds the offer in the detail.
+    const offersScreenshot = useSession(({ token }) => Boolean(token) && !layout.imageUrl);
     const isNarrow = useWindowDimensions().width < ROOMY_PHONE_WIDTH && !large;
 
     return (
@@ -40,12 +46,20 @@ export default memo(function LayoutCard({ layout, large, showsLevel, copiedAt })
                     <LayoutPicture layout={layout} large={large} />
                     <LayoutCardWords {...{ layout, large, showsLevel, copiedAt }} />
                 </Tappable>
-                {isAsked && (
+                {(isAsked || offersScreenshot) && (
                     <View style={styles.overlay}>
-                        <View
-                            style={[styles.pictureRoom, { aspectRatio: ratioOf(layout, large) }]}
-                        />
-                        <OpenQuestion onCard isStacked={!large} />
+                        <View style={[styles.pictureRoom, { aspectRatio: ratioOf(layout, large) }]}>
+                            {offersScreenshot && (
+                                <IconAction
+                                    icon="camera-outline"
+                                    label={`${t('submit.addScreenshot')}: ${layout.title}`}
+                                    onPress={() =>
+                                        navigation.navigate(SCREEN.submit, { layoutId: layout.id })
+                                    }
+                                />
+                            )}
+                        </View>
+                        {isAsked && <OpenQuestion onCard isStacked={!large} />}
                     </View>
                 )}
             </View>
@@ -81,7 +95,7 @@ const useStyles = themedStyles((theme) => ({
         right: 0,
         pointerEvents: 'box-none',
     },
-    pictureRoom: { pointerEvents: 'none' },
+    pictureRoom: { alignItems: 'flex-end', justifyContent: 'flex-end', pointerEvents: 'box-none' },
     actions: { padding: GAP.small, paddingTop: GAP.tiny, paddingRight: 2 },
     copy: { flex: 1, paddingHorizontal: GAP.tiny },
 }));

@@ -18,6 +18,17 @@ const ARMY_LINK = 'https://link.clashofclans.com/en?action=CopyArmy&army=u10x8s6
 const callsTo = (calls, route) => calls.filter((call) => call.route === route);
 const signIn = (role) => useSession.setState({ token: 'token', profile: profileOf({ role }) });
 
+test("a card's cover offers a player to add its screenshot", async () => {
+    openApp('layouts', { 'GET /layouts': listOf([layout]), [`GET /layouts/${layout.id}`]: layout });
+    const offer = `Add a screenshot: ${layout.title}`;
+    await screen.findByText('No picture yet');
+    expect(screen.queryByRole('button', { name: offer })).toBeNull();
+
+    act(() => void signIn('player'));
+    await press(offer);
+    await screen.findByText('Choose a screenshot');
+});
+
 test('a screenshot is sent only by a player who agrees, and uncredited by default', async () => {
     const calls = openApp(`send?layoutId=${layout.id}`, {
         [`GET /layouts/${layout.id}`]: layout,
