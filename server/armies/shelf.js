@@ -11,6 +11,7 @@ import {
 import { VIDEO_ADDRESS_LIMIT, readVideoAddress } from '../../core/armies/videoAddress.js';
 import { TITLE_LIMIT } from '../../core/library/vocabulary.js';
 import { readArmyLink, writeArmyLink } from '../../core/links/armyLink.js';
+import { LINK_TEXT_LIMIT } from '../../core/links/gameLinks.js';
 import { bundledTables } from '../../core/tables/index.js';
 import { FLAG, TEXT, maybe } from '../http/answers.js';
 import { filledText, integer, oneOf, orNull, text } from '../http/schemas.js';
@@ -53,6 +54,11 @@ export const armyShelf = {
     table: 'armies',
     itemType: 'army',
     filters,
+    curatorFilters: {
+        link: text(LINK_TEXT_LIMIT, { description: "Text that holds an army's link." }),
+    },
+    narrow: (query, { link }) =>
+        link ? query.where('gameLink', '=', writeArmyLink(readArmyLink(link))) : query,
     // `units` is not among them: it is written from the link, so the two cannot disagree.
     fields: {
         ...filters,

@@ -116,6 +116,11 @@ test('an army that no longer fits the tables stays a draft, and the rest are pub
         (await itemsAt(guest, '/armies')).map(({ name }) => name),
         ['10 barbarians'],
     );
+
+    const link = encodeURIComponent(
+        'Try https://link.clashofclans.com/de?action=CopyArmy&army=u200x0',
+    );
+    assert.deepEqual(await itemsAt(curator, `/console/armies/ids?link=${link}`), [ids[1]]);
 });
 
 test("each figure of the grid is the length of its cell's list", async (t) => {

@@ -13,9 +13,15 @@ import {
     SEARCH_LIMIT,
     LAYOUT_REALMS,
 } from '../../core/library/vocabulary.js';
+import { readArmyLink, writeArmyLink } from '../../core/links/armyLink.js';
 import { readLayoutLink } from '../../core/links/layoutLink.js';
 import { useSettledValue } from './useSettledValue';
 import { useTables } from './useTables';
+
+const CLEAN_LINK = {
+    layout: (text) => readLayoutLink(text).url,
+    army: (text) => writeArmyLink(readArmyLink(text)),
+};
 
 /** For each filter of a shelf, the values that it can take. */
 function choicesOf(itemType, params, tables) {
@@ -42,8 +48,7 @@ export function useShelfFilters(itemType) {
 
     const [typed, setTyped] = useState('');
     const words = useSettledValue(typed).trim();
-    const link =
-        itemType === 'layout' && mentionsLink(words) ? attempt(() => readLayoutLink(words)) : {};
+    const link = mentionsLink(words) ? attempt(() => CLEAN_LINK[itemType](words)) : {};
 
     function choose(name, value) {
         const changes = { [name]: value };
@@ -62,10 +67,8 @@ export function useShelfFilters(itemType) {
         linkError: link.error,
         isByLink: Boolean(link.value),
         isNarrowed: words !== '' || Object.values(chosen).some((value) => value !== undefined),
-        // A link names one layout, wherever it is filed.
-        search: link.value
-            ? { link: link.value.url }
-            : { ...chosen, q: words.slice(0, SEARCH_LIMIT) },
+        // A link names its item, wherever it is filed.
+        search: link.value ? { link: link.value } : { ...chosen, q: words.slice(0, SEARCH_LIMIT) },
         showAll() {
             setTyped('');
             navigation.setParams(

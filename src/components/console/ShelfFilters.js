@@ -22,7 +22,7 @@ const wordsOfFilters = ({ t, terms }, village = 'main') => ({
 });
 
 /** `filters` come from useShelfFilters. */
-export default function ShelfFilters({ itemType, filters }) {
+export default function ShelfFilters({ filters }) {
     const words = useWords();
     const { t } = words;
     const [opened, setOpened] = useState(null);
@@ -58,7 +58,7 @@ export default function ShelfFilters({ itemType, filters }) {
     return (
         <>
             <SearchField
-                label={t(itemType === 'layout' ? 'console.searchLayouts' : 'common.search')}
+                label={t('console.searchLayouts')}
                 maxLength={LINK_TEXT_LIMIT}
                 error={filters.linkError}
                 value={filters.typed}

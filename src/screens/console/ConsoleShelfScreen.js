@@ -31,7 +31,11 @@ function Shelf({ navigation, itemType }) {
     const noMatches = {
         icon: 'search',
         title: t('common.noMatches'),
-        line: t(filters.isByLink ? 'console.linkUnknown' : 'console.noMatchesLine'),
+        line: t(
+            filters.isByLink && itemType === 'layout'
+                ? 'console.linkUnknown'
+                : 'console.noMatchesLine',
+        ),
         action: { title: t('common.showAll'), onPress: filters.showAll },
     };
     const nothingYet = {
@@ -61,7 +65,7 @@ function Shelf({ navigation, itemType }) {
         <ScreenFrame scroll={false} footer={selectionBar}>
             <PagedList
                 list={list}
-                header={<ShelfFilters itemType={itemType} filters={filters} />}
+                header={<ShelfFilters filters={filters} />}
                 empty={filters.isNarrowed ? noMatches : nothingYet}
                 minCardWidth={CONSOLE_CARD_WIDTH}
                 renderCard={renderCard}
