@@ -13,21 +13,29 @@ const LINES_LIMIT = 2 * ROSTER_LIMIT;
 
 export const HALL_LIMIT = 30;
 
-const EMPTY_ROW = /^[\s,;:|"=_+-]*$/;
+const EMPTY_ROW = /^[\s,;:|"=_+\u2500-\u257f-]*$/;
+const EMOJI_JOINER = /\u200d(?=\p{Extended_Pictographic})/u;
 const WIDE_FORMS = /[０-９：，；（）％／＝｜\u3000\u00a0]/g;
 
 function checkSize(count, limit = ROSTER_LIMIT) {
     if (count > limit) throw new RuleError('rosterFull', { limit: ROSTER_LIMIT });
 }
 
+// Fenced, because reading trims.
+const visible = (text) => readPasted(`|${text}|`, Infinity).slice(1, -1);
+
 /** A line without what chat apps and East Asian keyboards make of it. Tabs stand for cells. */
 const plainLine = (text) =>
-    // Fenced, because reading trims.
-    readPasted(`|${text}|`, Infinity)
-        .slice(1, -1)
+    text
+        .split(EMOJI_JOINER)
+        .map(visible)
+        .join('\u200d')
         .replace(WIDE_FORMS, (wide) => wide.normalize('NFKC'))
         .replace(/^```\w*$|`/g, '')
         .replace(/\*\*(.+?)\*\*/g, '$1')
+        .replace(/<a?(:\w+:)\d+>/g, '$1')
+        .replace(/^> (?!.* <)/, '')
+        .replace(/(?<!\S)[│┃║](?!\S)/g, '|')
         .replaceAll(':star:', '⭐');
 
 const filledLines = (text) =>

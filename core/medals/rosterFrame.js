@@ -3,6 +3,7 @@ import { foldForSearch } from '../text.js';
 import { MOST_STARS } from '../war/rules.js';
 import { readLine } from './rosterLine.js';
 import {
+    HALL_WORDS,
     NAME_LIKE_WORDS,
     NAME_WORDS,
     OTHER_WORDS,
@@ -12,15 +13,16 @@ import {
 } from './rosterWords.js';
 
 const COUNTED = `${STAR_WORDS}|${OTHER_WORDS}|${NAME_WORDS}|clan`;
-const TOTAL_OF = `(?:${TOTAL_WORDS}|sum|summe|average|avg)(?: (?:of|de|di))?(?: (?:${COUNTED}))+`;
+const TOTAL_OF = `(?:${TOTAL_WORDS}|sum|summe|average|avg)(?: (?:of|des?|di))?(?: (?:${COUNTED}))+`;
 const SUMMARY = new RegExp(
     `^\\P{L}*(?:${TOTAL_OF}|(?:${STAR_WORDS}|clan|grand) (?:${TOTAL_WORDS})|wars won|` +
-        `(?:stars|attacks|members|average|avg|position|rank) ?:)(?!\\p{L})\\P{L}*\\d`,
+        `(?:stars|(?:missed )?attacks|missed|bonuses|members|average|avg|position|rank) ?:|members ?\\(|page(?= \\d+(?:/| of )\\d+$))(?!\\p{L})\\P{L}*\\d`,
     'u',
 );
 const startsWithFigure = (words) => new RegExp(`^\\P{L}*(?:${words})(?!\\p{L})\\P{L}*\\d`, 'u');
 const FIRST_SUMMARY = startsWithFigure(
-    `${TOTAL_WORDS}|(?:cwl |league |war )?(?:(?:round|day)(?= [1-7](?!\\d))|season)`,
+    `${TOTAL_WORDS}|(?:cwl |league |war )?(?:(?:round|day|week)(?= [1-7](?!\\d))|season)|` +
+        '(?:bronze|silver|gold|crystal|master|champion|titan) league(?= [1-3]$)',
 );
 const LAST_SUMMARY = startsWithFigure(`${TOTAL_WORDS}|sum|summe|average|avg`);
 
@@ -28,22 +30,24 @@ const TITLE_WORD = /\b(?:cwl|league|liga|ligue|lega|roster|season|results?)\b|л
 const DATE = /\b20\d\d\b/;
 const RANK_HEADING = '(?:(?:#|rank|no\\.?)[ ,;:|]*)?';
 const STARS_HEADING = `[ ,;:|]+(?:total )?(?:${STAR_WORDS}|score|${STAR_SIGN}$)\\D*$`;
+// Under such a heading, a lone column of figures is not the stars.
+const OTHER_HEADING = ` *(?:${HALL_WORDS}|${OTHER_WORDS}|donations|trophies|level)$`;
 const HEADER = new RegExp(
-    `^${RANK_HEADING}(?:(?:${NAME_WORDS})(?: name)?(?:$|[,;:|][^\\d⭐★]*$|${STARS_HEADING})|` +
+    `^${RANK_HEADING}(?:(?:${NAME_WORDS})(?: name)?(?:$|[,;:|](?!${OTHER_HEADING})[^\\d⭐★]*$|${STARS_HEADING})|` +
         `(?:${NAME_LIKE_WORDS})${STARS_HEADING})`,
     'u',
 );
 
 const RANK = /^#?(\d+)[\s.),;:|-]+/;
-const LIST_MARK = /^(?:[-*•|]\s+|#?\d+[.)]\s*(?=\D))/;
+const LIST_MARK = /^(?:(?:[-*•|🥇🥈🥉]|[([]\d+[)\]])\s+|#?\d+[.)]\s*(?=\D))/u;
 // "- Ada -" is a name where its closing mark ends the cell, and perhaps where a number follows.
 const FRAMED_CELL = /^([-–—*•★~]) (?!\1 ).* \1(?=$| *[\t,;:|=(]| +[–—-] )/;
 const FRAMED = /^([-–—*•★~]) (?!\1 ).* \1(?= +\d)/;
 
 /** A member may be called Total or Sum, so those words alone count only at the ends of the list. */
 export function withoutSummaries(lines) {
-    if (lines.length < 2) return lines;
     const rest = lines.filter(({ text }) => !SUMMARY.test(foldForSearch(text)));
+    if (lines.length < 2) return rest;
     const isAt = (index, summary) => summary.test(foldForSearch(rest.at(index)?.text ?? ''));
     return rest.slice(isAt(0, FIRST_SUMMARY) ? 1 : 0, isAt(-1, LAST_SUMMARY) ? -1 : undefined);
 }

@@ -18,6 +18,8 @@ const OTHER_FIGURE = [
     '\\d\\s*/\\s*[0-7](?:\\s*(?:attacks|hits))?',
     `\\d+\\s*(?:${OTHER_WORDS}|⚔\\uFE0F?)(?![\\s:]*\\d+$)`,
     `(?<!\\d\\s)(?:${OTHER_WORDS})\\s*:\\s*\\d+%?`,
+    // Swords and blasts adorn names too, so they count something only beside a figure of stars.
+    '(?:(?<=⭐.{0,2}\\d.*)|(?=.*⭐.{0,2}\\d))[⚔💥]\\uFE0F? ?\\d+%?',
     `(?:${HALL_WORDS})[\\s:]+\\d+`,
     // Many a second account is called "Ada TH9", so this is a figure only where it is set apart.
     `(?<=(?:\\d\\s|[\\t,;|(\\[])\\s*)(?:${HALL_WORDS})\\d+`,
@@ -31,8 +33,10 @@ const MARKED = pattern(
 const LAST_NUMBER = pattern(
     `^(?<before>.*?(?:${GAP}|${STAR_SIGN}))"?${NUMBER}["\\s()\\],;|.–—-]*$`,
 );
-const DRAWN = pattern(`^(?<before>[^⭐★☆🌟]+?${GAP}+)(?<drawn>(?:${STAR_SIGN})+)$`);
-const STARS_FIRST = pattern(`^(?<stars>\\d+)\\s*(?:${MARK}${GAP}*|${GAP}+)(?<name>.+)$`);
+const DRAWN = pattern(`^(?<before>[^⭐★☆🌟]+?${GAP}+)(?<drawn>(?:${STAR_SIGN} ?)+)$`);
+const STARS_FIRST = pattern(
+    `^(?:${STAR_SIGN} ?)?(?<stars>\\d+)\\s*(?:${MARK}${GAP}*|${GAP}+)(?<name>.+)$`,
+);
 const MORE_STARS = pattern(`\\d\\s*${MARK}`);
 
 const STARS_LABEL = pattern(`(?:(?<=${GAP})${STAR_SIGN}|(?<=[,;|(–—-]\\s*)(?:${STAR_WORDS}):?) *$`);
@@ -74,7 +78,7 @@ export function readLine(text) {
 
     const drawn = DRAWN.exec(rest)?.groups;
     if (!drawn) return null;
-    const filled = drawn.drawn.replace(/[☆\uFE0F]/g, '');
+    const filled = drawn.drawn.replace(/[☆ \uFE0F]/g, '');
     return { ...readName(drawn.before), stars: String([...filled].length) };
 }
 

@@ -1,7 +1,7 @@
 // A roster written freely. What one line leaves open, the lines around it settle or it is refused.
 import { RuleError } from '../RuleError.js';
 import { MOST_STARS, MOST_WARS } from '../war/rules.js';
-import { withoutHeading, withoutListMarks } from './rosterFrame.js';
+import { withoutHeading, withoutListMarks, withoutSummaries } from './rosterFrame.js';
 import {
     LONGEST_LINE,
     QUOTED,
@@ -10,6 +10,7 @@ import {
     readStarsFirst,
     unquoted,
 } from './rosterLine.js';
+import { withBareNames } from './rosterNames.js';
 import { HALL_WORDS, OTHER_WORDS, STAR_WORDS } from './rosterWords.js';
 import { FULL_STARS } from './rules.js';
 
@@ -20,9 +21,9 @@ const LABELLED_FIGURE = new RegExp(
 );
 const NUMBERED_NAME = /^(?<stem>.*\S)\s+\d+$/;
 const VERSIONED_NAME = /\p{L} \d\.\d$/u;
-// A name that holds a cell of figures, two numbers in a row, or a count of something.
+// A name that holds a tab, a cell of figures, two numbers in a row, or a count of something.
 const NAME_WITH_COLUMN = new RegExp(
-    `(?:[\\t,;:|(\\[]| [–—-])\\s*\\d[\\d.%]*\\s*(?:$|[\\t,;|)\\]–—-])|(?:^|\\s)\\d+\\s+(?:\\d+|${OTHER_WORDS})(?:$|[\\s:])`,
+    `\\t|(?:[\\t,;:|(\\[]| [–—-])\\s*\\d[\\d.%]*\\s*(?:$|[\\t,;|)\\]–—-])|(?:^|\\s)\\d+\\s+(?:\\d+|${OTHER_WORDS})(?:$|[\\s:])`,
     'iu',
 );
 
@@ -36,7 +37,8 @@ function splitLine({ line, text }, isOnlyLine) {
     const isMember = (part) => /^\D/.test(part) && !LABELLED_FIGURE.test(part) && readLine(part);
     const isName = (part) => !hasFigure(part) || (parts.length > 2 && isMember(part));
     const isList = parts.every(isMember) || (isOnlyLine && parts.every(isName));
-    return (isList ? parts : [text]).map((part) => ({ line, text: part }));
+    const items = (isList ? parts : [text]).map((part) => ({ line, text: part }));
+    return withoutSummaries(items);
 }
 
 /** "Ada 12 7" may be stars and attacks, and "Ada 12 16" stars and a hall. "Mini 2 8" is neither. */
@@ -84,9 +86,9 @@ export function readFreeLines(lines) {
     const hasStars = ({ stars }) => stars !== undefined;
 
     const entries = readAll(readLine);
-    if (entries.every(hasStars)) return refuseSecondNumbers(entries);
+    if (entries.every(hasStars)) return refuseSecondNumbers(withBareNames(entries));
     const reversed = readAll(readStarsFirst);
-    if (reversed.every(hasStars)) return refuseSecondNumbers(reversed);
+    if (reversed.every(hasStars)) return refuseSecondNumbers(withBareNames(reversed));
 
     const starless = entries.filter((entry) => !hasStars(entry));
     if (starless.length <= entries.length / 2) {

@@ -4,7 +4,14 @@ import Papa from 'papaparse';
 import { RuleError } from '../RuleError.js';
 import { foldForSearch } from '../text.js';
 import { LONGEST_LINE } from './rosterLine.js';
-import { HALL_WORDS, NAME_LIKE_WORDS, NAME_WORDS, STAR_SIGN, STAR_WORDS } from './rosterWords.js';
+import {
+    HALL_WORDS,
+    NAME_LIKE_WORDS,
+    NAME_WORDS,
+    STAR_SIGN,
+    STAR_WORDS,
+    TOTAL_WORDS,
+} from './rosterWords.js';
 
 const SEPARATORS = ['\t', '|', ';', ','];
 // Bots line their columns up with spaces, which a chat may squeeze to one.
@@ -15,9 +22,11 @@ const SPACED_HEADING =
 
 const heading = (words) => new RegExp(`^(?:${words})$`, 'u');
 const NAME_HEADING = heading(`(?:${NAME_WORDS}|${NAME_LIKE_WORDS})(?: name)?`);
+const STARS = `(?:${STAR_WORDS}|str|${STAR_SIGN})`;
 const STARS_HEADINGS = [
-    heading(`(?:(?:total|league|cwl|war) )?(?:${STAR_WORDS}|str|${STAR_SIGN})`),
-    heading('stars? (?:earned|total)|total'),
+    heading(`(?:${TOTAL_WORDS}|league|cwl) ${STARS}|${STARS} (?:${TOTAL_WORDS})`),
+    heading(`(?:war )?${STARS}|stars? earned`),
+    heading(TOTAL_WORDS),
 ];
 const HALL_HEADING = heading(`(?:${HALL_WORDS})(?: level)?`);
 
@@ -29,13 +38,11 @@ function columnsOf(text, delimiter) {
     const headings = cells.map(foldForSearch);
     const find = (pattern) => headings.findIndex((cell) => pattern.test(cell));
     const name = find(NAME_HEADING);
-    const stars = STARS_HEADINGS.map(find).find((index) => index >= 0);
-    if (
-        name < 0 ||
-        stars === undefined ||
-        headings.some((cell) => /^\d+$/.test(cell) && delimiter === SPACES)
-    )
-        return null;
+    // A heading that is there several times stands over each round's stars, not the season's.
+    const isSingle = (pattern) => headings.filter((cell) => pattern.test(cell)).length === 1;
+    const stars = STARS_HEADINGS.filter(isSingle).map(find)[0];
+    if (name < 0 || stars === undefined) return null;
+    if (delimiter === SPACES && headings.some((cell) => /^\d+$/.test(cell))) return null;
     // Under two headings that only spaces part, the rows may be written in any way.
     if (delimiter === SPACES && (cells.length === 2 || /[\t|;,]/.test(text))) return null;
     return { delimiter, name, stars, hall: find(HALL_HEADING), count: cells.length };

@@ -19,4 +19,7 @@ export const OTHER_WORDS =
     'attacks?|atks?|hits?|missed|wars|medals?|destruction|dest|angriffe?|medaillen|ataques?|' +
     'medallas|medalhas|attaques?|m[eé]dailles|attacch?[io]|medaglie|атак[аи]?|медал[а-я]+|sald[ıi]r[ıi]|madalya';
 
-export const TOTAL_WORDS = 'totals?|totale|gesamt|insgesamt|итого|всего|toplam';
+export const TOTAL_WORDS =
+    '(?:sub)?totals?|totales?|totali|totais|overall|gesamt(?:sterne)?|insgesamt|итого|всего|toplam|合计|总计';
+
+export const ROLE_WORDS = 'leader|co[ -]?leader|elder|admin|member';
