@@ -20,14 +20,17 @@ function intoParts(pieces, joiner, limit) {
     return parts.map((part, index) => `${index + 1}/${parts.length}${joiner}${part}`);
 }
 
+/** A title goes with its first item, so that no part ends on one. */
+function piecesOf({ title, items }) {
+    const [first, ...others] = items.map(
+        (item, index) => `${item}${index < items.length - 1 ? ',' : '.'}`,
+    );
+    return [`${title} ${first}`, ...others];
+}
+
 /** `lists` are `{title, items}`. The game's chat has no line breaks, and no item is cut in two. */
 export function forGameChat(lists) {
-    const pieces = lists
-        .filter(({ items }) => items.length > 0)
-        .flatMap(({ title, items }) => [
-            title,
-            ...items.map((item, index) => `${item}${index < items.length - 1 ? ',' : '.'}`),
-        ]);
+    const pieces = lists.filter(({ items }) => items.length > 0).flatMap(piecesOf);
     return pieces.length > 0 ? intoParts(pieces, ' ', CHAT_LIMIT) : [];
 }
 

@@ -23,6 +23,14 @@ test("every part fits the game's chat, and together they hold every name whole a
     });
 });
 
+test('a title stays in the part that holds its first name', () => {
+    const lists = [
+        { title: 'Bonuses:', items: ['a'.repeat(100)] },
+        { title: 'Missed:', items: ['Cinderhawk (1)'] },
+    ];
+    assert.equal(forGameChat(lists)[1], '2/2 Missed: Cinderhawk (1).');
+});
+
 test('a short message is not numbered, and an empty list is left out', () => {
     const lists = [
         { title: 'Bonuses:', items: ['Ada', 'Bo'] },
