@@ -11,6 +11,9 @@ import { isFollowed } from './follows.js';
 import { settled, toProblem } from './outcomes.js';
 import { findGamesReadings } from './snapshots.js';
 
+// The app waits 20 seconds for a profile.
+const CLAN_PATIENCE_MS = 18_000;
+
 const leagueOf = (league) => (league ? { id: league.id, name: league.name } : null);
 
 async function readPlayer({ db, game }, tag, options) {
@@ -50,12 +53,14 @@ export async function withClanGames({ db, now }, clan, newReadings = []) {
 
 /** A war or league that cannot be read leaves the rest of the profile standing. */
 async function readClan(app, tag, options) {
+    const deadline = performance.now() + CLAN_PATIENCE_MS;
+    const inTime = (lookUp) =>
+        settled(options.background ? lookUp : withinPatience(lookUp, deadline - performance.now()));
+
     const clan = await app.game.clan(tag, options);
-    const leagueRead = readLeague(app.game, tag, { ...options, ownOnly: true });
-    const lookUps = [readCurrentWar(app, tag, options, leagueRead), leagueRead];
-    const [current, league] = await Promise.all(
-        lookUps.map((lookUp) => settled(options.background ? lookUp : withinPatience(lookUp))),
-    );
+    // The war goes first, so that on a busy server it does not queue behind the earlier rounds.
+    const current = await inTime(readCurrentWar(app, tag, options));
+    const league = await inTime(readLeague(app.game, tag, { ...options, ownOnly: true }));
     const records = league.value && (await leagueRecords(app.db, tag, league.value));
     const stars = new Map(records?.map((member) => [member.tag, member.stars]));
     const whyNoStars = league.error ? 'unreadable' : 'noLeague';
