@@ -31,3 +31,9 @@ export const queryClient = new QueryClient({
         mutations: { networkMode: 'always' },
     },
 });
+
+/** Gives a query an answer that was fetched outside it, which its `persister` would never see. */
+export function keepAnswer(queryKey, answer) {
+    queryClient.setQueryData(queryKey, answer);
+    seenCache.persistQueryByKey(queryKey, queryClient);
+}

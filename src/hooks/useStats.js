@@ -5,7 +5,7 @@ import { TAG_KINDS } from '../../core/stats/follows.js';
 import { LONGEST_HISTORY_DAYS } from '../../core/stats/history.js';
 import { readTag } from '../../core/tags.js';
 import { MINUTE_MS } from '../../core/time.js';
-import { KEPT_FOR_OFFLINE, queryClient } from '../api/queryClient';
+import { KEPT_FOR_OFFLINE, keepAnswer, queryClient } from '../api/queryClient';
 import { statsCalls } from '../api/stats';
 import { recentTags, rememberSearch, renameRecent } from '../store/recentTags';
 import { useProfile } from '../store/session';
@@ -60,7 +60,7 @@ export function useTagSearch() {
         }
 
         for (const profile of found) {
-            queryClient.setQueryData(profileKey(profile.kind, tag), profile);
+            keepAnswer(profileKey(profile.kind, tag), profile);
             rememberSearch(profile);
         }
         return { found, failure };

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { recentTags, rememberSearch } from '../../store/recentTags';
@@ -26,7 +27,7 @@ async function search(text) {
     await press('Search');
 }
 
-test('a search is kept once, under the name that it found, and shows which Legend tier', async () => {
+test('a search is kept once, under the name that it found, with its profile for offline', async () => {
     rememberSearch({ ...PLAYER, name: 'Before' });
     openApp('stats', {
         'GET /players/#2PP': PLAYER,
@@ -36,6 +37,8 @@ test('a search is kept once, under the name that it found, and shows which Legen
     await search('2pp');
     await screen.findByText(/Legend League II\b/);
     expect(recentTags()).toEqual([{ kind: 'player', tag: '#2PP', name: 'Renamed' }]);
+    const keys = await AsyncStorage.getAllKeys();
+    expect(keys).toContainEqual(expect.stringContaining('["stats","player","#2PP"]'));
 });
 
 test('recent searches can be cleared, and brought back', async () => {
