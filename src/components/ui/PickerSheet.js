@@ -1,4 +1,4 @@
-// Picks one of many options, each `{value, title, detail?}`. A long list gets a search box.
+// Picks one of many options, each `{value, title, detail?, leading?}`. A long list can be searched.
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
@@ -25,6 +25,7 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
         <ListRow
             title={option.title}
             detail={option.detail}
+            leading={option.leading}
             aria-current={option.value === value}
             trailing={
                 option.value === value ? <Glyph name="checkmark" size={22} tone="violet" /> : null

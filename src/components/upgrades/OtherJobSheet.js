@@ -6,6 +6,7 @@ import { exportNow, villageChoices } from '../../../core/upgrades/planning.js';
 import { startableJobs } from '../../../core/upgrades/startable.js';
 import { useTables } from '../../hooks/useTables';
 import PickerSheet from '../ui/PickerSheet';
+import JobGlyph from './JobGlyph';
 import { useScheduleWords } from './useScheduleWords';
 
 const UNLISTED = -1;
@@ -21,12 +22,18 @@ export default function OtherJobSheet({ worker, now, onStart, onUnlisted, onClos
     const choices = villageChoices(worker.village);
     function optionOf(job, place) {
         const price = names.price({ ...job, start: 0, end: secondsIfStarted(job, choices, now) });
-        return { value: place, title: names.job(job), detail: price.join(' · ') };
+        return {
+            value: place,
+            title: names.job(job),
+            detail: price.join(' · '),
+            leading: <JobGlyph job={job} />,
+        };
     }
     const unlisted = {
         value: UNLISTED,
         title: t('upgrades.tasks.unlisted'),
         detail: t('upgrades.board.unlistedHint'),
+        leading: <JobGlyph />,
     };
 
     return (

@@ -57,6 +57,7 @@ const useStyles = themedStyles((theme) => ({
         position: 'absolute',
         top: 0,
         bottom: 0,
+        minWidth: MARGIN,
         alignItems: 'center',
         justifyContent: 'center',
         borderRightWidth: 1,

@@ -12,6 +12,12 @@ import { useWords } from '../../hooks/useWords';
 
 const SECTIONS = ['pieces', 'heroes'];
 
+/** A plan opens on the tab that it was saved from, and always on Heroes if it has only those. */
+function sectionOf(plan) {
+    const { pieces, section } = plan?.inputs ?? {};
+    return pieces?.length === 0 || section === 'heroes' ? 'heroes' : 'pieces';
+}
+
 export default function HeroEquipmentScreen() {
     const { t, terms } = useWords();
     const tables = useTables();
@@ -19,10 +25,9 @@ export default function HeroEquipmentScreen() {
     const { inputs, change } = calculator;
     const { pieces, heroLevels } = inputs;
     const hasHeroes = Object.keys(heroLevels).length > 0;
-    // A plan of heroes alone opens on them, whichever tab it was saved from.
     const [pickedSection, setSection] = useState();
-    const isOfHeroes = calculator.isOpenedPlan && calculator.plan?.inputs.pieces?.length === 0;
-    const section = pickedSection ?? (isOfHeroes ? 'heroes' : 'pieces');
+    const section =
+        pickedSection ?? (calculator.isOpenedPlan ? sectionOf(calculator.plan) : 'pieces');
 
     const ore = planOre(pieces, tables);
     const result = ore.costs.every(({ value }) => value) ? ore.total : null;
@@ -37,7 +42,7 @@ export default function HeroEquipmentScreen() {
     );
     return (
         <CalculatorFrame
-            calculator={calculator}
+            calculator={{ ...calculator, inputs: { ...inputs, section } }}
             result={result}
             hasInput={pieces.length > 0 || hasHeroes}
             suggestedName={terms.word('heroEquipment')}

@@ -50,8 +50,11 @@ test("a hero's level gives its next milestone", async () => {
     expect(screen.getByText('10 levels to go')).toBeOnTheScreen();
 });
 
-test('a saved plan of heroes opens on them', async () => {
-    const inputs = { pieces: [], heroLevels: { 28000001: 65 } };
+test.each([
+    ['of heroes alone', { pieces: [] }],
+    ['saved from Heroes', { pieces: [{ id: 90000000, current: 1, target: 9 }], section: 'heroes' }],
+])('a plan %s opens on them', async (_name, part) => {
+    const inputs = { ...part, heroLevels: { 28000001: 65 } };
     const { id } = saveRecord(PLANS, { tool: 'heroEquip', name: 'Queen', inputs });
     openApp(`tools/equipment?planId=${id}`);
     await screen.findByText('10 levels to go');
