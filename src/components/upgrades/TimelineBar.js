@@ -42,7 +42,7 @@ export default function TimelineBar({ bar: { job, others, left, width }, trackWi
     }
 
     const name = renderName();
-    const detail = others > 0 ? `+${others}` : job.level;
+    const detail = others > 0 ? `+${others}` : name && job.level;
     const place = { left: `${100 * left}%`, width: `${100 * width}%` };
     return (
         <View style={[styles.bar, place, { backgroundColor: isPale ? soft : fill }]}>
