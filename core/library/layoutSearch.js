@@ -4,6 +4,11 @@ import { foldForSearch, searchWords } from '../text.js';
 
 // What players type for a hall, besides its name.
 const HALL_SHORTHANDS = ['th', 'rh', 'hdv', 'cv', 'bb', 'bh', 'mh', 'mdo', 'тх', 'дс'];
+// And for a category, whatever their language.
+const CATEGORY_SHORTHANDS = {
+    trophy: ['trophy pushing', 'trophy push', 'pushing'],
+    war: ['clan war', 'clan war league', 'war league', 'cwl', 'cw', 'кв', 'лвк'],
+};
 const HALL_TERMS = ['townHall', 'builderHall', 'capitalHall', 'districtHall'];
 // In "war base", the second word says nothing more.
 const FILLERS = ['base', 'bases', 'layout', 'layouts', 'база', 'базы'];
@@ -23,7 +28,9 @@ const keyOf = (text) =>
 
 /** `languages` holds, for each, its names of `categories` and `traits`, and the game's `words`. */
 export function learnLayoutWords(languages) {
-    const names = [];
+    const names = Object.entries(CATEGORY_SHORTHANDS).flatMap(([id, shorthands]) =>
+        shorthands.map((name) => ({ mark: markOf(id), key: keyOf(name), starts: [] })),
+    );
     const hallKeys = new Set(HALL_SHORTHANDS);
     for (const { categories, traits, words } of languages) {
         for (const [id, name] of Object.entries({ ...categories, ...traits })) {
@@ -37,14 +44,21 @@ export function learnLayoutWords(languages) {
 
 const marksOf = (found) => [...new Set(found.map(({ mark }) => mark))];
 
-/** What `phrase` names in full: the `marks` of a category or trait, or a `hall` with its mark. */
+/**
+ * What `phrase` names: the `marks` of a category or trait, or a `hall` with its mark. Several words
+ * need only begin a name, since "anti aérien" is how people type "Antiaérienne".
+ */
 function namedBy(phrase, { names, hallKeys }) {
     const key = keyOf(phrase);
     const [, hallName, digits] = /^(\D+)([1-9]\d?)$/.exec(key) ?? [];
     if (digits && hallKeys.has(keyOf(hallName))) {
         return { hall: Number(digits), marks: [hallMark(Number(digits))] };
     }
-    return { marks: marksOf(names.filter((name) => name.key === key)) };
+    const whole = names.filter((name) => name.key === key);
+    const mayBegin = whole.length === 0 && phrase.includes(' ') && key.length > SHORTEST_PREFIX;
+    return {
+        marks: marksOf(mayBegin ? names.filter(({ starts }) => starts[0]?.startsWith(key)) : whole),
+    };
 }
 
 /** The marks of the names that `word` begins, or begins a word of. */

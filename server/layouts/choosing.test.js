@@ -88,9 +88,9 @@ test('search mixes halls, categories, traits, titles and notes as players type t
     const searches = {
         Kite: ['TH17 Anti-Luft', 'th 17, antiair', 'Rathaus 17 luft', 'anti 3 stars', 'ТХ17 возд'],
         Mole: ['anti-2-star', 'queen tesla', 'Savas anti2star', 'war base bait'],
-        'Barn 2': ['barn 2', 'Farmen против воздуха', 'reward'],
+        'Barn 2': ['barn 2', 'Farmen против воздуха', 'farm anti-aérien', 'reward'],
         'Barn 2,Barn 3': ['farming', 'farm', 'Town Hall 12', 'GANİMET'],
-        'Kite,Mole': ['war', 'guerre HDV17'],
+        'Kite,Mole': ['war', 'guerre HDV17', 'CWL', 'clan war bases'],
         '': ['TH12 war', 'anti-ground', 'base'],
     };
     for (const [titles, queries] of Object.entries(searches)) {
