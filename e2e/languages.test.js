@@ -51,7 +51,8 @@ test("the server's refusal is worded in the player's language", async (t) => {
 test('a language that downloads slowly does not overrule a later choice', async (t) => {
     const page = await openApp(t, await startSite(t), { path: '/app/settings' });
     await see(page, 'Theme');
-    const held = new Promise((hold) => page.route('**/*.js', hold, { times: 1 }));
+    // A language's download is named after its index.js.
+    const held = new Promise((hold) => page.route('**/index-*.js', hold, { times: 1 }));
     await choose(page, 'Deutsch');
     const german = await held;
     await choose(page, 'Italiano');

@@ -33,12 +33,14 @@ const GUARDS = {
     },
 };
 
-/** Every route states `schema.access`. One that does not stops the server from starting. */
+/** A route that states no `schema.access` or `schema.response` stops the server from starting. */
 export function enforceAccess(app) {
     app.decorateRequest('user', null);
     app.addHook('onRoute', (route) => {
         const guard = GUARDS[route.schema?.access];
         if (guard === undefined) throw new Error(`${route.method} ${route.url} states no access.`);
+        if (!route.schema.response)
+            throw new Error(`${route.method} ${route.url} states no response.`);
         // Before parsing, so that a stranger's upload is never read.
         if (guard) route.preParsing = (request) => guard(request);
     });
