@@ -6,17 +6,16 @@ import { View, useWindowDimensions } from 'react-native';
 import { SCREEN } from '../../constants/screens';
 import { useIsAskedAbout } from '../../hooks/useOpenQuestion';
 import { themedStyles } from '../../hooks/useTheme';
-import { useWords } from '../../hooks/useWords';
 import { useSession } from '../../store/session';
 import { CARD_LIFT, CORNER, GAP } from '../../theme';
 import CopyButton from '../library/CopyButton';
 import HeartButton from '../library/HeartButton';
-import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import LayoutCardWords from './LayoutCardWords';
 import LayoutPicture, { ratioOf } from './LayoutPicture';
 import OpenQuestion from './OpenQuestion';
+import ScreenshotOffer from './ScreenshotOffer';
 
 export const LAYOUT_CARD_WIDTH = 138;
 const LARGE_CARD_WIDTH = 280;
@@ -27,7 +26,6 @@ const ROOMY_PHONE_WIDTH = 350;
 
 /** `showsLevel` is for lists that mix levels, and `copiedAt` for the list of copies. */
 export default memo(function LayoutCard({ layout, large, showsLevel, copiedAt }) {
-    const { t } = useWords();
     const styles = useStyles();
     const navigation = useNavigation();
     const isAsked = useIsAskedAbout(layout);
@@ -49,15 +47,7 @@ export default memo(function LayoutCard({ layout, large, showsLevel, copiedAt })
                 {(isAsked || offersScreenshot) && (
                     <View style={styles.overlay}>
                         <View style={[styles.pictureRoom, { aspectRatio: ratioOf(layout, large) }]}>
-                            {offersScreenshot && (
-                                <IconAction
-                                    icon="camera-outline"
-                                    label={`${t('submit.addScreenshot')}: ${layout.title}`}
-                                    onPress={() =>
-                                        navigation.navigate(SCREEN.submit, { layoutId: layout.id })
-                                    }
-                                />
-                            )}
+                            {offersScreenshot && <ScreenshotOffer layout={layout} />}
                         </View>
                         {isAsked && <OpenQuestion onCard isStacked={!large} />}
                     </View>
@@ -95,7 +85,7 @@ const useStyles = themedStyles((theme) => ({
         right: 0,
         pointerEvents: 'box-none',
     },
-    pictureRoom: { alignItems: 'flex-end', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    pictureRoom: { pointerEvents: 'box-none' },
     actions: { padding: GAP.small, paddingTop: GAP.tiny, paddingRight: 2 },
     copy: { flex: 1, paddingHorizontal: GAP.tiny },
 }));
