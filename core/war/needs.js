@@ -45,7 +45,8 @@ function endOfRound(own, rivals, more, rivalsEnd) {
 /**
  * `{win, hold, gain}`, each with the further stars that it takes `asThingsStand`, if no other clan
  * scores again, and `toBeSure`, however they attack. Either is null where the clan's attacks are too
- * few. `gain` is null for the leader. All is null outside a battle, or with a war unread.
+ * few. `gain` is null for the leader, and `hold` for the last. All is null outside a battle, or with
+ * a war unread.
  */
 export function roundNeeds(league, clanTag, position) {
     const war = warsOf(league, clanTag).find(({ state }) => state === 'inWar');
@@ -74,7 +75,7 @@ export function roundNeeds(league, clanTag, position) {
     return {
         starsLeft,
         win: needFor(({ wins }) => wins),
-        hold: needForPlace(position),
+        hold: position < contenders.length ? needForPlace(position) : null,
         gain: position > 1 ? needForPlace(position - 1) : null,
     };
 }

@@ -48,7 +48,7 @@ const SEASON = maybe(
             shape({
                 starsLeft: NUMBER,
                 win: shape(STARS_NEEDED),
-                hold: PLACE_NEED,
+                hold: maybe(PLACE_NEED),
                 gain: maybe(PLACE_NEED),
             }),
         ),

@@ -6,7 +6,7 @@ import AppText from '../ui/AppText';
 import FactRow from '../ui/FactRow';
 import Panel from '../ui/Panel';
 
-export default function NeedsPanel({ needs: { win, hold, gain, starsLeft }, clanCount }) {
+export default function NeedsPanel({ needs: { win, hold, gain, starsLeft } }) {
     const { t } = useWords();
 
     function describe(stars, whenTooFew) {
@@ -45,8 +45,7 @@ export default function NeedsPanel({ needs: { win, hold, gain, starsLeft }, clan
     return (
         <Panel title={t('week.needs.title')}>
             {renderNeed(t('week.needs.win'), win)}
-            {hold.position !== clanCount &&
-                renderNeed(t('week.needs.hold', { position: hold.position }), hold)}
+            {hold && renderNeed(t('week.needs.hold', { position: hold.position }), hold)}
             {gain && renderNeed(t('week.needs.gain', { position: gain.position }), gain)}
             <AppText size="caption" tone="soft">
                 {t('week.needs.hint', { stars: starsLeft })}
