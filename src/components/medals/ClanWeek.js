@@ -1,6 +1,7 @@
 // By clan tag: a leader's home for the week, once a clan has been found and read.
 import { useState } from 'react';
 
+import { isWarOn } from '../../../core/war/rules.js';
 import { LEAGUE_SHEETS } from '../../../core/war/sheetKind.js';
 import { useClanLeague } from '../../hooks/useClanLeague';
 import { useFreshRecords } from '../../hooks/useRecords';
@@ -17,6 +18,7 @@ export default function ClanWeek({ clanTag, onPickClan, onCopySeason }) {
     const { t } = useWords();
     const { query, progress } = useClanLeague(clanTag);
     const [isChanging, setChanging] = useState(false);
+    const [openedAt] = useState(() => new Date());
     const { data: reading, error, isFetching, refetch } = query;
     useFreshRecords(LEAGUE_SHEETS);
 
@@ -49,6 +51,8 @@ export default function ClanWeek({ clanTag, onPickClan, onCopySeason }) {
         );
     }
 
+    // Yesterday's reading comes first and has no war on, so the views start anew when today's has.
+    const viewsKey = `${clanTag} ${isWarOn(reading.war, openedAt)}`;
     return (
         <>
             <WeekHead
@@ -64,7 +68,7 @@ export default function ClanWeek({ clanTag, onPickClan, onCopySeason }) {
                     text={`${describeError(error)} ${t('common.showingSaved')}`}
                 />
             )}
-            <WeekViews key={clanTag} reading={reading} onCopySeason={onCopySeason} />
+            <WeekViews key={viewsKey} reading={reading} onCopySeason={onCopySeason} />
         </>
     );
 }

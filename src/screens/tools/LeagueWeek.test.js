@@ -188,3 +188,11 @@ test('a searching clan says so, and plans the next league with its members', asy
     expect(screen.getByRole('checkbox', { name: 'Bo, round 7: away' })).not.toBeChecked();
     expect(storedRecords(LEAGUE_SHEETS)).toMatchObject([{ away: { '#B': [7] } }]);
 });
+
+test('a war that a newer reading brings is shown in place of the standings', async () => {
+    const answers = [{ ...live, war: { ...war, endTime: isoAfter(new Date(), -HOUR_MS) } }, live];
+    openOn(() => answers.shift());
+    await screen.findByRole('radio', { name: 'Standings', checked: true });
+    await press('Read again');
+    await screen.findByText('Copy a nudge');
+});
