@@ -11,8 +11,8 @@ const SECTIONS = { h: 'heroes', i: 'castleTroops', d: 'castleSpells', u: 'troops
 const STACK = /^(\d+)x(\d{1,6})$/;
 const HERO = /^(\d{1,6})(?:m(\d{1,6}))?(?:p(\d{1,6}))?(?:e(\d{1,6})(?:_(\d{1,6}))?)?$/;
 const BARE_CODE = /^(?:army=)?([hidus]\d\S*)$/i;
-// Where a sentence goes on without a space: "LINK...works" and "LINK-my army".
-const SENTENCE_RESUMES = /…|\.{3}|\.+(?=[a-z]{2})|-+(?=[a-z]{2})/;
+// Where a sentence goes on without a space: "LINK...works", "LINK-I like it" and "LINK:D".
+const SENTENCE_RESUMES = /…|\.{3}|[-.:]{1,3}(?=[a-z](?!\d))/;
 // What a sentence or Markdown leaves on the end of a link.
 const CLOSING_MARKS = /[.:~]{1,2}$|(?<=x\d{1,6})_{1,2}$|-{1,3}$/;
 const ELLIPSIS = /^(?:…|\.{3})/;

@@ -1,6 +1,6 @@
 // Opens empty, on one of My armies (`id`), or on any `link` with an optional `name` and `level`.
 // With `fit`, it opens on the link's army already fitted.
-import { useDeferredValue, useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
@@ -46,8 +46,9 @@ export default function ArmyBuilderScreen({ navigation, route }) {
     const levels = useLevelsAt(level);
 
     const gameLink = linkOf(army);
+    const savedLink = useMemo(() => linkOf(saved.army), [saved.army]);
     const isMoved = Boolean(saved.record) && level !== saved.level;
-    const hasUnsaved = Boolean(gameLink) && (gameLink !== linkOf(saved.army) || isMoved);
+    const hasUnsaved = Boolean(gameLink) && (gameLink !== savedLink || isMoved);
     // Arming the guard redraws the navigator, which the first tap should not wait for.
     useLeaveGuard(useDeferredValue(hasUnsaved));
 
