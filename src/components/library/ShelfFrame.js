@@ -1,6 +1,6 @@
 // The frame of the Layouts and Armies tabs: the level as the title, the filters, and the cards.
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useIsLow, useIsSideways } from '../../hooks/useIsLow';
 import { useWords } from '../../hooks/useWords';
@@ -44,7 +44,8 @@ export default function ShelfFrame({
     const scroller = useRef(null);
     useScrollToTop(scroller);
 
-    useLayoutEffect(() => {
+    // New options redraw both headers and the tab bar, which the cards should not wait for.
+    useEffect(() => {
         function toggleSearch() {
             setOpened(!showsSearch);
             onChangeText('');
