@@ -75,6 +75,9 @@ export default async function statsTour({ t, open, stop }) {
     await tap(guest, /Quiet Company/, 'link');
     await see(guest, 'war log is private');
     await stop(guest, 'private-clan');
+    await guest.goto('/app/stats');
+    await see(guest, 'Recent');
+    await stop(guest, 'recent');
     await guest.goto('/app/reminders');
     await see(guest, 'No reminders');
     await stop(guest, 'no-reminders');

@@ -1,18 +1,13 @@
-// What is kept of a player: the policy that says so, and the data itself as one file.
+// All that is kept of a player, by the server and by this device, as one file.
 import { RuleError } from '../../core/RuleError.js';
 import { RECORD_KINDS } from '../../core/records/kinds.js';
 import { accountCalls } from '../api/account';
-import { serverAddress } from '../api/callServer';
-import { openAddress } from '../lib/links';
 import { saveFile } from '../lib/saveFile';
 import { useFavourites } from '../store/favourites';
 import { storedRecords } from '../store/records';
 import { storedReminders } from '../store/reminders';
 import { isSignedIn } from '../store/session';
 import { forThisPlayer } from './forThisPlayer';
-
-export const openPrivacyPolicy = (language) =>
-    openAddress(serverAddress(`/privacy?language=${language}`));
 
 /** All of a guest's data, or the changes that an account has yet to hear of. */
 function onlyOnThisDevice() {

@@ -1,6 +1,7 @@
 // What to expect of a reminder on this device, and what the player can do to make it reach them.
 import { useMutation } from '@tanstack/react-query';
 
+import { Notifier } from '../../actions/notifier';
 import { useWords } from '../../hooks/useWords';
 import { calendarEntryOf } from '../../i18n/describeReminder';
 import { saveCalendarFile } from '../../lib/calendar';
@@ -34,6 +35,11 @@ function OnPhone({ reminders, permission }) {
             />
         );
     }
+    // Reminders that came from the account, or from an older app, were set without the question.
+    if (isSet && permission === 'undetermined') {
+        const allow = { title: t('notifications.allowCalendar'), onPress: Notifier.askOnce };
+        return <Notice icon="calendar-outline" text={t('reminders.inCalendar')} action={allow} />;
+    }
     if (isSet && hasFailed) return <Notice tone="amber" text={t('notifications.calendarFailed')} />;
     return <Caption>{t('reminders.inCalendar')}</Caption>;
 }
@@ -52,7 +58,7 @@ function InBrowser({ reminders, permission }) {
             {isSet && (
                 <ActionButton
                     compact
-                    kind="secondary"
+                    kind="plain"
                     icon="calendar-outline"
                     title={t('reminders.addToCalendar')}
                     busy={file.isPending}

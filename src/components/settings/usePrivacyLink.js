@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { openPrivacyPolicy } from '../../actions/myData';
+import { openPrivacyPolicy } from '../../actions/privacy';
 
 /** The props of a control that opens this server's privacy policy, in the app's language. */
 export function usePrivacyLink() {

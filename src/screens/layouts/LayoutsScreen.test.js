@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
-import { AppState } from 'react-native';
 
 import { DAY_MS } from '../../../core/time.js';
 import { VILLAGES } from '../../../core/villages/villageKind.js';
@@ -11,7 +10,7 @@ import { usePreferences } from '../../store/preferences';
 import { storedRecords } from '../../store/records';
 import { layoutOf } from '../../testing/fixtures';
 import { listOf, openApp } from '../../testing/openApp';
-import { press, type } from '../../testing/player';
+import { moveApp, press, type } from '../../testing/player';
 
 // A list's own timers then fire only while a test waits, not in between.
 jest.useFakeTimers();
@@ -23,10 +22,6 @@ const tapCopy = async () =>
     fireEvent.press(await screen.findByRole('button', { name: 'Copy Amber Falcon' }));
 const lastSearch = (calls) => calls.findLast(({ route }) => route === 'GET /layouts').query;
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const moveApp = (state) =>
-    act(async () =>
-        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-    );
 
 // The cache is written on a timer, which must not fire in the next test.
 afterEach(() => wait(0));

@@ -114,9 +114,9 @@ describe('the calendar', () => {
     });
 
     test('revoked, the app says so, and tidies up once it may again', async () => {
-        phoneCalendar.status = 'granted';
         keep(reminderOf());
         openApp('reminders');
+        await press('Allow calendar access');
         await expectInCalendar([2]);
 
         phoneCalendar.status = 'denied';
