@@ -12,6 +12,7 @@ import { startTestServer } from './testing/testServer.js';
 
 const NEWER_STARTERS = 558 - 248;
 const CLAN = '%232PP0LY';
+const REPLACED_LINK = 'TH12:WB:AADONAAAANZ3oYXzMpW5ImbMQ1pbX3dQ';
 const valuesOf = (items, name) => items.map((item) => item[name]);
 const open = (env) => openDatabase({ dataDir: env.DATA_DIR, databaseUrl: env.DATABASE_URL });
 
@@ -96,9 +97,25 @@ async function checkOpensWhole(t, migration) {
         game.addClan(inventClan({ tag: decodeURIComponent(CLAN) }));
         assert.equal((await read(`/clans/${CLAN}/league`)).lastSeason.position, 2);
     });
+
+    if (migration < '013') return;
+    await t.test(
+        'villages, own bases and armies, sheets, submissions and replaced links',
+        async () => {
+            const villages = await list('/villages');
+            assert.deepEqual(valuesOf(villages, 'hall').sort(), [7, 9]);
+            assert.equal(villages.find(({ tag }) => tag).exported.tag, '#2PP');
+            assert.deepEqual(valuesOf(await list('/own-bases'), 'note'), ['Traps moved']);
+            assert.deepEqual(valuesOf(await list('/own-armies'), 'name'), ['My barch']);
+            assert.deepEqual(valuesOf(await list('/league-sheets'), 'bonusIds'), [['#2PP']]);
+            assert.deepEqual(valuesOf(await list('/submissions'), 'state'), ['waiting']);
+            const byOldLink = await list(`/console/layouts?link=${REPLACED_LINK}`, curator);
+            assert.deepEqual(valuesOf(byOldLink, 'note'), ['Mind the gap']);
+        },
+    );
 }
 
-for (const migration of ['006', '008']) {
+for (const migration of ['006', '008', '013']) {
     test(`the database of migration ${migration} opens whole`, (t) =>
         checkOpensWhole(t, migration));
 }
