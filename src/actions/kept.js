@@ -11,7 +11,7 @@ import { forgetAccountFavourites, resendFavourites, syncFavourites } from './fav
 import { forgetPurchase, syncPurchase } from './purchase';
 import { forgetRecords, resendRecords, syncRecords } from './records';
 import { forgetAccountReminders, syncReminders } from './reminders';
-import { discardSetAside, reportSetAside } from './setAside';
+import { forgetSetAside, reportSetAside } from './setAside';
 import { syncTables } from './tables';
 import { chooseVillage } from './villages';
 
@@ -23,7 +23,7 @@ export const KEPT = [
     { sync: syncRecords, resend: resendRecords, forget: forgetRecords },
     { sync: syncReminders, forget: forgetAccountReminders },
     { sync: syncTables },
-    { sync: reportSetAside, forget: ({ isDeleted }) => isDeleted && discardSetAside() },
+    { sync: reportSetAside, forget: forgetSetAside },
     { forget: forgetDrafts },
     { forget: discardSavedFiles },
     { forget: () => chooseVillage(null) },

@@ -89,7 +89,7 @@ export default function Board({ villages, tabs, onOpenVillage }) {
                 onPress: () => hideBuilderBase(village),
             };
         }
-        // With no pins the laboratory takes whatever has most time left, which few players want.
+        // With no pins the laboratory can only guess which units the player uses.
         if (queue !== 'laboratory' || villageChoices(village).pinnedItems.length > 0)
             return undefined;
         const onPress = () => onOpenVillage(village, { toPin: true });
