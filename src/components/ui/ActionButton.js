@@ -55,7 +55,8 @@ const useStyles = themedStyles(() => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: GAP.small,
-        paddingHorizontal: GAP.medium,
+        // Narrow, so that a long German or Russian word fits half of a small screen.
+        paddingHorizontal: GAP.small,
         paddingVertical: GAP.tiny,
         borderRadius: CORNER.small,
     },

@@ -43,5 +43,5 @@ const useStyles = themedStyles((theme) => ({
         borderRadius: CORNER.round,
         backgroundColor: theme.tones.violet.soft,
     },
-    action: { marginTop: GAP.small, minWidth: 160 },
+    action: { marginTop: GAP.small, minWidth: 160, paddingHorizontal: GAP.medium },
 }));
