@@ -46,7 +46,7 @@ export async function webApp(app) {
     }
 
     for (const [address, describe] of Object.entries(SHARED_PAGES)) {
-        app.get(address, async (request, reply) => {
+        async function sendPage(request, reply) {
             const page = await writeSharedPage(request, describe, SHELL).catch((error) => {
                 // The app can still open, and say for itself what is wrong.
                 request.log.error({ route: address, stack: error.stack }, 'shared page failed');
@@ -56,6 +56,7 @@ export async function webApp(app) {
                 .headers({ 'cache-control': 'no-cache', vary: 'accept-language' })
                 .type('text/html; charset=utf-8')
                 .send(page);
-        });
+        }
+        app.get(address, sendPage).get(`${address}/`, sendPage);
     }
 }

@@ -15,7 +15,7 @@ const tagOf = (html, name) => new RegExp(`"og:${name}" content="([^"]*)"`).exec(
 const linksOf = (html) =>
     Array.from(html.matchAll(/<a href="([^"]+)"/g), ([, href]) => href.replaceAll('&amp;', '&'));
 
-test("a layout's address has its title, picture and Copy link, also after a full stop", async (t) => {
+test("a layout's address has its title, picture and Copy link, also after a full stop or a slash", async (t) => {
     const env = { PUBLIC_URL: 'https://bases.example' };
     const { guest, curator, addLayout } = await startTestServer(t, { env });
     const picture = await plainPicture(320, 180).png().toBuffer();
@@ -29,6 +29,7 @@ test("a layout's address has its title, picture and Copy link, also after a full
     );
     assert.deepEqual(linksOf(html), [layout.gameLink]);
     assert.match(html, /<script src=/);
+    assert.deepEqual(linksOf(await htmlAt(guest, `/app/layouts/${layout.id}/`)), [layout.gameLink]);
 });
 
 test("pages are whole in every language, and an army's units have their official names", async (t) => {
