@@ -1,4 +1,4 @@
-// Reminders wherever they are set, and the phone's calendar behind them.
+// The list of reminders, their alerts, and the phone's calendar behind them.
 import {
     act,
     cleanupAsync,
@@ -10,21 +10,20 @@ import {
 import { openSettings } from 'expo-linking';
 import { Modal, PermissionsAndroid, Vibration } from 'react-native';
 
-import { exportOf, kingAt } from '../../../core/testing/villages.js';
-import { HOUR_MS, isoAfter } from '../../../core/time.js';
-import { VILLAGES } from '../../../core/villages/villageKind.js';
-import { fileExport } from '../../actions/fileExport';
-import { deleteRecord } from '../../actions/records';
 import { storedReminders, useReminders } from '../../store/reminders';
-import { endLocalSession, useSession } from '../../store/session';
-import { listOf, openApp, profileOf } from '../../testing/openApp';
+import { endLocalSession } from '../../store/session';
+import { openApp } from '../../testing/openApp';
 import { phoneCalendar } from '../../testing/phoneCalendar';
-import { moveApp, press } from '../../testing/player';
+import { press } from '../../testing/player';
+import {
+    accountWith,
+    comeBack,
+    expectInCalendar,
+    hoursInCalendar,
+    inHours,
+    signIn,
+} from '../../testing/reminders';
 
-jest.useFakeTimers();
-
-let startedAt;
-const inHours = (hours) => isoAfter(startedAt, hours * HOUR_MS);
 const reminderOf = (changes) => ({
     id: 'one',
     type: 'shield',
@@ -37,28 +36,8 @@ const warOf = (changes) =>
     reminderOf({ type: 'war', clanTag: '#2PP', opponentName: 'Ravens', round: 3, ...changes });
 
 const keep = (...reminders) => useReminders.setState({ reminders });
-const signIn = () => useSession.setState({ token: 'token', profile: profileOf() });
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
-async function comeBack() {
-    await moveApp('active');
-    await settle();
-}
 
 const eventOf = (id, notes) => ({ id, notes, startDate: inHours(2), endDate: inHours(3) });
-const hoursInCalendar = () =>
-    phoneCalendar.events.map(({ startDate }) =>
-        Math.round((Date.parse(startDate) - startedAt) / HOUR_MS),
-    );
-const expectInCalendar = (hours) => waitFor(() => expect(hoursInCalendar()).toEqual(hours));
-
-/** The routes of an account that holds `kept`. */
-const accountWith = (kept) => ({
-    'GET /reminders': () => listOf(kept),
-    'POST /reminders'({ body }) {
-        const known = kept.find(({ id }) => id === body.id);
-        return known ? Object.assign(known, body) : kept[kept.push(body) - 1];
-    },
-});
 
 async function addShield(minutes) {
     await press('Add shield reminder');
@@ -66,12 +45,6 @@ async function addShield(minutes) {
     fireEvent.changeText(screen.getByLabelText('Minutes'), String(minutes % 60));
     await press('Save');
 }
-
-beforeEach(() => {
-    startedAt = Date.now();
-    jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
-});
-afterEach(settle);
 
 describe('the calendar', () => {
     test('is asked for once, gets an entry with an alarm, and loses it on cancel', async () => {
@@ -244,84 +217,4 @@ describe('firing', () => {
         await press('Dismiss');
         await expectInCalendar([]);
     });
-});
-
-describe('on a clan', () => {
-    const side = { tag: '#2PP', name: 'Lanterns', stars: 3, destruction: 50, members: [] };
-    const endingIn = (...hours) => ({
-        state: 'inWar',
-        round: 5,
-        endTime: inHours(hours[0]),
-        clan: side,
-        opponent: { ...side, tag: '#2YY', name: 'Ravens' },
-        remainingRounds: hours.map((end, index) => ({ round: 5 + index, endTime: inHours(end) })),
-    });
-    function openClan(game, routes) {
-        const profile = { ...side, kind: 'clan', level: 9, memberCount: 0, takenAt: inHours(0) };
-        return openApp('clans/2PP', {
-            'GET /clans/#2PP': () => ({ ...profile, ...game }),
-            'GET /clans/#2PP/war': () => game,
-            ...routes,
-        });
-    }
-
-    test("a refresh that shows another war cancels the old one's reminder", async () => {
-        const game = { war: endingIn(3) };
-        openClan(game);
-        await press('Remind me', 'switch');
-        await expectInCalendar([2]);
-        expect(screen.queryByText('Every remaining round')).toBeNull();
-
-        game.war = { ...endingIn(40), round: null, remainingRounds: [] };
-        await press('Refresh');
-        await screen.findByText(/This war has ended or changed/);
-        await expectInCalendar([]);
-    });
-
-    test('one switch covers the remaining rounds, whose entries move with their ends', async () => {
-        const [game, account] = [{ war: endingIn(3, 27, 51) }, []];
-        signIn();
-        openClan(game, accountWith(account));
-        await press('Remind me', 'switch');
-        await press('Every remaining round', 'switch');
-        await expectInCalendar([2, 26, 50]);
-
-        game.war = endingIn(3, 27, 53);
-        await comeBack();
-        await expectInCalendar([2, 26, 52]);
-        expect(account.at(-1)).toMatchObject({ round: 7, fireAt: inHours(52), state: 'scheduled' });
-        expect(screen.queryByText('Dismiss')).toBeNull();
-
-        await press('Every remaining round', 'switch');
-        await expectInCalendar([2]);
-    });
-});
-
-test("the board's switch follows the builders' jobs, and their village", async () => {
-    const village = fileExport(exportOf(kingAt({ lvl: 38, timer: 5 * 3600 }), Date.now() - 1000));
-    const toggle = () => press('Remind me when a builder is free', 'switch');
-    openApp('tools/upgrades');
-    await toggle();
-    await expectInCalendar([5]);
-    expect(phoneCalendar.events[0]).toMatchObject({
-        title: 'Builder free: #2PP',
-        notes: expect.stringContaining('Barbarian King to level 39'),
-    });
-
-    await press(/Next: Barbarian King to level 40/);
-    await press('It has finished');
-    await expectInCalendar([]);
-    await press('Started: Barbarian King to level 40');
-    await expectInCalendar([60]);
-    await toggle();
-    await expectInCalendar([]);
-    await toggle();
-
-    await press('Game export', 'tab');
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-    const fresh = exportOf(kingAt({ lvl: 39, timer: 9 * 3600 }), Date.now());
-    await act(async () => void fileExport(fresh));
-    await expectInCalendar([9]);
-    await act(async () => void deleteRecord(VILLAGES, village.id));
-    await expectInCalendar([]);
 });
