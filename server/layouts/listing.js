@@ -33,14 +33,18 @@ export function narrowLayouts(all, { trait = [], confirmed, lacks, link }, now) 
 
 const TALLIED = ['village', 'level', 'category', 'traits'];
 
+/** A subquery that counts the published layouts which share `columns` with a row of the tallies. */
+export function countInTally(eb, columns) {
+    let query = eb.selectFrom('layouts').where('state', '=', 'published');
+    for (const name of columns) {
+        query = query.whereRef(`layouts.${name}`, '=', `layoutsTallies.${name}`);
+    }
+    return query.select(eb.fn.countAll().as('count'));
+}
+
 // A confirmation runs out with time, so no trigger could keep this count.
 const countConfirmed = (now) => (eb) =>
-    TALLIED.reduce(
-        (query, name) => query.whereRef(`layouts.${name}`, '=', `layoutsTallies.${name}`),
-        eb.selectFrom('layouts').where('state', '=', 'published').where(isConfirmed(now)),
-    )
-        .select(eb.fn.countAll().as('count'))
-        .as('confirmed');
+    countInTally(eb, TALLIED).where(isConfirmed(now)).as('confirmed');
 
 /** For each category at each level: its layouts, those with each trait, and the confirmed ones. */
 export async function countLayouts(db, now) {
