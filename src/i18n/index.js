@@ -39,6 +39,12 @@ i18next.use(initReactI18next).init({
     showSupportNotice: false,
 });
 
+// i18next's own makes a formatter for every new figure, which is slow, and keeps them all.
+const numberFormats = {};
+i18next.services.formatter.add('number', (value, language) =>
+    (numberFormats[language] ??= new Intl.NumberFormat(language)).format(value),
+);
+
 const deviceLanguage = () =>
     getLocales()
         .map(({ languageCode }) => languageCode)
