@@ -19,6 +19,15 @@
             #root {
                 display: flex;
             }
+            /* The launch screen, until the app fills the page. */
+            #root:empty::before {
+                content: '';
+                width: 90px;
+                height: 90px;
+                margin: auto;
+                border-radius: 20px;
+                background: url(/icon-180.png) center / cover;
+            }
         </style>
     </head>
     <body>

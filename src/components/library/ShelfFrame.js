@@ -11,6 +11,9 @@ import VillageTitle from '../villages/VillageTitle';
 import FavouritesLink from './FavouritesLink';
 import SearchAndSort from './SearchAndSort';
 
+// The first Copy does not wait for the cards below the screen's edge.
+const ROWS_IN_VIEW = 2;
+
 /**
  * `strip` continues the header, `search` holds SearchAndSort's props, `note` stands under that row,
  * and the rest are PagedList's. A new `listKey` starts the list at its top. `finer` holds
@@ -80,7 +83,13 @@ export default function ShelfFrame({
     );
     return (
         <ScreenFrame scroll={false} header={showsFilters && strip}>
-            <PagedList key={listKey} ref={scroller} header={header} {...list} />
+            <PagedList
+                key={listKey}
+                ref={scroller}
+                header={header}
+                initialNumToRender={ROWS_IN_VIEW}
+                {...list}
+            />
         </ScreenFrame>
     );
 }

@@ -17,8 +17,6 @@ import { usePreferences } from '../../store/preferences';
 
 const UNFILTERED = { difficulty: null, purpose: null, isRunnable: false };
 
-const ROWS_IN_VIEW = 2;
-
 const renderCard = (army) => <ArmyCard army={army} />;
 
 export default function ArmiesScreen({ navigation }) {
@@ -102,7 +100,6 @@ export default function ArmiesScreen({ navigation }) {
             note={scope}
             minCardWidth={ARMY_CARD_WIDTH}
             renderCard={renderCard}
-            initialNumToRender={ROWS_IN_VIEW}
             onRefresh={refetchCounts}
         />
     );
