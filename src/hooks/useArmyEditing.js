@@ -1,11 +1,12 @@
 // What the builder does to its army.
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { COUNT_LIMIT } from '../../core/armies/armyShape.js';
 import { sizeOf, totalSpace } from '../../core/armies/contents.js';
 import { withCount } from '../../core/armies/editArmy.js';
 import { fitArmy } from '../../core/armies/fitArmy.js';
 import { writeArmyCode } from '../../core/links/armyLink.js';
+import { useSteadyHandler } from './useSteadyHandler';
 import { useTables } from './useTables';
 
 /** Fit's outcome, with the hall that it was for and the army that it started from. */
@@ -37,13 +38,10 @@ export function useFitting({ army, hall, levels, firstFit, onChange }) {
  */
 export function useCounting({ army, group, stacks, room, onChange }) {
     const onCount = (unit, count) => onChange(withCount(army, group, unit.id, count));
-    const latest = useRef(null);
-    useLayoutEffect(() => {
-        latest.current = (unit, by, { stopsAtFull } = {}) => {
-            const count = by + (stacks.find((stack) => stack.unit.id === unit.id)?.count ?? 0);
-            const isFull = totalSpace(stacks) + sizeOf(unit) > room;
-            if (count >= 0 && !(stopsAtFull && isFull)) onCount(unit, Math.min(count, COUNT_LIMIT));
-        };
+    const onStep = useSteadyHandler((unit, by, { stopsAtFull } = {}) => {
+        const count = by + (stacks.find((stack) => stack.unit.id === unit.id)?.count ?? 0);
+        const isFull = totalSpace(stacks) + sizeOf(unit) > room;
+        if (count >= 0 && !(stopsAtFull && isFull)) onCount(unit, Math.min(count, COUNT_LIMIT));
     });
-    return { onCount, onStep: useCallback((...step) => latest.current(...step), []) };
+    return { onCount, onStep };
 }

@@ -1,34 +1,22 @@
 // Every member's medals, with a gift to tap for each bonus.
-import { useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { attempt } from '../../../core/RuleError.js';
 import { toggleBonus } from '../../../core/medals/payout.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import { useWords } from '../../hooks/useWords';
 import { showFailure } from '../../store/toasts';
 import Badge from '../ui/Badge';
 import Row from '../ui/Row';
 import MemberRow from './MemberRow';
 
-/** The same function on every render, so that a tap redraws only the rows that it changes. */
-function useBonusToggle(payout, onEdit) {
-    const latest = useRef(payout);
-    useEffect(() => {
-        latest.current = payout;
-    });
-    return useCallback(
-        (id) => {
-            const { value: bonusIds, error } = attempt(() => toggleBonus(latest.current, id));
-            if (error) showFailure(error);
-            else onEdit({ bonusIds });
-        },
-        [onEdit],
-    );
-}
-
 export default function BonusList({ payout, noteOn, onEdit, onOpen }) {
     const { t } = useWords();
-    const toggle = useBonusToggle(payout, onEdit);
+    const toggle = useSteadyHandler((id) => {
+        const { value: bonusIds, error } = attempt(() => toggleBonus(payout, id));
+        if (error) showFailure(error);
+        else onEdit({ bonusIds });
+    });
     const { members, givenIds, available } = payout;
 
     return (

@@ -6,6 +6,7 @@ import { CONTROL_HEIGHT, CORNER, GAP, TOUCH_SIZE } from '../../theme';
 import AppText from './AppText';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
+import { steadyButton } from './steadyButton';
 
 const paintsOf = ({ primary, onFill, tones }) => ({
     primary: [primary, onFill],
@@ -15,7 +16,7 @@ const paintsOf = ({ primary, onFill, tones }) => ({
 });
 
 /** `kind` is 'primary', 'secondary', 'danger' or 'plain'. */
-export default function ActionButton({
+export default steadyButton(function ActionButton({
     title,
     label = title,
     icon,
@@ -46,7 +47,7 @@ export default function ActionButton({
             </AppText>
         </Tappable>
     );
-}
+});
 
 const useStyles = themedStyles(() => ({
     button: {

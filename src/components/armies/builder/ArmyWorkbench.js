@@ -3,7 +3,6 @@ import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PARTS } from '../../../../core/armies/armyText.js';
-import { checkArmy } from '../../../../core/armies/checkArmy.js';
 import { GROUPS, listContents } from '../../../../core/armies/contents.js';
 import { useCapacity } from '../../../hooks/useArmy';
 import { useCounting, useFitting } from '../../../hooks/useArmyEditing';
@@ -45,7 +44,6 @@ export default function ArmyWorkbench({
     const [bench, setBench] = useState({});
 
     const contents = listContents(army, tables);
-    const [problem] = checkArmy(army, hall, tables).problems;
     const setArmy = (next) => onChange({ army: next });
     const fitting = useFitting({ army, hall, levels, firstFit, onChange: setArmy });
 
@@ -72,7 +70,7 @@ export default function ArmyWorkbench({
     );
     const problemAndFooter = (
         <>
-            {problem && page !== OVERVIEW && <ProblemBar problem={problem} onFit={fitAndShow} />}
+            {page !== OVERVIEW && <ProblemBar army={army} hall={hall} onFit={fitAndShow} />}
             {footer}
         </>
     );

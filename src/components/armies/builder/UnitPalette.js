@@ -1,5 +1,6 @@
 // Every unit that a group can take, as tiles: a tap adds one, and a hold adds until it is full.
-import { createContext, memo, use, useMemo } from 'react';
+import { memo, useLayoutEffect, useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { makeOwnership } from '../../../../core/armies/againstVillage.js';
 import { problemInGroup } from '../../../../core/armies/checkArmy.js';
@@ -16,20 +17,17 @@ import Labelled from '../../ui/Labelled';
 import TileGrid from './TileGrid';
 import UnitTile from './UnitTile';
 
-// The counts pass the grid by, so that a tap redraws one tile and none of the many around it.
-const Counts = createContext(null);
+const countsById = (stacks) =>
+    Object.fromEntries(stacks.map(({ unit, count }) => [unit.id, count]));
 
-const AddingTile = memo(function AddingTile({ offer, count, onStep }) {
+function AddingTile({ offer, counts, onStep }) {
     const { unit, lock, ...look } = offer;
+    const count = useStore(counts, (byId) => byId[unit.id] ?? 0);
     const holding = useHoldToRepeat(() => onStep(unit, 1, { stopsAtFull: true }));
     const actions = lock
         ? { onPress: () => showToast(describeError(lock)) }
         : { onPress: () => onStep(unit, 1), ...holding };
     return <UnitTile unit={unit} count={count} isPicked={count > 0} {...look} {...actions} />;
-});
-
-function CountedTile(props) {
-    return <AddingTile count={use(Counts).get(props.offer.unit.id) ?? 0} {...props} />;
 }
 
 /** What the hall has not unlocked cannot be added. What only the village lacks is marked, but can. */
@@ -68,12 +66,12 @@ function useSections(group, capacity, levels) {
     }, [group, capacity, levels, tables, nameOf, titles, t, terms]);
 }
 
-const Sections = memo(function Sections({ group, capacity, levels, onStep }) {
+const Sections = memo(function Sections({ group, capacity, levels, ...counting }) {
     return useSections(group, capacity, levels).map(([title, offers]) => (
         <Labelled key={title} label={title}>
             <TileGrid names={offers.map(({ name }) => name)}>
                 {offers.map((offer) => (
-                    <CountedTile key={offer.unit.id} offer={offer} onStep={onStep} />
+                    <AddingTile key={offer.unit.id} offer={offer} {...counting} />
                 ))}
             </TileGrid>
         </Labelled>
@@ -81,9 +79,8 @@ const Sections = memo(function Sections({ group, capacity, levels, onStep }) {
 });
 
 export default function UnitPalette({ stacks, ...sections }) {
-    return (
-        <Counts value={new Map(stacks.map(({ unit, count }) => [unit.id, count]))}>
-            <Sections {...sections} />
-        </Counts>
-    );
+    // The counts pass the grid by, so that a tap redraws one tile and none of the many around it.
+    const [counts] = useState(() => createStore(() => countsById(stacks)));
+    useLayoutEffect(() => counts.setState(countsById(stacks), true), [counts, stacks]);
+    return <Sections counts={counts} {...sections} />;
 }
