@@ -70,6 +70,10 @@ test("Android's backups leave out the favourites' pictures", () => {
     }
 });
 
+test("Android's storage has room for all that a player may keep", () => {
+    assert.match(generated('android', 'gradle.properties'), /^AsyncStorage_db_size_in_MB=20$/m);
+});
+
 test('both can tell whether the game is installed', () => {
     assert.match(infoPlist, /LSApplicationQueriesSchemes[^]*clashofclans/);
     assert.match(manifest, /<queries>[^]*scheme="clashofclans"/);
