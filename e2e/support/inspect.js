@@ -38,6 +38,9 @@ function findMisfits() {
     while (walker.nextNode()) {
         const node = walker.currentNode;
         const element = node.parentElement;
+        // A browser shows text that stands straight in a View, and a phone refuses it.
+        if (getComputedStyle(element).display === 'flex')
+            misfits.push(`is in no Text: "${node.data}"`);
         const isShown =
             element.checkVisibility() && !element.closest('[aria-hidden=true], textarea');
         if (!isShown || !/\p{L}/u.test(node.data)) continue;

@@ -47,7 +47,6 @@ export default function UpgradeTimeScreen() {
     if (tab !== BOARD) {
         return (
             <>
-                {' '}
                 <Calculator
                     calculator={calculator}
                     way={tab}
