@@ -55,6 +55,10 @@ export default async function basesTour({ t, open, stop }) {
     await page.goto('/app/console/queue');
     await seePicture(page, 320);
     await stop(page, 'queue');
+    await tap(page, 'Zoom into the picture');
+    await page.getByTestId('zoomed-picture').getByRole('img').waitFor();
+    await stop(page, 'queue-zoom');
+    await tap(page, 'Close');
     await tap(page, 'Skip');
     await tap(page, 'Edit');
     await stop(page, 'queue-army');

@@ -6,15 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN } from '../../constants/screens';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, GAP } from '../../theme';
-import { loadedOnDemand } from '../app/loadedOnDemand';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
 import Tappable from '../ui/Tappable';
 import LayoutPicture from './LayoutPicture';
-
-const PictureZoom = loadedOnDemand(() => import('./PictureZoom'));
+import ZoomOnDemand from './ZoomOnDemand';
 
 function Pager({ place, count, hasMore, toPrevious, toNext }) {
     const { t, format } = useWords();
@@ -68,7 +66,15 @@ export default function DetailPicture({ layout, neighbours }) {
                 {neighbours ? <Pager {...neighbours} /> : <View />}
                 <ActionButton compact kind="plain" style={styles.action} {...action} />
             </Row>
-            {isZooming && <PictureZoom layout={layout} onClose={() => setZooming(false)} />}
+            {isZooming && (
+                <ZoomOnDemand
+                    label={layout.title}
+                    renderPicture={(style) => (
+                        <LayoutPicture large whole layout={layout} style={style} />
+                    )}
+                    onClose={() => setZooming(false)}
+                />
+            )}
         </View>
     );
 }

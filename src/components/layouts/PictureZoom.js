@@ -13,9 +13,9 @@ import { CORNER, GAP } from '../../theme';
 import ModalLayers from '../app/ModalLayers';
 import HeaderAction from '../ui/HeaderAction';
 import Row from '../ui/Row';
-import LayoutPicture from './LayoutPicture';
 
-export default function PictureZoom({ layout, onClose }) {
+/** `renderPicture(style)` draws the whole picture, at the full width that it is given. */
+export default function PictureZoom({ label, renderPicture, onClose }) {
     const { t } = useWords();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -30,7 +30,7 @@ export default function PictureZoom({ layout, onClose }) {
         <Modal
             statusBarTranslucent
             animationType="fade"
-            aria-label={layout.title}
+            aria-label={label}
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={onClose}
         >
@@ -41,7 +41,7 @@ export default function PictureZoom({ layout, onClose }) {
                             testID="zoomed-picture"
                             style={[styles.untouchable, { width }, transform]}
                         >
-                            <LayoutPicture large whole layout={layout} style={styles.backdrop} />
+                            {renderPicture(styles.backdrop)}
                         </Animated.View>
                     </Animated.View>
                 </GestureDetector>

@@ -1,25 +1,29 @@
 // Shown whole and never cropped, since a curator vouches for all of it.
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { PICTURE_RATIO } from '../../constants/library';
 import { useWaitingPicture } from '../../hooks/useReviewQueue';
 import { themedStyles } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { GAP } from '../../theme';
+import ZoomOnDemand from '../layouts/ZoomOnDemand';
 import Notice from '../ui/Notice';
+import Tappable from '../ui/Tappable';
 
 export default function WaitingPicture({ path, label, onShown }) {
     const { t } = useWords();
     const styles = useStyles();
     const source = useWaitingPicture(path);
     const [hasFailed, setFailed] = useState(false);
+    const [isZooming, setZooming] = useState(false);
 
     if (hasFailed) {
         const retry = { title: t('common.retry'), onPress: () => setFailed(false) };
         return <Notice tone="red" text={t('queue.pictureFailed')} action={retry} />;
     }
-    return (
+    const renderPicture = () => (
         <Image
             source={source}
             accessibilityLabel={label}
@@ -30,14 +34,24 @@ export default function WaitingPicture({ path, label, onShown }) {
             onError={() => setFailed(true)}
         />
     );
+    return (
+        <View style={styles.edgeToEdge}>
+            <Tappable label={t('layouts.zoom')} onPress={() => setZooming(true)}>
+                {renderPicture()}
+            </Tappable>
+            {isZooming && (
+                <ZoomOnDemand
+                    label={label}
+                    renderPicture={renderPicture}
+                    onClose={() => setZooming(false)}
+                />
+            )}
+        </View>
+    );
 }
 
 const useStyles = themedStyles((theme) => ({
     // It runs to the screen's edges, past the padding of the column that it stands in.
-    picture: {
-        aspectRatio: PICTURE_RATIO,
-        marginTop: -GAP.medium,
-        marginHorizontal: -GAP.medium,
-        backgroundColor: theme.stage,
-    },
+    edgeToEdge: { marginTop: -GAP.medium, marginHorizontal: -GAP.medium },
+    picture: { aspectRatio: PICTURE_RATIO, backgroundColor: theme.stage },
 }));

@@ -1,0 +1,3 @@
+import { loadedOnDemand } from '../app/loadedOnDemand';
+
+export default loadedOnDemand(() => import('./PictureZoom'));
