@@ -18,10 +18,8 @@ export default function UpgradeTimeScreen() {
     const calculator = useUpgradeCalculator();
     const villages = useVillages().filter(({ exported }) => exported);
     const offered = villages.length > 0 ? [BOARD, ...WAYS] : WAYS;
-    const isPlanAsked = Boolean(useRoute().params?.planId);
-    const [picked, setPicked] = useState(
-        villages.length > 0 && !isPlanAsked ? BOARD : calculator.inputs.way,
-    );
+    const { planId, way = calculator.inputs.way } = useRoute().params ?? {};
+    const [picked, setPicked] = useState(villages.length > 0 && !planId ? BOARD : way);
     const [opensPins, setOpensPins] = useState(false);
     const tab = offered.includes(picked) ? picked : offered[0];
 

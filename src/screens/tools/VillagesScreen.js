@@ -62,7 +62,9 @@ export default function VillagesScreen({ navigation }) {
                 </Panel>
             ))}
             <Panel title={t('villages.add')}>
-                {way('export', 'clipboard', () => navigation.navigate(SCREEN.upgradeTime))}
+                {way('export', 'clipboard', () =>
+                    navigation.navigate(SCREEN.upgradeTime, { way: 'export' }),
+                )}
                 {way('tag', 'search', () =>
                     navigation.popTo(SCREEN.tabs, { screen: SCREEN.stats }),
                 )}

@@ -5,6 +5,7 @@ import { VILLAGES } from '../../../core/villages/villageKind.js';
 import { fileExport } from '../../actions/fileExport';
 import { addVillage, chooseOwnHall, chooseVillage, claimPlayer } from '../../actions/villages';
 import { useBrowsedHall } from '../../hooks/useVillages';
+import { keepDraft } from '../../store/drafts';
 import { storedRecords } from '../../store/records';
 import { openApp } from '../../testing/openApp';
 import { press, type } from '../../testing/player';
@@ -74,4 +75,11 @@ test('a village is added by its hall, renamed, deleted and brought back', async 
     expect(villages()).toEqual([['', null, 12]]);
     await press('Undo');
     expect(villages()).toContainEqual(['Mini', null, 11]);
+});
+
+test('the way to add an export leads to its field, whichever tab was open last', async () => {
+    keepDraft('upgrade', { way: 'list' });
+    openApp('villages');
+    await press(/^Paste its game export/);
+    expect(await screen.findByLabelText('Village export')).toBeOnTheScreen();
 });
