@@ -13,6 +13,17 @@ const ENGLISH_WORDS = {
     },
 };
 
+const CLAN_CASTLE_ID = 1000014;
+
+/** The parts' titles in the game's own terms, given one language's `word(key)` and `item(id)`. */
+export const partTitles = ({ word, item }) => ({
+    troops: word('troops'),
+    spells: word('spells'),
+    sieges: word('siegeMachines'),
+    heroes: word('heroes'),
+    castle: item(CLAN_CASTLE_ID),
+});
+
 const CASTLE_GROUPS = GROUP_NAMES.filter((group) => GROUPS[group].isDonated);
 
 /** The groups that stand under each heading of a list. The castle's three share one. */

@@ -62,7 +62,7 @@ async function sendRound(kind, link) {
             else if (isFull && record.version === 0) refuse(kind.fullCode);
             else await sendEdit(kind, record, link);
         } catch (error) {
-            if (error.isPassing || !error.code) throw error;
+            if (error.isRetryable || !error.code) throw error;
             if (error.code === 'staleEdit') isStale = true;
             else refuse(error.code);
             isFull ||= error.code === kind.fullCode;

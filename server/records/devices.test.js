@@ -14,7 +14,7 @@ import { VILLAGES } from '../../core/villages/villageKind.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const MAKER = { newId: randomUUID, now: () => new Date().toISOString() };
-const NO_ANSWER = { isPassing: true };
+const NO_ANSWER = { isRetryable: true };
 const marksIn = (value) => JSON.stringify(value ?? null).match(/mark\d+/g) ?? [];
 
 // How each kind is edited: the fields to save, and the value that they write over.

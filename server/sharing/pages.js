@@ -1,6 +1,6 @@
 // What each address that players share says before the app has loaded, or nothing if it is not
 // published. An item is `{title, facts, paragraphs, gameLink}`, and a set `{title, links}`.
-import { contentsAsText } from '../../core/armies/armyText.js';
+import { contentsAsText, partTitles } from '../../core/armies/armyText.js';
 import { listContents } from '../../core/armies/contents.js';
 import { SET_PATH } from '../../core/bases/sets.js';
 import { readArmyLink } from '../../core/links/armyLink.js';
@@ -9,8 +9,6 @@ import { findRow } from '../library/queries.js';
 import { describeSetPage } from '../sets/page.js';
 import { SHELVES } from '../shelves.js';
 import { loadTables } from '../tables/queries.js';
-
-const CLAN_CASTLE_ID = 1000014;
 
 async function findItem({ server, params }, shelf) {
     const row = await findRow(server.db, shelf, params.id);
@@ -47,13 +45,7 @@ async function armyPage(request, { armies, level, term }) {
     const lines = contentsAsText(contents, {
         nameOf: ({ gameId, name }) => term('items', gameId) ?? name ?? '?',
         airMode: armies.airMode,
-        titles: {
-            troops: term('words', 'troops'),
-            spells: term('words', 'spells'),
-            sieges: term('words', 'siegeMachines'),
-            heroes: term('words', 'heroes'),
-            castle: term('items', CLAN_CASTLE_ID),
-        },
+        titles: partTitles({ word: (key) => term('words', key), item: (id) => term('items', id) }),
     }).split('\n');
     return {
         title: army.name,

@@ -45,7 +45,7 @@ async function sendUnsent() {
         try {
             await send(answer);
         } catch (error) {
-            if (error.isPassing && error.code !== 'tooManyReports') return;
+            if (error.isRetryable && error.code !== 'tooManyReports') return;
         }
         useCopies.setState(({ answers }) => ({
             answers: answers.map((other) =>

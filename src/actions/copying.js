@@ -25,7 +25,7 @@ async function sendUnsentCopies() {
             amendItem(copy.itemId, { copyCount });
         } catch (error) {
             // Kept for the next try, unless the server refused it for good.
-            if (error.isPassing) return;
+            if (error.isRetryable) return;
         }
         useCopies.setState(({ copies }) => ({ copies: copies.filter((other) => other !== copy) }));
     }

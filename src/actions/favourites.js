@@ -29,7 +29,7 @@ async function sendUnsent(own) {
         try {
             await own(favouriteCalls.change(tap.isKept ? { add: [tap] } : { remove: [tap] }));
         } catch (error) {
-            if (error.isPassing) throw error;
+            if (error.isRetryable) throw error;
             // What the account has no room for stays on the device.
             showFailure(error);
             changeFavourites((entries) =>

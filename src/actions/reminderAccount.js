@@ -9,7 +9,7 @@ const wasSettledElsewhere = (error) => error.code === 'reminderSettled';
 /** Resolves to the reminder to keep, which is an older one if the account has that war already. */
 export const addToAccount = (reminder) =>
     reminderCalls.save(reminder).then(synced, (error) => {
-        if (!error.isPassing) throw error;
+        if (!error.isRetryable) throw error;
         // The next sync sends it under the same id, so a lost answer makes no twin.
         return { ...reminder, isInAccount: true, isSynced: false };
     });
@@ -37,7 +37,7 @@ export async function exchangeWithAccount(own) {
     const refused = [];
     for (const reminder of unsent) {
         await own(reminderCalls.save(reminder)).catch((error) => {
-            if (error.isPassing) throw error;
+            if (error.isRetryable) throw error;
             if (!wasSettledElsewhere(error)) refused.push(reminder);
         });
     }

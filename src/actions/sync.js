@@ -14,7 +14,7 @@ function runAll(step, ...given) {
             await thing[step]?.(...given);
         } catch (error) {
             // Being offline is no news here: the next return tries again.
-            if (!error.isPassing) showFailure(error);
+            if (!error.isRetryable) showFailure(error);
         }
     });
 }

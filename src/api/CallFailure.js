@@ -17,7 +17,7 @@ export class CallFailure extends Error {
     }
 
     /** Nothing is wrong with the call itself: the same one may work later. */
-    get isPassing() {
+    get isRetryable() {
         return (
             this.isOffline ||
             this.status === 429 ||

@@ -36,7 +36,6 @@ export const SCREEN = {
 
     signIn: 'SignIn',
     changePassword: 'ChangePassword',
-    privacy: 'Privacy',
     becomeCurator: 'BecomeCurator',
 
     console: 'Console',

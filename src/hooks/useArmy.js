@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { attempt } from '../../core/RuleError.js';
 import { emptyArmy } from '../../core/armies/armyShape.js';
+import { partTitles } from '../../core/armies/armyText.js';
 import { listContents } from '../../core/armies/contents.js';
 import { topHall } from '../../core/library/levels.js';
 import { readArmyLink } from '../../core/links/armyLink.js';
@@ -10,8 +11,6 @@ import { ownedLevels } from '../../core/villages/ownedLevels.js';
 import { useTables } from './useTables';
 import { useActiveVillage, useBrowsedHall } from './useVillages';
 import { useWords } from './useWords';
-
-const CLAN_CASTLE_ID = 1000014;
 
 /** The words that `contentsAsText` takes, in the game's official terms. */
 export function useArmyWords() {
@@ -21,13 +20,7 @@ export function useArmyWords() {
             nameOf: ({ id, gameId, name }) =>
                 terms.item(gameId, name ?? t('armies.unknownUnit', { id })),
             airMode: t('armies.airMode'),
-            titles: {
-                troops: terms.word('troops'),
-                spells: terms.word('spells'),
-                sieges: terms.word('siegeMachines'),
-                heroes: terms.word('heroes'),
-                castle: terms.item(CLAN_CASTLE_ID),
-            },
+            titles: partTitles(terms),
         }),
         [t, terms],
     );

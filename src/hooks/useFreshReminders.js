@@ -12,6 +12,6 @@ export function useFreshReminders(war) {
     const isFocused = useIsFocused();
     const ends = JSON.stringify([war?.endTime, war?.state, war?.remainingRounds]);
     useEffect(() => {
-        if (isFocused) syncReminders().catch((error) => error.isPassing || showFailure(error));
+        if (isFocused) syncReminders().catch((error) => error.isRetryable || showFailure(error));
     }, [isFocused, ends]);
 }

@@ -3,9 +3,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { pictureDownloadCalls } from '../api/pictureDownloads';
+import { CONSOLE_QUERIES } from '../constants/console';
 
 // Under the console's key, so that an import refreshes it and signing out drops it.
-const KEY = ['account', 'console', 'pictures'];
+const KEY = [...CONSOLE_QUERIES, 'pictures'];
 const POLL_MS = 1000;
 
 export function usePictureDownloads() {

@@ -5,12 +5,12 @@ import { useMemo, useState } from 'react';
 import { ITEM_TYPE_OF_KIND } from '../../core/submissions/vocabulary.js';
 import { serverAddress } from '../api/callServer';
 import { submissionCalls } from '../api/submissions';
+import { CONSOLE_QUERIES } from '../constants/console';
 import { useSession } from '../store/session';
 import { offerUndo, showFailure, showToast } from '../store/toasts';
 import { useWords } from './useWords';
 
-const CONSOLE = ['account', 'console'];
-const QUEUE = [...CONSOLE, 'queue'];
+const QUEUE = [...CONSOLE_QUERIES, 'queue'];
 
 export function useReviewQueue() {
     const { t } = useWords();
@@ -27,7 +27,7 @@ export function useReviewQueue() {
     const entries = query.data?.items ?? [];
     const entry = entries.find(({ id }) => id === shownId) ?? entries[0];
     const showNext = () => setShownId(entries[entries.indexOf(entry) + 1]?.id);
-    const refresh = () => queryClient.invalidateQueries({ queryKey: CONSOLE });
+    const refresh = () => queryClient.invalidateQueries({ queryKey: CONSOLE_QUERIES });
 
     function takeOut(id) {
         showNext();

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const CACHE_PREFIX = 'seen';
-// Android allows 6 MB in all and 2 MB a key; browsers allow about 5 MB.
+// Android allows 2 MB a key, and browsers about 5 MB in all.
 const CACHE_BUDGET = 2_000_000;
 const CACHE_ENTRY_LIMIT = 700_000;
 
@@ -11,6 +11,11 @@ const cacheKeys = async () =>
 
 // The size of each cached entry, least recently written first.
 const sizes = new Map();
+
+function noteAsNewest(key, size) {
+    sizes.delete(key);
+    sizes.set(key, size);
+}
 
 async function forget(keys) {
     keys.forEach((key) => sizes.delete(key));
@@ -37,8 +42,7 @@ export const cacheStorage = {
 
     async setItem(key, text) {
         if (text.length > CACHE_ENTRY_LIMIT) return;
-        sizes.delete(key);
-        sizes.set(key, text.length);
+        noteAsNewest(key, text.length);
         await forget(keysOverBudget())
             .then(() => AsyncStorage.setItem(key, text))
             .catch(() => sizes.delete(key));
@@ -49,10 +53,10 @@ export const cacheStorage = {
         const entries = await cacheKeys()
             .then(AsyncStorage.multiGet)
             .catch(() => []);
-        const known = [...sizes];
+        const writtenSinceLaunch = [...sizes];
         sizes.clear();
-        entries.forEach(([key, text]) => sizes.set(key, text?.length ?? 0));
-        known.forEach(([key, size]) => sizes.delete(key) && sizes.set(key, size));
+        for (const [key, text] of entries) noteAsNewest(key, text?.length ?? 0);
+        for (const [key, size] of writtenSinceLaunch) noteAsNewest(key, size);
         return entries;
     },
 };

@@ -64,7 +64,7 @@ export default function SavedScreen({ navigation, route: { params } }) {
 
     useShareSetAction(navigation, useSavedItems('layout').length + basePlaces.length > 0);
     useEffect(() => {
-        refresh().catch((error) => error.isPassing || showFailure(error));
+        refresh().catch((error) => error.isRetryable || showFailure(error));
     }, []);
 
     const sections = (
