@@ -1,7 +1,8 @@
-// The quick check before a commit: style on what has changed, the rules, and the server on SQLite.
+// The quick check before a commit: style on what has changed, all the rules, the tests that walk
+// every route, and those of each server feature that has changed.
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, normalize } from 'node:path';
 
 import { ROOT, run } from './shell.js';
 
@@ -20,4 +21,6 @@ if (changed.length > 0)
 const code = changed.filter((path) => /\.c?js$/.test(path));
 if (code.length > 0) node('node_modules/eslint/bin/eslint.js', '--max-warnings', '0', ...code);
 
-node('scripts/test.js', 'rules,sqlite');
+const walks = gitLines('ls-files', ':(glob)server/*.test.js').filter(Boolean);
+const features = changed.flatMap((path) => /^server\/\w+\//.exec(path) ?? []);
+node('scripts/test.js', 'rules,sqlite', ...['core/', ...walks, ...features].map(normalize));

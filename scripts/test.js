@@ -1,5 +1,6 @@
 // Runs every suite that this machine can, and names the ones that it cannot.
-// `npm test -- postgres server/records` runs one suite, on the files whose path has that text.
+// `npm test -- postgres server/records` runs one suite, on the files whose path has that text,
+// or any of several.
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
@@ -16,7 +17,8 @@ const { values: flags, positionals } = parseArgs({
     allowPositionals: true,
     options: { 'no-skips': { type: 'boolean' } },
 });
-const [named, pathPart = ''] = positionals;
+const [named, ...pathParts] = positionals;
+const isWanted = (path) => pathParts.length === 0 || pathParts.some((part) => path.includes(part));
 
 // Each browser and Jest worker takes most of a gigabyte.
 const AT_ONCE = Math.min(Math.max(2, availableParallelism()), 6);
@@ -33,7 +35,7 @@ function nodeTests(folders, { ending = '.test.js', env } = {}) {
         .flatMap((folder) =>
             readdirSync(join(ROOT, folder), { recursive: true }).map((name) => join(folder, name)),
         )
-        .filter((path) => path.endsWith(ending) && path.includes(pathPart));
+        .filter((path) => path.endsWith(ending) && isWanted(path));
     const options = ['--test', '--test-reporter=spec', `--test-concurrency=${AT_ONCE}`];
     return files.length > 0 && node([...options, ...files], env);
 }
@@ -64,7 +66,7 @@ const SUITES = {
     },
     native: { run: () => nodeTests(['plugins', 'scripts']) },
     screens: {
-        run: () => node(['node_modules/jest/bin/jest.js', `--maxWorkers=${AT_ONCE}`, pathPart]),
+        run: () => node(['node_modules/jest/bin/jest.js', `--maxWorkers=${AT_ONCE}`, ...pathParts]),
     },
     browser: {
         canRun: findChromium,

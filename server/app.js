@@ -48,6 +48,7 @@ export function buildApp({
     settings,
     now = () => new Date(),
     uptimeMs = () => performance.now(),
+    gameLimits,
     logger = false,
 }) {
     const app = Fastify({
@@ -65,7 +66,7 @@ export function buildApp({
     app.decorate('settings', settings);
     app.decorate('now', now);
     app.decorate('answers', createAnswerCache());
-    app.decorate('game', createGameClient({ settings, now }));
+    app.decorate('game', createGameClient({ settings, now, limits: gameLimits }));
     app.decorate('jobs', []);
     addSettledClock(app, uptimeMs);
     finishRequestsOnClose(app);

@@ -11,9 +11,11 @@ import { startTestServer } from '../testing/testServer.js';
 import { RETRY_MS } from './snapshots.js';
 
 const AT = '2027-01-20T12:00:00.000Z';
+// Hours of snapshots need not wait for the real allowance, which game/ has tests of.
+const gameLimits = { budget: { perSecond: 500, backgroundPerSecond: 500 } };
 
 async function startWorld(t, options) {
-    const world = await startStatsWorld(t, { at: AT, ...options });
+    const world = await startStatsWorld(t, { at: AT, gameLimits, ...options });
     return {
         ...world,
         follow: ({ tag }, kind = 'player', user = world.user) =>

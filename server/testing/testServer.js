@@ -33,9 +33,10 @@ function clientWith(app, ownHeaders) {
 
 /**
  * `t` is the test, which closes the server. `env` holds settings, `starters` seeds the library, and
- * `at` stops the clock at a time; otherwise it runs. Timed jobs run only through `runJob`.
+ * `at` stops the clock at a time; otherwise it runs. Other options go to `buildApp`. Timed jobs run
+ * only through `runJob`.
  */
-export async function startTestServer(t, { env = {}, starters = false, at, logger } = {}) {
+export async function startTestServer(t, { env = {}, starters = false, at, ...parts } = {}) {
     const settings = readSettings({ RATE_LIMIT: '0', ...env });
     const databaseUrl = settings.databaseUrl ?? (POSTGRES_URL && (await newMigratedDatabase()));
     const db = await openDatabase({ databaseUrl, dataDir: env.DATA_DIR });
@@ -46,7 +47,7 @@ export async function startTestServer(t, { env = {}, starters = false, at, logge
     const uptimeMs = () => performance.now() + skippedMs;
     if (starters) await seedStarters(db, now());
 
-    const app = buildApp({ db, settings, now, uptimeMs, logger });
+    const app = buildApp({ db, settings, now, uptimeMs, ...parts });
     app.addHook('onClose', () => db.destroy());
     t.after(() => app.close());
     await app.ready();
