@@ -45,7 +45,7 @@ function writePage(language, contact) {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
 <title>${fill(title)}</title>
-<style>body { display: flex; min-height: 100vh; margin: 0 } h2 { font-size: 18px } ${read('../sharing/page.css')}</style>
+<style>body { display: flex; min-height: 100vh; margin: 0 } ${read('../sharing/page.css')} .plain h2 { font-size: 18px }</style>
 <div class="plain">
 <header>Clash Layout Companion</header>
 <main>
