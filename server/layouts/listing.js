@@ -13,7 +13,7 @@ export const PICTURED_FIRST = {
 const isConfirmed = (now) => (eb) => eb('lastOpenedAt', '>', confirmedSince(now));
 
 /** By each of `LACKS`, a function of the time that gives a condition for `where`. */
-export const LACKING = {
+const LACKING = {
     picture: () => (eb) => eb('pictureId', 'is', null),
     confirmation: (now) => (eb) =>
         eb('lastOpenedAt', 'is', null).or('lastOpenedAt', '<=', confirmedSince(now)),

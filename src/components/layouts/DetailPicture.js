@@ -67,13 +67,9 @@ export default function DetailPicture({ layout, neighbours }) {
                 <ActionButton compact kind="plain" style={styles.action} {...action} />
             </Row>
             {isZooming && (
-                <ZoomOnDemand
-                    label={layout.title}
-                    renderPicture={(style) => (
-                        <LayoutPicture large whole layout={layout} style={style} />
-                    )}
-                    onClose={() => setZooming(false)}
-                />
+                <ZoomOnDemand label={layout.title} onClose={() => setZooming(false)}>
+                    <LayoutPicture large whole layout={layout} style={styles.zoomed} />
+                </ZoomOnDemand>
             )}
         </View>
     );
@@ -82,5 +78,6 @@ export default function DetailPicture({ layout, neighbours }) {
 const styles = StyleSheet.create({
     stage: { gap: GAP.tiny, marginBottom: -GAP.small },
     picture: { borderRadius: CORNER.medium },
+    zoomed: { backgroundColor: 'transparent' },
     action: { flexShrink: 1 },
 });

@@ -14,8 +14,8 @@ import ModalLayers from '../app/ModalLayers';
 import HeaderAction from '../ui/HeaderAction';
 import Row from '../ui/Row';
 
-/** `renderPicture(style)` draws the whole picture, at the full width that it is given. */
-export default function PictureZoom({ label, renderPicture, onClose }) {
+/** `children` draw the whole picture, at the full width that they are given. */
+export default function PictureZoom({ label, onClose, children }) {
     const { t } = useWords();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -41,7 +41,7 @@ export default function PictureZoom({ label, renderPicture, onClose }) {
                             testID="zoomed-picture"
                             style={[styles.untouchable, { width }, transform]}
                         >
-                            {renderPicture(styles.backdrop)}
+                            {children}
                         </Animated.View>
                     </Animated.View>
                 </GestureDetector>
@@ -71,7 +71,6 @@ export default function PictureZoom({ label, renderPicture, onClose }) {
 
 const useStyles = themedStyles((theme) => ({
     stage: { flex: 1, backgroundColor: theme.stage, overflow: 'hidden' },
-    backdrop: { backgroundColor: theme.stage },
     centred: { alignItems: 'center', justifyContent: 'center' },
     // A browser would drag the image itself instead of panning.
     untouchable: { pointerEvents: 'none' },

@@ -23,7 +23,7 @@ export default function WaitingPicture({ path, label, onShown }) {
         const retry = { title: t('common.retry'), onPress: () => setFailed(false) };
         return <Notice tone="red" text={t('queue.pictureFailed')} action={retry} />;
     }
-    const renderPicture = () => (
+    const picture = (
         <Image
             source={source}
             accessibilityLabel={label}
@@ -37,14 +37,12 @@ export default function WaitingPicture({ path, label, onShown }) {
     return (
         <View style={styles.edgeToEdge}>
             <Tappable label={t('layouts.zoom')} onPress={() => setZooming(true)}>
-                {renderPicture()}
+                {picture}
             </Tappable>
             {isZooming && (
-                <ZoomOnDemand
-                    label={label}
-                    renderPicture={renderPicture}
-                    onClose={() => setZooming(false)}
-                />
+                <ZoomOnDemand label={label} onClose={() => setZooming(false)}>
+                    {picture}
+                </ZoomOnDemand>
             )}
         </View>
     );
